@@ -1,0 +1,70 @@
+import { tz } from '@date-fns/tz';
+import { addDays, setHours, startOfDay } from 'date-fns';
+
+import type {
+  ForecastHour,
+  ForecastSource,
+} from '../../server/src/gateways/forecastSource.ts';
+
+/** Values for each hour of a day, from midnight. */
+interface DayPattern {
+  tempC: number[];
+  humidity: number[];
+  precipProb: (number | null)[];
+}
+
+// prettier-ignore
+const goodDay: DayPattern = {
+  tempC:      [14, 13, 13, 12, 12, 13, 14, 15, 16, 17, 19, 20, 21, 22, 22, 21, 20, 19, 17, 16, 16, 15, 15, 14],
+  humidity:   [74, 76, 77, 78, 79, 77, 73, 68, 63, 58, 55, 52, 50, 49, 49, 53, 60, 68, 77, 80, 79, 78, 76, 75],
+  precipProb: [ 0,  0,  0,  0,  0,  0,  0,  0,  5,  5,  5, 10, 10, 10, 10, 15, 30, 45, 60, 55, 40, 25, 15, 10],
+};
+
+// prettier-ignore
+const fairDay: DayPattern = {
+  tempC:      [13, 13, 12, 12, 12, 12, 13, 13, 14, 15, 16, 17, 18, 18, 19, 18, 17, 17, 16, 15, 14, 14, 13, 13],
+  humidity:   [80, 81, 82, 83, 83, 82, 80, 76, 73, 70, 67, 65, 64, 66, 68, 68, 67, 68, 70, 73, 75, 77, 78, 79],
+  precipProb: [10, 10, 10,  5,  5, 10, 10, 15, 15, 20, 20, 25, 30, 35, 35, 30, 25, 20, 15, 10, 10,  5,  5,  5],
+};
+
+// prettier-ignore
+const indoorDay: DayPattern = {
+  tempC:      [12, 12, 11, 11, 11, 11, 11, 12, 12, 13, 13, 14, 14, 15, 15, 14, 14, 13, 13, 12, 12, 12, 11, 11],
+  humidity:   [84, 85, 86, 87, 88, 88, 89, 89, 90, 90, 92, 93, 94, 93, 92, 90, 88, 87, 86, 86, 85, 85, 84, 84],
+  precipProb: [20, 20, 25, 25, 30, 30, 35, 40, 45, 60, 75, 85, 90, 90, 80, 70, 55, 45, 35, 30, 25, 20, 20, 15],
+};
+
+const dayWithoutRainData: DayPattern = { ...fairDay, precipProb: [] };
+
+/** Today and the next two days, chosen by latitude so that every verdict can be seen. */
+function selectDayPatterns(lat: number): DayPattern[] {
+  if (lat < 0) return [dayWithoutRainData, fairDay, goodDay];
+  if (lat < 45) return [goodDay, indoorDay, fairDay];
+  return [fairDay, goodDay, indoorDay];
+}
+
+function createHours(dayStart: Date, pattern: DayPattern): ForecastHour[] {
+  return pattern.tempC.map((tempC, hour) => ({
+    time: new Date(setHours(dayStart, hour)).toISOString(),
+    tempC,
+    humidity: pattern.humidity[hour] ?? null,
+    precipProb: pattern.precipProb[hour] ?? null,
+  }));
+}
+
+/** Every location gets `timeZone`, which defaults to this computer's. */
+export function createFixedForecastSource(
+  clock: { now(): Date },
+  timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+): ForecastSource {
+  return {
+    isAvailable: true,
+    fetchForecast({ lat }) {
+      const today = startOfDay(clock.now(), { in: tz(timeZone) });
+      const hours = selectDayPatterns(lat).flatMap((pattern, dayIndex) =>
+        createHours(addDays(today, dayIndex), pattern),
+      );
+      return Promise.resolve({ timeZone, hours });
+    },
+  };
+}
