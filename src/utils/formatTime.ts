@@ -58,18 +58,10 @@ export function formatTimeZone(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
-/** The phone's zone as "London time", or null when its clock agrees with `applianceTimeZone`. */
-export function getPhoneZoneLabel(
-  applianceTimeZone: string,
-  now = new Date(),
-): string | null {
-  // Wall clocks are compared because one zone can have several IANA names.
-  if (
-    now.toLocaleString('en-US') ===
-    now.toLocaleString('en-US', { timeZone: applianceTimeZone })
-  ) {
-    return null;
-  }
+/** The phone's zone as "London time", or null when it is `applianceTimeZone` or unknown. */
+export function getPhoneZoneLabel(applianceTimeZone: string): string | null {
   const { timeZone } = getCalendars()[0];
-  return timeZone ? `${formatTimeZone(timeZone)} time` : 'your phone’s time';
+  return timeZone && timeZone !== applianceTimeZone
+    ? `${formatTimeZone(timeZone)} time`
+    : null;
 }
