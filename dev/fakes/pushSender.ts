@@ -3,16 +3,21 @@ import type {
   PushSender,
 } from '../../server/src/gateways/pushSender.ts';
 
-function printPush({ title, body }: PushMessage): void {
-  console.log(`[push] ${title}: ${body}`);
+export interface DevPushSender extends PushSender {
+  sentPushes: PushMessage[];
 }
 
-/** Passes each push to `onSend` instead of a relay. */
-export function createDevPushSender(onSend = printPush): PushSender {
+/** Records each push and passes it to `onSend` instead of a relay. */
+export function createDevPushSender(
+  onSend?: (message: PushMessage) => void,
+): DevPushSender {
+  const sentPushes: PushMessage[] = [];
   return {
     isConfigured: true,
+    sentPushes,
     send(message) {
-      onSend(message);
+      sentPushes.push(message);
+      onSend?.(message);
       return Promise.resolve('sent');
     },
   };
