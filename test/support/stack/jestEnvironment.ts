@@ -1,0 +1,17 @@
+import { TestEnvironment } from 'jest-environment-node';
+
+import { spawnStack, type StackProcess } from './spawnStack';
+
+// Jest loads an environment once per worker, outside the sandbox of a test
+// file, so this variable is shared by every file that the worker runs.
+let workerStack: Promise<StackProcess> | undefined;
+
+export default class StackEnvironment extends TestEnvironment {
+  // The conditions of React Native's own environment, which this one replaces.
+  customExportConditions = ['require', 'react-native'];
+
+  async setup() {
+    await super.setup();
+    this.global.getWorkerStack = () => (workerStack ??= spawnStack());
+  }
+}
