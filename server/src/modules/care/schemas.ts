@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+export const carePartSchema = z
+  .enum(['tub', 'drainFilter'])
+  .meta({ id: 'CarePart' });
+export type CarePart = z.infer<typeof carePartSchema>;
+
+const intervalDaysSchema = z.int().min(1).max(90);
+
+export const careReminderSchema = z
+  .object({
+    applianceId: z.uuid(),
+    part: carePartSchema,
+    intervalDays: intervalDaysSchema,
+    lastCleanedAt: z.iso.date(),
+    nextDueAt: z.iso.date(),
+  })
+  .meta({ id: 'CareReminder' });
+export type CareReminder = z.infer<typeof careReminderSchema>;
+
+export const careEditSchema = z
+  .strictObject({
+    lastCleanedAt: z.iso.date().optional(),
+    intervalDays: intervalDaysSchema.optional(),
+    editedAt: z.iso
+      .datetime({ offset: true })
+      .optional()
+      .describe(
+        'When the user made the edit; defaults to now. For each field, the latest edit wins.',
+      ),
+  })
+  .refine(
+    edit => edit.lastCleanedAt !== undefined || edit.intervalDays !== undefined,
+    'lastCleanedAt or intervalDays is required',
+  )
+  .meta({ id: 'CareEdit' });
