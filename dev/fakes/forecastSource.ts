@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import { addDays, setHours, startOfDay } from 'date-fns';
 
 import type {
@@ -45,26 +44,36 @@ function selectDayPatterns(lat: number): DayPattern[] {
 
 function createHours(dayStart: Date, pattern: DayPattern): ForecastHour[] {
   return pattern.tempC.map((tempC, hour) => ({
-    time: new Date(setHours(dayStart, hour)).toISOString(),
+    time: setHours(dayStart, hour).toISOString(),
     tempC,
     humidity: pattern.humidity[hour] ?? null,
     precipProb: pattern.precipProb[hour] ?? null,
   }));
 }
 
-/** Every location gets `timeZone`, which defaults to this computer's. */
-export function createFixedForecastSource(
-  clock: { now(): Date },
-  timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
-): ForecastSource {
+export type ForecastBehavior = 'succeed' | 'fail';
+
+/** Every location is in this process's time zone. */
+export function createDevForecastSource(clock: {
+  now(): Date;
+}): ForecastSource & { setBehavior(behavior: ForecastBehavior): void } {
+  let currentBehavior: ForecastBehavior = 'succeed';
   return {
     isAvailable: true,
+    setBehavior(behavior) {
+      currentBehavior = behavior;
+    },
     fetchForecast({ lat }) {
-      const today = startOfDay(clock.now(), { in: tz(timeZone) });
-      const hours = selectDayPatterns(lat).flatMap((pattern, dayIndex) =>
-        createHours(addDays(today, dayIndex), pattern),
-      );
-      return Promise.resolve({ timeZone, hours });
+      if (currentBehavior === 'fail') {
+        return Promise.reject(new Error('Forecast source behavior is "fail"'));
+      }
+      const today = startOfDay(clock.now());
+      return Promise.resolve({
+        timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+        hours: selectDayPatterns(lat).flatMap((pattern, dayIndex) =>
+          createHours(addDays(today, dayIndex), pattern),
+        ),
+      });
     },
   };
 }

@@ -1,10 +1,15 @@
-import type { Mailer } from '../../server/src/gateways/mailer.ts';
+import type { Mailer, MailMessage } from '../../server/src/gateways/mailer.ts';
 
-export function createPrintingMailer(): Mailer {
+export function createDevMailer(
+  onSend?: (message: MailMessage) => void,
+): Mailer & { sentMail: MailMessage[] } {
+  const sentMail: MailMessage[] = [];
   return {
     isAvailable: true,
-    sendMail({ to, subject, text }) {
-      console.log(`\nTo: ${to}\nSubject: ${subject}\n\n${text}\n`);
+    sentMail,
+    sendMail(message) {
+      sentMail.push(message);
+      onSend?.(message);
       return Promise.resolve();
     },
   };
