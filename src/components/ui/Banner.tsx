@@ -1,0 +1,90 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import {
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+  toneColorNames,
+  type Tone,
+} from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { toneIcons } from './toneIcons';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  title?: string;
+  icon?: IconName;
+  actionLabel?: string;
+  onAction?: () => void;
+}
+
+export function Banner({
+  message,
+  tone = 'primary',
+  title,
+  icon = toneIcons[tone],
+  actionLabel,
+  onAction,
+}: Props) {
+  const { colors } = useTheme();
+  const { foreground, background } = toneColorNames[tone];
+  const isAlert = tone === 'danger' || tone === 'warning';
+  const fullText = title ? `${title}. ${message}` : message;
+  useAnnouncement(isAlert ? fullText : null, { onMount: true });
+
+  return (
+    <View
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} color={foreground} />
+      <View style={styles.texts}>
+        {title && (
+          <AppText variant="bodyStrong" color={foreground}>
+            {title}
+          </AppText>
+        )}
+        <AppText
+          variant={title ? 'secondary' : 'bodyMedium'}
+          color={foreground}
+        >
+          {message}
+        </AppText>
+        {actionLabel && onAction && (
+          <Touchable onPress={() => onAction()} style={styles.action}>
+            <AppText
+              variant="bodyStrong"
+              color={foreground}
+              style={styles.actionLabel}
+            >
+              {actionLabel}
+            </AppText>
+            <Icon name="chevron-forward" size={14} color={foreground} />
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.card,
+    borderRadius: radii.card,
+  },
+  texts: { flex: 1 },
+  action: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginBottom: -spacing.md,
+  },
+  actionLabel: { flexShrink: 1 },
+});

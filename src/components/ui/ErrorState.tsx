@@ -1,0 +1,46 @@
+import { getErrorCode, getErrorMessage } from '../../api/errors';
+import { EmptyState } from './EmptyState';
+
+interface Props {
+  error: unknown;
+  onRetry: () => void;
+  title?: string;
+  compact?: boolean;
+}
+
+export function OfflineState({
+  onRetry,
+  compact,
+}: Pick<Props, 'onRetry' | 'compact'>) {
+  return (
+    <EmptyState
+      illustration="offline"
+      title="No connection"
+      message="Check your phone’s Wi-Fi or mobile data, then try again."
+      actionLabel="Retry"
+      onAction={onRetry}
+      compact={compact}
+    />
+  );
+}
+
+export function ErrorState({
+  error,
+  onRetry,
+  title = 'That didn’t load',
+  compact,
+}: Props) {
+  if (getErrorCode(error) === 'noConnection') {
+    return <OfflineState onRetry={onRetry} compact={compact} />;
+  }
+  return (
+    <EmptyState
+      illustration="error"
+      title={title}
+      message={getErrorMessage(error)}
+      actionLabel="Retry"
+      onAction={onRetry}
+      compact={compact}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export * from './artworkColors';
+export * from './colors';
+export * from './layout';
+export * from './themes';
+export * from './typography';
