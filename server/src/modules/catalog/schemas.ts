@@ -116,6 +116,7 @@ const itemTagSchema = z
     'babyClothes',
     'workwear',
     'outerwear',
+    'curtains',
     'delicates',
     'wool',
   ])
