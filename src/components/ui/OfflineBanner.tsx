@@ -1,4 +1,4 @@
-import { useIsConnected } from '../../context/ConnectionContext';
+import { useIsConnected } from '../../context/connection';
 import { Banner } from './Banner';
 
 export function OfflineBanner({

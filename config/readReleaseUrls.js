@@ -1,0 +1,29 @@
+const { z } = require('zod');
+
+const environmentSchema = z.object({
+  SPINWELL_API_URL: z.url({
+    protocol: /^https$/,
+    error:
+      'must be the https URL of the server, such as https://api.example.com',
+  }),
+  SPINWELL_SETUP_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be the http or https URL of an appliance in set-up mode',
+    })
+    .default('http://192.168.4.1'),
+});
+
+/** @param {Record<string, string | undefined>} environment */
+function readReleaseUrls(environment) {
+  const { data, error } = environmentSchema.safeParse(environment);
+  if (error) {
+    const problems = error.issues.map(
+      issue => `${issue.path.join('.')} ${issue.message}`,
+    );
+    throw new Error(`Invalid release configuration: ${problems.join('; ')}`);
+  }
+  return { apiUrl: data.SPINWELL_API_URL, setupUrl: data.SPINWELL_SETUP_URL };
+}
+
+module.exports = { readReleaseUrls };

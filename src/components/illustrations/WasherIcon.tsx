@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeContext';
+import { DrumAppliance, TopLoadAppliance } from './appliances';
+
+interface Props {
+  loading: 'drum' | 'top';
+  size?: number;
+}
+
+export function WasherIcon({ loading, size = 44 }: Props) {
+  const { colors } = useTheme();
+  const Drawing = loading === 'drum' ? DrumAppliance : TopLoadAppliance;
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 164 164">
+        <Rect width={164} height={164} rx={44} fill={colors.primaryTint} />
+        <Drawing transform="translate(32 20)" />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { Illustration, type IllustrationName } from './Illustration';
+export { WasherIcon } from './WasherIcon';
