@@ -1,0 +1,75 @@
+import type { Database } from '../../db/database.ts';
+import type { PushToken } from './schemas.ts';
+
+/** Replaces the session's token, and takes `token` from any other session that holds it. */
+export function savePushToken(
+  database: Database,
+  sessionId: string,
+  { platform, token }: PushToken,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    // Serializes concurrent registrations of one session, and its deletion.
+    const session = await transaction
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!session) {
+      return;
+    }
+    await transaction
+      .deleteFrom('pushTokens')
+      .where('sessionId', '=', sessionId)
+      .execute();
+    await transaction
+      .insertInto('pushTokens')
+      .values({ token, sessionId, platform })
+      .onConflict(conflict =>
+        conflict.column('token').doUpdateSet({ sessionId, platform }),
+      )
+      .execute();
+  });
+}
+
+export async function deletePushToken(
+  database: Database,
+  token: string,
+): Promise<void> {
+  await database.deleteFrom('pushTokens').where('token', '=', token).execute();
+}
+
+export function listPushSessions(database: Database, userId: string) {
+  return database
+    .selectFrom('sessions')
+    .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+    .select('pushTokens.sessionId')
+    .where('sessions.userId', '=', userId)
+    .execute();
+}
+
+/** Returns undefined when the notification or the session's token no longer exists. */
+export function findPush(
+  database: Database,
+  notificationId: string,
+  sessionId: string,
+) {
+  return database
+    .selectFrom('notifications')
+    .innerJoin('pushTokens', join =>
+      join.on('pushTokens.sessionId', '=', sessionId),
+    )
+    .leftJoin('appliances', 'appliances.id', 'notifications.applianceId')
+    .select([
+      'platform',
+      'token',
+      'notifications.applianceId',
+      'kind',
+      'title',
+      'body',
+      'occurredAt',
+      'timeZone',
+    ])
+    .where('notifications.id', '=', notificationId)
+    .executeTakeFirst();
+}
