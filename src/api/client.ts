@@ -1,0 +1,49 @@
+import { create, isCancel } from 'axios';
+
+import { connectionState } from './connectionState';
+import { toApiError } from './errors';
+import { client } from './generated/client.gen';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+type ApiClientOptions = {
+  apiUrl: string;
+  token: string | null;
+  onSessionExpired: () => void;
+};
+
+/**
+ * Gives the generated client a new axios instance. Each session has its own, so a late 401 from
+ * an earlier session cannot end the current one.
+ */
+export function configureApiClient({
+  apiUrl,
+  token,
+  onSessionExpired,
+}: ApiClientOptions): void {
+  const instance = create({
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+  const isCurrentInstance = () => client.getConfig().axios === instance;
+
+  instance.interceptors.response.use(
+    response => {
+      if (isCurrentInstance()) connectionState.set('connected');
+      return response;
+    },
+    (cause: unknown) => {
+      if (isCancel(cause)) throw cause;
+      const error = toApiError(cause);
+      if (isCurrentInstance()) {
+        const isServerDown =
+          error.code === 'noConnection' || error.code === 'serviceUnavailable';
+        connectionState.set(isServerDown ? 'disconnected' : 'connected');
+        if (token && error.code === 'unauthenticated') onSessionExpired();
+      }
+      throw error;
+    },
+  );
+
+  client.setConfig({ axios: instance, baseURL: apiUrl });
+}

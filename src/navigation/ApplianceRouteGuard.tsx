@@ -1,0 +1,40 @@
+import {
+  CommonActions,
+  type Route,
+  useNavigation,
+} from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+
+import { useAppliances } from '../queries/appliances';
+
+type Props = { route: Route<string, object | undefined>; children: ReactNode };
+
+function getApplianceId({ params }: Props['route']): unknown {
+  return params && 'applianceId' in params ? params.applianceId : undefined;
+}
+
+/** Renders a screen while its `applianceId` is in the appliance list, and closes it otherwise. */
+export function ApplianceRouteGuard({ route, children }: Props) {
+  const navigation = useNavigation();
+  const { data: appliances, isFetching } = useAppliances();
+  const applianceId = getApplianceId(route);
+  const hasAppliance =
+    appliances?.some(({ id }) => id === applianceId) ?? false;
+
+  useEffect(() => {
+    // A link can name an appliance that only the pending response contains.
+    if (hasAppliance || isFetching) return;
+    navigation.dispatch(state => {
+      const routes = state.routes.filter(
+        other => getApplianceId(other) !== applianceId,
+      );
+      return CommonActions.reset({
+        ...state,
+        routes,
+        index: routes.length - 1,
+      });
+    });
+  }, [applianceId, hasAppliance, isFetching, navigation]);
+
+  return hasAppliance ? children : null;
+}

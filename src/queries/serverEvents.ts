@@ -1,0 +1,57 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { ServerEvent } from '../api/generated';
+import { storeStatus } from './status';
+
+type ServerEventHandler = (event: ServerEvent) => void;
+
+const handlers = new Set<ServerEventHandler>();
+
+/** Calls `handler` for each server event, after the event has been applied to the query cache. */
+export function useServerEvent(handler: ServerEventHandler): void {
+  const handleEvent = useEffectEvent(handler);
+
+  useEffect(() => {
+    const listener: ServerEventHandler = event => handleEvent(event);
+    handlers.add(listener);
+    return () => {
+      handlers.delete(listener);
+    };
+  }, []);
+}
+
+function updateCache(queryClient: QueryClient, event: ServerEvent) {
+  switch (event.type) {
+    case 'ready':
+      void queryClient.invalidateQueries({
+        predicate: ({ meta, state }) =>
+          !meta?.ignoresEvents || state.status === 'error',
+      });
+      break;
+    case 'status':
+      storeStatus(queryClient, event.status);
+      break;
+    case 'notification':
+      void queryClient.invalidateQueries({ queryKey: ['notifications'] });
+      break;
+    case 'changed':
+      void queryClient.invalidateQueries({
+        queryKey: [event.resource],
+        // A key without an appliance id, such as the appliance list, covers every appliance.
+        predicate: ({ queryKey }) =>
+          event.applianceId === null ||
+          queryKey.length === 1 ||
+          queryKey[1] === event.applianceId,
+      });
+      break;
+  }
+}
+
+export function dispatchServerEvent(
+  queryClient: QueryClient,
+  event: ServerEvent,
+): void {
+  updateCache(queryClient, event);
+  handlers.forEach(handler => handler(event));
+}

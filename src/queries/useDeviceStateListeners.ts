@@ -1,0 +1,39 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { connectionState } from '../api/connectionState';
+
+function resetConnectionState() {
+  connectionState.set(onlineManager.isOnline() ? 'connecting' : 'disconnected');
+}
+
+function handleAppStateChange(appState: AppStateStatus) {
+  // iOS reports `inactive` under system dialogs, while the app is still visible.
+  const isForeground = appState !== 'background';
+  if (isForeground && !focusManager.isFocused()) resetConnectionState();
+  focusManager.setFocused(isForeground);
+}
+
+/** Reports the phone's network and foreground state to React Query and the connection state. */
+export function useDeviceStateListeners(): void {
+  useEffect(() => {
+    resetConnectionState();
+    handleAppStateChange(AppState.currentState);
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      handleAppStateChange,
+    );
+    const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+      const isOnline = isConnected !== false;
+      onlineManager.setOnline(isOnline);
+      if (!isOnline) connectionState.set('disconnected');
+    });
+
+    return () => {
+      appStateSubscription.remove();
+      unsubscribeNetInfo();
+    };
+  }, []);
+}

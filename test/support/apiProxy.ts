@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { createServer, request as sendRequest } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+export type RecordedRequest = { method: string; path: string };
+
+/** `refuse` resets every connection; `hang` accepts requests and never replies. */
+export type ProxyMode = 'forward' | 'refuse' | 'hang';
+
+export type ApiProxy = Awaited<ReturnType<typeof startApiProxy>>;
+
+/** A loopback proxy between the app and the server, which records requests and can fail them. */
+export async function startApiProxy(apiUrl: string) {
+  const requests: RecordedRequest[] = [];
+  let mode: ProxyMode = 'forward';
+  let openStreamCount = 0;
+
+  const server = createServer((request, response) => {
+    const { method = 'GET', url: path = '/', headers } = request;
+    if (mode === 'refuse') return response.destroy();
+    requests.push({ method, path });
+    if (mode === 'hang') return;
+
+    const upstream = sendRequest(
+      `${apiUrl}${path}`,
+      { method, headers },
+      upstreamResponse => {
+        response.writeHead(
+          upstreamResponse.statusCode ?? 502,
+          upstreamResponse.headers,
+        );
+        upstreamResponse.on('error', () => response.destroy()).pipe(response);
+        if (path !== '/events' || response.destroyed) return;
+        openStreamCount += 1;
+        response.on('close', () => (openStreamCount -= 1));
+      },
+    );
+    request.pipe(upstream).on('error', () => response.destroy());
+    response.on('close', () => upstream.destroy());
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    requests,
+    getOpenStreamCount: () => openStreamCount,
+    setMode(nextMode: ProxyMode) {
+      if (nextMode === mode) return;
+      mode = nextMode;
+      server.closeAllConnections();
+    },
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import { App } from '../../App';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { ONBOARDING_STORAGE_KEY } from '../../src/screens/onboarding/useOnboarding';
+import { createServices, type Services } from '../../src/services/services';
+import { createNodeEventStream } from '../fakes/eventStream';
+import { createFakeLocationProvider } from '../fakes/locationProvider';
+import { createFakePushGateway } from '../fakes/pushGateway';
+import { createFakeTimePicker } from '../fakes/timePicker';
+import { createFakeTokenStore } from '../fakes/tokenStore';
+import { type ApiProxy, type ProxyMode, startApiProxy } from './apiProxy';
+import { createPhone } from './phone';
+import { getStack } from './stack/getStack';
+
+type RenderAppOptions = {
+  /** The signed-in user. Without one, the app opens on Sign-in. */
+  user?: { id: string; token: string };
+  services?: Partial<Services>;
+  /** The link that launches the app. */
+  url?: string;
+  isFirstLaunch?: boolean;
+};
+
+export type TestApp = Awaited<ReturnType<typeof renderApp>>;
+
+const proxies: ApiProxy[] = [];
+
+afterEach(async () => {
+  cleanup();
+  proxies.splice(0).forEach(proxy => proxy.close());
+});
+
+/** Launches the whole app, with empty storage, against the real server, database and simulator. */
+export async function renderApp({
+  user,
+  services: serviceOverrides,
+  url,
+  isFirstLaunch = false,
+}: RenderAppOptions = {}) {
+  // Responses and events arrive outside act(), as they do on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
+  const stack = await getStack();
+  const proxy = await startApiProxy(stack.apiUrl);
+  proxies.push(proxy);
+  const phone = createPhone();
+  const services: Services = {
+    ...createServices({ apiUrl: proxy.url, setupUrl: stack.setupUrl }),
+    eventStream: createNodeEventStream(),
+    locationProvider: createFakeLocationProvider(),
+    pushGateway: createFakePushGateway(),
+    timePicker: createFakeTimePicker(),
+    tokenStore: createFakeTokenStore(
+      user && { token: user.token, userId: user.id },
+    ),
+    ...serviceOverrides,
+  };
+
+  async function launch() {
+    render(<App services={services} />);
+    await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  }
+
+  async function quit() {
+    cleanup();
+    // Lets the last write of the query cache reach storage.
+    await new Promise(resolve => setTimeout(resolve, 10));
+  }
+
+  jest.mocked(Linking.getLinkingURL).mockReturnValue(url ?? null);
+  await AsyncStorage.clear();
+  if (!isFirstLaunch)
+    await AsyncStorage.setItem(ONBOARDING_STORAGE_KEY, 'true');
+  await launch();
+
+  return {
+    services,
+    /** Every request that left the phone for the server, in order. */
+    requests: proxy.requests,
+    getOpenStreamCount: proxy.getOpenStreamCount,
+    getRouteName: () => navigationRef.getCurrentRoute()?.name,
+    navigate: ((...args) =>
+      act(() =>
+        navigationRef.navigate(...args),
+      )) as typeof navigationRef.navigate,
+    setNetworkConnected(isConnected: boolean) {
+      proxy.setMode(isConnected ? 'forward' : 'refuse');
+      act(() => phone.setNetworkConnected(isConnected));
+    },
+    /** Makes the server unreachable while the phone still has a network. */
+    setServerMode: (mode: ProxyMode) => proxy.setMode(mode),
+    moveToBackground: () => act(() => phone.setAppState('background')),
+    moveToForeground: () => act(() => phone.setAppState('active')),
+    pressHardwareBack: () => act(() => phone.pressHardwareBack()),
+    quit,
+    /** Starts the app after `quit`, with the same storage and network state. */
+    launch,
+    async restart() {
+      await quit();
+      await launch();
+    },
+  };
+}
