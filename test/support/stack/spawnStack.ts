@@ -2,13 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-export type StackAddresses = {
-  apiUrl: string;
-  setupUrl: string;
-  controlUrl: string;
-};
-
-export type StackProcess = StackAddresses & { stop(): Promise<void> };
+export type StackProcess = { controlUrl: string; stop(): Promise<void> };
 
 const ENTRY_PATH = path.join(__dirname, '../stackProcess/main.ts');
 
@@ -23,7 +17,7 @@ export async function spawnStack(): Promise<StackProcess> {
   });
   const exited = once(child, 'exit');
 
-  const addresses = await new Promise<StackAddresses>((resolve, reject) => {
+  const controlUrl = await new Promise<string>((resolve, reject) => {
     child.once('message', resolve);
     exited.then(([exitCode]) => {
       reject(new Error(`The test stack exited with code ${exitCode}`));
@@ -34,11 +28,9 @@ export async function spawnStack(): Promise<StackProcess> {
 
   async function stop() {
     child.ref();
-    if (child.connected) {
-      child.kill('SIGTERM');
-    }
+    child.kill('SIGTERM');
     await exited;
   }
 
-  return { ...addresses, stop };
+  return { controlUrl, stop };
 }
