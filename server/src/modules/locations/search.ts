@@ -1,0 +1,119 @@
+import type { Database } from '../../db/database.ts';
+import {
+  findCitiesByKeys,
+  findCitiesByPrefix,
+  findPostcodesByKeys,
+  type CityRecord,
+  type PostcodeRecord,
+} from './repository.ts';
+import type { LocationMatch } from './schemas.ts';
+import {
+  createSearchKey,
+  listPostcodeKeys,
+  splitSearchWords,
+} from './searchKey.ts';
+
+const MAX_MATCH_COUNT = 10;
+/** A shorter prefix would sort a large part of the table. */
+const MIN_PREFIX_LENGTH = 2;
+
+const countryNames = new Intl.DisplayNames(['en'], { type: 'region' });
+const COUNTRY_ALIASES: Record<string, string[]> = { US: ['USA'], GB: ['UK'] };
+
+function getCountryName(countryCode: string): string {
+  return countryNames.of(countryCode) ?? countryCode;
+}
+
+/** Whether `qualifierKey` begins the city's region, its country, or one after the other. */
+function matchesQualifier(city: CityRecord, qualifierKey: string): boolean {
+  const { region, regionCode, countryCode } = city;
+  const regions = ['', region ?? '', regionCode];
+  const countries = [
+    getCountryName(countryCode),
+    countryCode,
+    ...(COUNTRY_ALIASES[countryCode] ?? []),
+  ];
+  return regions.some(regionText =>
+    countries.some(countryText =>
+      createSearchKey(`${regionText} ${countryText}`).startsWith(qualifierKey),
+    ),
+  );
+}
+
+/** Reads "Paris TX" or "Paris, France" by trying every word boundary as the end of the name. */
+async function findQualifiedCities(
+  database: Database,
+  query: string,
+): Promise<CityRecord[]> {
+  const words = splitSearchWords(query);
+  const qualifierKeysByNameKey = new Map<string, string>();
+  for (let wordCount = 1; wordCount < words.length; wordCount += 1) {
+    qualifierKeysByNameKey.set(
+      createSearchKey(words.slice(0, wordCount).join(' ')),
+      createSearchKey(words.slice(wordCount).join(' ')),
+    );
+  }
+  if (qualifierKeysByNameKey.size === 0) return [];
+
+  const cities = await findCitiesByKeys(database, [
+    ...qualifierKeysByNameKey.keys(),
+  ]);
+  return cities.filter(city =>
+    matchesQualifier(
+      city,
+      qualifierKeysByNameKey.get(createSearchKey(city.name)) ?? '',
+    ),
+  );
+}
+
+function createCityMatch({
+  id,
+  name,
+  region,
+  countryCode,
+  lat,
+  lon,
+}: CityRecord): LocationMatch {
+  return {
+    id: `city-${id}`,
+    name,
+    region,
+    country: getCountryName(countryCode),
+    lat,
+    lon,
+  };
+}
+
+function createPostcodeMatch(record: PostcodeRecord): LocationMatch {
+  const { countryCode, postcode, locality, region, lat, lon } = record;
+  return {
+    id: `postcode-${countryCode}-${postcode}`,
+    name: locality ? `${postcode} ${locality}` : postcode,
+    region,
+    country: getCountryName(countryCode),
+    lat,
+    lon,
+  };
+}
+
+/** Returns the best match first. */
+export async function searchLocations(
+  database: Database,
+  query: string,
+): Promise<LocationMatch[]> {
+  const searchKey = createSearchKey(query);
+  if (searchKey.length < MIN_PREFIX_LENGTH) return [];
+
+  const postcodes = await findPostcodesByKeys(
+    database,
+    listPostcodeKeys(query),
+  );
+  const cities = await findCitiesByPrefix(database, searchKey, MAX_MATCH_COUNT);
+  const qualifiedCities = await findQualifiedCities(database, query);
+
+  const cityMatches = [...cities, ...qualifiedCities].map(createCityMatch);
+  return [...postcodes.map(createPostcodeMatch), ...cityMatches].slice(
+    0,
+    MAX_MATCH_COUNT,
+  );
+}
