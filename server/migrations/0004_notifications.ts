@@ -14,6 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       user_id uuid not null references users on delete cascade,
       appliance_id uuid,
       kind notification_kind not null,
+      run_id uuid,
       deduplication_key text not null,
       title text not null,
       body text not null,

@@ -11,6 +11,7 @@ function toNotification(row: Selectable<NotificationTable>): Notification {
     id: row.id,
     applianceId: row.applianceId,
     kind: row.kind,
+    runId: row.runId,
     title: row.title,
     body: row.body,
     muted: row.muted,

@@ -26,6 +26,10 @@ export const notificationSchema = z
       .nullable()
       .describe('Null when the appliance is no longer registered'),
     kind: notificationKindSchema,
+    runId: z
+      .uuid()
+      .nullable()
+      .describe('The ended run that the notification is about'),
     title: z.string(),
     body: z.string(),
     muted: z

@@ -15,6 +15,7 @@ export interface NotificationRequest extends NotificationText {
   /** Defaults to all members. A listed user who is not a member is skipped. */
   recipientIds?: string[];
   kind: NotificationKind;
+  runId?: string;
   /** Identifies the event among those of the same appliance and kind. */
   deduplicationKey: string;
   occurredAt: Date;
@@ -55,10 +56,11 @@ export async function createNotifications(
   if (recipients.length === 0) {
     return;
   }
-  const { applianceId, kind, title, body, occurredAt } = request;
+  const { applianceId, kind, runId, title, body, occurredAt } = request;
   const sharedValues = {
     applianceId,
     kind,
+    runId,
     title,
     body,
     occurredAt,

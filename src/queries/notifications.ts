@@ -1,0 +1,87 @@
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import {
+  getNotificationPrefs,
+  getUnreadCount,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+  type NotificationPrefs,
+  updateNotificationPrefs,
+} from '../api/generated';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useNotifications() {
+  return usePagedQuery(['notifications', 'list'], cursor =>
+    listNotifications({ query: { cursor } }),
+  );
+}
+
+export function useUnreadCount(): number {
+  const { data } = useQuery({
+    queryKey: ['notifications', 'unreadCount'],
+    queryFn: async () => (await getUnreadCount()).data.count,
+  });
+  return data ?? 0;
+}
+
+export function useRefreshNotifications() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: ['notifications'] });
+}
+
+export function useMarkRead() {
+  return useMutation({
+    mutationFn: (notificationId: string) =>
+      markNotificationRead({ path: { notificationId } }),
+    onSuccess: useRefreshNotifications(),
+  });
+}
+
+export function useMarkAllRead() {
+  return useMutation({
+    mutationFn: () => markAllNotificationsRead(),
+    onSuccess: useRefreshNotifications(),
+  });
+}
+
+function prefsQueryOptions(applianceId: string) {
+  return queryOptions({
+    queryKey: ['notificationPrefs', applianceId],
+    queryFn: async () =>
+      (await getNotificationPrefs({ path: { id: applianceId } })).data,
+  });
+}
+
+export function useNotificationPrefs(applianceId: string) {
+  return useQuery(prefsQueryOptions(applianceId));
+}
+
+export function useUpdateNotificationPref(
+  applianceId: string,
+  key: keyof NotificationPrefs,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    // Runs the saves of one appliance in sequence, so the last tap wins.
+    scope: { id: `notificationPrefs:${applianceId}` },
+    mutationFn: async (value: boolean) =>
+      (
+        await updateNotificationPrefs({
+          path: { id: applianceId },
+          body: { [key]: value },
+        })
+      ).data,
+    async onSuccess(prefs) {
+      const { queryKey } = prefsQueryOptions(applianceId);
+      // A read that started before this save would overwrite it with the old value.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, prefs);
+    },
+  });
+}

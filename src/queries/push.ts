@@ -1,0 +1,70 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { millisecondsInDay } from 'date-fns/constants';
+import { useEffect } from 'react';
+
+import { registerPushToken } from '../api/generated';
+import { useServices } from '../context/ServicesContext';
+
+const PERMISSION_KEY = ['pushPermission'];
+const TOKEN_KEY = ['pushToken'];
+const DEVICE_STATE_META = { isTransient: true, ignoresEvents: true };
+
+export function usePushPermission() {
+  const { pushGateway } = useServices();
+  return useQuery({
+    queryKey: PERMISSION_KEY,
+    queryFn: () => pushGateway.getPermission(),
+    // The user can change it in the system settings while the app is in the background.
+    staleTime: 0,
+    meta: DEVICE_STATE_META,
+  }).data;
+}
+
+export function useRequestPushPermission() {
+  const { pushGateway } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => pushGateway.requestPermission(),
+    onSuccess: permission =>
+      queryClient.setQueryData(PERMISSION_KEY, permission),
+  });
+}
+
+/**
+ * Keeps this phone's token registered for the session. Both steps are idempotent queries, so a
+ * failed one runs again on reconnect and on foreground.
+ */
+export function usePushTokenRegistration(): void {
+  const { pushGateway } = useServices();
+  const queryClient = useQueryClient();
+
+  const { data: token } = useQuery({
+    queryKey: TOKEN_KEY,
+    queryFn: () => pushGateway.registerToken(),
+    staleTime: millisecondsInDay,
+    meta: DEVICE_STATE_META,
+  });
+
+  // `registerToken` itself emits this event, so the handler must not refetch the token.
+  useEffect(
+    () =>
+      pushGateway.onTokenChange(newToken =>
+        queryClient.setQueryData(TOKEN_KEY, newToken),
+      ),
+    [pushGateway, queryClient],
+  );
+
+  useQuery({
+    queryKey: ['pushTokenRegistration', token],
+    queryFn: token
+      ? async () => (await registerPushToken({ body: token })).status
+      : skipToken,
+    staleTime: millisecondsInDay,
+    meta: DEVICE_STATE_META,
+  });
+}

@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { Notification } from '../../api/generated';
+import { useServices } from '../../context/ServicesContext';
+import { useRefreshNotifications } from '../../queries/notifications';
+import { usePushTokenRegistration } from '../../queries/push';
+import { useServerEvent } from '../../queries/serverEvents';
+import type { PushNotification } from '../../services/pushGateway';
+import { formatDayAndTime } from '../../utils/formatTime';
+import { NotificationBanner } from './NotificationBanner';
+import { useOpenNotification } from './useOpenNotification';
+import { usePermissionPrompt } from './usePermissionPrompt';
+
+const LATE_THRESHOLD_MS = 5 * 60_000;
+
+function toBannerContent({
+  id,
+  applianceId,
+  kind,
+  title,
+  body,
+  occurredAt,
+  createdAt,
+}: Notification): PushNotification {
+  const isLate =
+    Date.parse(createdAt) - Date.parse(occurredAt) >= LATE_THRESHOLD_MS;
+  return {
+    notificationId: id,
+    applianceId,
+    kind,
+    title,
+    body: isLate
+      ? `${body} This notice is from ${formatDayAndTime(occurredAt)}.`
+      : body,
+  };
+}
+
+/** Registers the phone for pushes, displays notifications in the foreground and handles taps. */
+export function NotificationListener() {
+  const { pushGateway } = useServices();
+  const openNotification = useOpenNotification();
+  const refreshNotifications = useRefreshNotifications();
+  const [banner, setBanner] = useState<PushNotification | null>(null);
+  const displayedIds = useRef(new Set<string>());
+  usePushTokenRegistration();
+  usePermissionPrompt();
+
+  // One notification can arrive as a server event, as a push, and again as a retried push.
+  function displayOnce(notification: PushNotification): boolean {
+    if (displayedIds.current.has(notification.notificationId)) return false;
+    displayedIds.current.add(notification.notificationId);
+    setBanner(notification);
+    return true;
+  }
+
+  useServerEvent(event => {
+    if (event.type === 'notification' && !event.notification.muted) {
+      displayOnce(toBannerContent(event.notification));
+    }
+  });
+
+  const handlePush = useEffectEvent((notification: PushNotification) => {
+    if (displayOnce(notification)) void refreshNotifications();
+  });
+  const handleOpen = useEffectEvent(openNotification);
+  useEffect(
+    () => pushGateway.onNotification(notification => handlePush(notification)),
+    [pushGateway],
+  );
+  useEffect(
+    () =>
+      pushGateway.onNotificationOpen(reference => void handleOpen(reference)),
+    [pushGateway],
+  );
+
+  if (!banner) return null;
+  return (
+    <NotificationBanner
+      key={banner.notificationId}
+      notification={banner}
+      onDismiss={() => setBanner(null)}
+      onOpen={() => {
+        setBanner(null);
+        void openNotification(banner);
+      }}
+    />
+  );
+}
