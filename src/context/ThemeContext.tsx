@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFonts } from 'expo-font';
 import {
   createContext,
-  useContext,
   useEffect,
   useMemo,
   useState,
@@ -12,6 +11,7 @@ import { useColorScheme } from 'react-native';
 import { z } from 'zod';
 import { darkTheme, lightTheme, type Theme } from '../theme';
 import { fontAssets } from '../theme/fontAssets';
+import { useRequiredContext } from './useRequiredContext';
 
 const APPEARANCE_STORAGE_KEY = 'spinwell.appearance';
 const appearanceSchema = z.enum(['system', 'light', 'dark']).catch('system');
@@ -24,6 +24,7 @@ interface ThemeContextValue extends Theme {
 }
 
 const ThemeContext = createContext<ThemeContextValue | null>(null);
+ThemeContext.displayName = 'ThemeContext';
 
 /** Renders its children once the fonts and the stored appearance have loaded. */
 export function ThemeProvider({ children }: PropsWithChildren) {
@@ -58,7 +59,5 @@ export function ThemeProvider({ children }: PropsWithChildren) {
 }
 
 export function useTheme() {
-  const value = useContext(ThemeContext);
-  if (!value) throw new Error('useTheme requires a ThemeProvider ancestor');
-  return value;
+  return useRequiredContext(ThemeContext);
 }

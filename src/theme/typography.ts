@@ -28,6 +28,7 @@ export const typography = {
   section: { fontFamily: semiBold, fontSize: 16, lineHeight: 24 },
   cardTitle: { fontFamily: semiBold, fontSize: 15, lineHeight: 22 },
   input: { fontFamily: regular, fontSize: 16 },
+  lead: { fontFamily: regular, fontSize: 16, lineHeight: 24 },
   body: { fontFamily: regular, fontSize: 14, lineHeight: 21 },
   bodyMedium: { fontFamily: medium, fontSize: 14, lineHeight: 21 },
   bodyStrong: { fontFamily: semiBold, fontSize: 14, lineHeight: 21 },

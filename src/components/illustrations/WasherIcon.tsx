@@ -1,16 +1,17 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import type { Appliance } from '../../api/generated';
 import { useTheme } from '../../context/ThemeContext';
 import { DrumAppliance, TopLoadAppliance } from './appliances';
 
 interface Props {
-  loading: 'drum' | 'top';
+  family: Appliance['family'];
   size?: number;
 }
 
-export function WasherIcon({ loading, size = 44 }: Props) {
+export function WasherIcon({ family, size = 44 }: Props) {
   const { colors } = useTheme();
-  const Drawing = loading === 'drum' ? DrumAppliance : TopLoadAppliance;
+  const Drawing = family.startsWith('drum') ? DrumAppliance : TopLoadAppliance;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 164 164">

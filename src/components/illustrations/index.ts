@@ -1,2 +1,3 @@
+export { HeroArtwork } from './HeroArtwork';
 export { Illustration, type IllustrationName } from './Illustration';
 export { WasherIcon } from './WasherIcon';

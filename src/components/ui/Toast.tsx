@@ -1,7 +1,6 @@
 import {
   createContext,
   useCallback,
-  useContext,
   useEffect,
   useState,
   type PropsWithChildren,
@@ -9,6 +8,7 @@ import {
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useRequiredContext } from '../../context/useRequiredContext';
 import {
   radii,
   shadows,
@@ -32,6 +32,7 @@ type ShowToast = (message: string, tone?: Tone) => void;
 
 const TOAST_DURATION_MS = 4000;
 const ToastContext = createContext<ShowToast | null>(null);
+ToastContext.displayName = 'ToastContext';
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastContent | null>(null);
@@ -54,9 +55,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 export function useToast() {
-  const showToast = useContext(ToastContext);
-  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
-  return showToast;
+  return useRequiredContext(ToastContext);
 }
 
 // At the top of the window, where neither a footer nor the keyboard covers it.

@@ -9,6 +9,7 @@ export { ConfirmSheet } from './ConfirmSheet';
 export { ControlRow } from './ControlRow';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
+export { ErrorBanner } from './ErrorBanner';
 export { ErrorState } from './ErrorState';
 export { FocusedStatusBar } from './FocusedStatusBar';
 export { FormTextField } from './FormTextField';

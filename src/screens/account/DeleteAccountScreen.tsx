@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import { getErrorMessage } from '../../api/errors';
+import { currentPasswordInputProps } from '../../components/accountInputProps';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  FormTextField,
+  Note,
+  QueryView,
+  Screen,
+  SectionTitle,
+  SkeletonList,
+  useToast,
+} from '../../components/ui';
+import { useDeleteAccount } from '../../queries/account';
+import { currentPasswordField } from '../../utils/accountFields';
+import { AffectedApplianceList } from './AffectedApplianceList';
+import { useDeletionImpact } from './useDeletionImpact';
+
+const formSchema = z.object({ password: currentPasswordField });
+
+export function DeleteAccountScreen() {
+  const impactQuery = useDeletionImpact();
+  const deleteAccount = useDeleteAccount();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { control, getValues, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { password: '' },
+  });
+  const affectedAppliances = impactQuery.data ?? [];
+  const ownsAppliances = affectedAppliances.length > 0;
+
+  const openConfirmation = handleSubmit(() => {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  });
+
+  // mutate's own callbacks do not run after the sign-out has unmounted this screen.
+  function confirmDeletion() {
+    deleteAccount.mutateAsync(getValues()).then(
+      () => showToast('Your account was deleted'),
+      error => {
+        setIsConfirming(false);
+        setError(
+          'password',
+          { message: getErrorMessage(error) },
+          { shouldFocus: true },
+        );
+      },
+    );
+  }
+
+  return (
+    <Screen
+      title="Delete account"
+      footer={
+        impactQuery.data && (
+          <Button
+            variant="danger"
+            label="Delete my account"
+            onPress={openConfirmation}
+          />
+        )
+      }
+    >
+      <QueryView query={impactQuery} skeleton={<SkeletonList rowCount={2} />}>
+        {() => (
+          <>
+            <Banner
+              tone="warning"
+              title="This can’t be undone"
+              message="Your name, email, course history and notices are erased, and you leave every washer shared with you."
+            />
+            {ownsAppliances && (
+              <>
+                <SectionTitle title="These washers are unregistered" />
+                <AffectedApplianceList
+                  affectedAppliances={affectedAppliances}
+                />
+                <Note>
+                  Their runs, reminders and orders are erased too. A wash in
+                  progress goes on.
+                </Note>
+              </>
+            )}
+            <SectionTitle title="Confirm it’s you" />
+            <FormTextField
+              control={control}
+              name="password"
+              {...currentPasswordInputProps}
+              returnKeyType="done"
+              onSubmitEditing={() => openConfirmation()}
+            />
+          </>
+        )}
+      </QueryView>
+      <ConfirmSheet
+        destructive
+        visible={isConfirming}
+        title="Delete your account for good?"
+        message={
+          ownsAppliances
+            ? 'Your data is erased, and these washers are unregistered for everyone.'
+            : 'Your data is erased and can’t be restored.'
+        }
+        confirmLabel="Delete for good"
+        cancelLabel="Keep my account"
+        loading={deleteAccount.isPending}
+        onConfirm={confirmDeletion}
+        onCancel={() => setIsConfirming(false)}
+      >
+        <AffectedApplianceList affectedAppliances={affectedAppliances} />
+      </ConfirmSheet>
+    </Screen>
+  );
+}
