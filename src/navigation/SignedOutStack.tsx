@@ -1,19 +1,28 @@
+import { useEffect, useState } from 'react';
+
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { useOnboarding } from '../screens/onboarding/useOnboarding';
+import { hasSeenOnboarding } from '../services/onboardingStore';
 import { Stack, useStackOptions } from './Stack';
 
 export function SignedOutStack() {
-  const { isLoaded, isComplete } = useOnboarding();
+  const [initialRoute, setInitialRoute] = useState<'Onboarding' | 'SignIn'>();
   const screenOptions = useStackOptions();
 
-  if (!isLoaded) return null;
+  useEffect(() => {
+    hasSeenOnboarding().then(
+      hasSeen => setInitialRoute(hasSeen ? 'SignIn' : 'Onboarding'),
+      () => setInitialRoute('SignIn'),
+    );
+  }, []);
+
+  if (!initialRoute) return null;
   return (
     <Stack.Navigator
-      initialRouteName={isComplete ? 'SignIn' : 'Onboarding'}
+      initialRouteName={initialRoute}
       screenOptions={screenOptions}
     >
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -4,7 +4,7 @@ import * as Linking from 'expo-linking';
 
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { ONBOARDING_STORAGE_KEY } from '../../src/screens/onboarding/useOnboarding';
+import { markOnboardingSeen } from '../../src/services/onboardingStore';
 import { createServices, type Services } from '../../src/services/services';
 import { createNodeEventStream } from '../fakes/eventStream';
 import { createFakeLocationProvider } from '../fakes/locationProvider';
@@ -72,8 +72,7 @@ export async function renderApp({
 
   jest.mocked(Linking.getLinkingURL).mockReturnValue(url ?? null);
   await AsyncStorage.clear();
-  if (!isFirstLaunch)
-    await AsyncStorage.setItem(ONBOARDING_STORAGE_KEY, 'true');
+  if (!isFirstLaunch) await markOnboardingSeen();
   await launch();
 
   return {
