@@ -1,7 +1,27 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { Course } from '../api/generated';
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { Course, CourseIcon } from '../api/generated';
 
 type IconName = keyof typeof Ionicons.glyphMap;
+
+const COURSE_ICONS: Record<CourseIcon, IconName> = {
+  everyday: 'shirt-outline',
+  quick: 'flash-outline',
+  delicate: 'flower-outline',
+  towel: 'layers-outline',
+  bedding: 'bed-outline',
+  sport: 'barbell-outline',
+  shirt: 'briefcase-outline',
+  baby: 'happy-outline',
+  outerwear: 'snow-outline',
+  dry: 'sparkles-outline',
+  indoor: 'home-outline',
+  hygiene: 'shield-checkmark-outline',
+  eco: 'leaf-outline',
+  night: 'moon-outline',
+  stain: 'color-fill-outline',
+  rinse: 'water-outline',
+  maintenance: 'refresh-outline',
+};
 
 const PHASE_LABELS: Record<string, { name: string; activity: string }> = {
   wash: { name: 'Wash', activity: 'Washing' },
@@ -24,14 +44,11 @@ export function getCourseName(
   return course?.name ?? 'Other course';
 }
 
-function isIconName(icon: string): icon is IconName {
-  return icon in Ionicons.glyphMap;
-}
-
 export function getCourseIcon(
   course: Pick<Course, 'icon'> | undefined,
 ): IconName {
-  return course && isIconName(course.icon) ? course.icon : 'shirt-outline';
+  // A newer catalog can name an icon that this version lacks.
+  return (course && COURSE_ICONS[course.icon]) ?? COURSE_ICONS.everyday;
 }
 
 /** "Rinse". */
