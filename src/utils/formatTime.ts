@@ -53,6 +53,16 @@ export function formatTimestamp(instant: Instant, now = new Date()): string {
     : formatDayAndTime(instant, now);
 }
 
+/** "at 18:00" on the day of `now`, otherwise "tomorrow at 07:00". */
+export function formatTimeWithPreposition(
+  instant: Instant,
+  now = new Date(),
+): string {
+  return isSameDay(instant, now)
+    ? `at ${formatTime(instant)}`
+    : formatDayAndTime(instant, now);
+}
+
 /** "Europe/London" becomes "London". */
 export function formatTimeZone(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');

@@ -6,6 +6,7 @@ import {
   isBefore,
   isSameDay,
   isEqual,
+  max,
   set,
 } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
@@ -82,4 +83,12 @@ export function listQuickChoices(
     .sort(
       (first, second) => first.finishAt.getTime() - second.finishAt.getTime(),
     );
+}
+
+/** The latest finish that the user reserved, for any course. */
+export function findLastFinishAt(
+  history: { lastFinishAt: string | null }[],
+): string | null {
+  const finishTimes = history.flatMap(entry => entry.lastFinishAt ?? []);
+  return finishTimes.length > 0 ? max(finishTimes).toISOString() : null;
 }

@@ -1,0 +1,167 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import type {
+  Course,
+  CourseKind,
+  Feature,
+  RunOptions,
+} from '../../api/generated';
+import {
+  EmptyState,
+  IconButton,
+  Note,
+  QueryView,
+  Screen,
+  screenContentStyle,
+  SkeletonList,
+  Tabs,
+} from '../../components/ui';
+import { useAppliance } from '../../queries/appliances';
+import { useCourses } from '../../queries/courses';
+import { useCourseHistory } from '../../queries/history';
+import { useApplianceStatus } from '../../queries/status';
+import type { RootStackScreenProps } from '../../types/navigation';
+import { hasFeature } from '../../utils/hasFeature';
+import { summarizeRunOptions } from '../../utils/runOptionLabels';
+import { CourseList } from './CourseList';
+import { listUsedCourses } from './usedCourses';
+
+type Tab = CourseKind | 'history';
+
+const TABS: { value: Tab; label: string; feature?: Feature }[] = [
+  { value: 'builtin', label: 'Machine' },
+  { value: 'history', label: 'History' },
+  { value: 'appOnly', label: 'App-only', feature: 'appCourses' },
+  { value: 'downloadable', label: 'Downloadable', feature: 'download' },
+];
+
+const TAB_NOTES: Partial<Record<Tab, string>> = {
+  appOnly: 'These aren’t on the washer’s panel. Start them from here.',
+  downloadable: 'Your washer holds one downloaded course at a time.',
+};
+
+const DOWNLOADED_BADGE = { label: 'On washer', tone: 'success' } as const;
+
+const skeleton = (
+  <View style={screenContentStyle}>
+    <SkeletonList rowCount={6} />
+  </View>
+);
+
+export function CoursePickerScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'CoursePicker'>) {
+  const { applianceId, intent } = route.params;
+  const appliance = useAppliance(applianceId);
+  const coursesQuery = useCourses(appliance.modelCode);
+  const historyQuery = useCourseHistory(applianceId);
+  const downloadedCourseId =
+    useApplianceStatus(applianceId).data?.downloadedCourseId;
+  const [tab, setTab] = useState<Tab>('builtin');
+  const isReserving = intent === 'reserve';
+
+  function openCourse(course: Course, options?: RunOptions) {
+    navigation.navigate('RunSettings', {
+      applianceId,
+      courseId: course.id,
+      options,
+      intent,
+    });
+  }
+
+  function renderHistory(courses: Course[]) {
+    return (
+      <QueryView query={historyQuery} skeleton={skeleton}>
+        {history => (
+          <CourseList
+            rows={listUsedCourses(history, courses).map(
+              ({ course, options, count }) => ({
+                course,
+                subtitle: summarizeRunOptions(options) || course.summary,
+                badge: {
+                  label: count === 1 ? '1 time' : `${count} times`,
+                  tone: 'neutral',
+                },
+                onPress: () => openCourse(course, options),
+              }),
+            )}
+            emptyState={
+              <EmptyState
+                illustration="noHistory"
+                title="No history yet"
+                message="Courses you start or reserve show up here, with the settings you last used."
+                actionLabel="Browse courses"
+                onAction={() => setTab('builtin')}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    );
+  }
+
+  function renderCatalog(courses: Course[]) {
+    const note = TAB_NOTES[tab];
+    return (
+      <CourseList
+        key={tab}
+        rows={courses
+          .filter(course => course.kind === tab)
+          .map(course => ({
+            course,
+            badge:
+              course.id === downloadedCourseId ? DOWNLOADED_BADGE : undefined,
+            onPress: () => openCourse(course),
+          }))}
+        header={note ? <Note>{note}</Note> : undefined}
+        emptyState={
+          <EmptyState
+            illustration="noResults"
+            title={
+              isReserving
+                ? 'None of these can be reserved'
+                : 'No courses here yet'
+            }
+            message="Try one of the other tabs."
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={isReserving ? 'Reserve a course' : 'Choose a course'}
+      headerRight={
+        <IconButton
+          icon="search-outline"
+          label="Course Search"
+          onPress={() => navigation.navigate('CourseSearch', { applianceId })}
+        />
+      }
+      top={
+        <Tabs
+          options={TABS.filter(
+            ({ feature }) => !feature || hasFeature(appliance, feature),
+          )}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+      scroll={false}
+      padded={false}
+    >
+      <QueryView query={coursesQuery} skeleton={skeleton}>
+        {allCourses => {
+          const courses = allCourses.filter(
+            course => course.reservable || !isReserving,
+          );
+          return tab === 'history'
+            ? renderHistory(courses)
+            : renderCatalog(courses);
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

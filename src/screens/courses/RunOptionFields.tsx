@@ -1,0 +1,159 @@
+import { type Control, Controller } from 'react-hook-form';
+import type { ApplianceStatus, Course, RunOptions } from '../../api/generated';
+import {
+  ControlRow,
+  ListGroup,
+  ListRow,
+  SegmentedControl,
+  Stepper,
+  ToggleRow,
+} from '../../components/ui';
+import { capitalize } from '../../utils/formatTime';
+import {
+  formatPhaseMinutes,
+  formatWashTemperature,
+  formatWaterLevel,
+  RUN_OPTION_TITLES,
+} from '../../utils/runOptionLabels';
+
+type Props = {
+  course: Course;
+  control: Control<RunOptions>;
+  doses: ApplianceStatus['doses'] | undefined;
+  disabled: boolean;
+};
+
+type ChoiceProps<Value> = {
+  label: string;
+  values: Value[];
+  value: Value | undefined;
+  formatValue: (value: Value) => string;
+  onChange: (value: Value) => void;
+  disabled: boolean;
+  hasStepper: boolean;
+};
+
+function OptionChoice<Value extends string | number>({
+  label,
+  values,
+  value,
+  formatValue,
+  onChange,
+  disabled,
+  hasStepper,
+}: ChoiceProps<Value>) {
+  if (value === undefined) return null;
+  if (values.length === 1)
+    return <ListRow title={label} value={formatValue(value)} />;
+
+  if (hasStepper) {
+    const index = values.indexOf(value);
+    return (
+      <Stepper
+        label={label}
+        valueText={formatValue(value)}
+        canDecrement={!disabled && index > 0}
+        canIncrement={!disabled && index < values.length - 1}
+        onDecrement={() => onChange(values[index - 1] ?? value)}
+        onIncrement={() => onChange(values[index + 1] ?? value)}
+      />
+    );
+  }
+  return (
+    <ControlRow label={label}>
+      <SegmentedControl
+        label={label}
+        options={values.map(option => ({
+          value: option,
+          label: formatValue(option),
+        }))}
+        value={value}
+        onChange={onChange}
+        disabled={disabled}
+      />
+    </ControlRow>
+  );
+}
+
+const AMOUNT_FIELDS = [
+  {
+    name: 'temperatureC',
+    formatValue: formatWashTemperature,
+    hasStepper: false,
+  },
+  { name: 'rinseCount', formatValue: String, hasStepper: true },
+  { name: 'spinMinutes', formatValue: formatPhaseMinutes, hasStepper: true },
+  { name: 'dryMinutes', formatValue: formatPhaseMinutes, hasStepper: true },
+] as const;
+
+function describeDosing(isOn: boolean, doses: Props['doses']): string {
+  if (!isOn) return 'Add detergent by hand';
+  const amounts = [
+    doses?.detergent && `detergent ${doses.detergent.mlPerLoad} ml`,
+    doses?.softener && `softener ${doses.softener.mlPerLoad} ml`,
+  ].filter(Boolean);
+  return capitalize(amounts.join(' · ')) || 'From the washer’s tanks';
+}
+
+export function RunOptionFields({ course, control, doses, disabled }: Props) {
+  const { waterLevel, autoDose } = course.options;
+  if (Object.keys(course.options).length === 0) return null;
+
+  return (
+    <ListGroup>
+      {waterLevel && (
+        <Controller
+          control={control}
+          name="waterLevel"
+          render={({ field }) => (
+            <OptionChoice
+              label={RUN_OPTION_TITLES.waterLevel}
+              values={waterLevel.values}
+              value={field.value}
+              formatValue={formatWaterLevel}
+              onChange={field.onChange}
+              disabled={disabled}
+              hasStepper={false}
+            />
+          )}
+        />
+      )}
+      {AMOUNT_FIELDS.map(({ name, ...choiceProps }) => {
+        const range = course.options[name];
+        if (!range) return null;
+        return (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field }) => (
+              <OptionChoice<number>
+                label={RUN_OPTION_TITLES[name]}
+                values={range.values}
+                value={field.value}
+                onChange={field.onChange}
+                disabled={disabled}
+                {...choiceProps}
+              />
+            )}
+          />
+        );
+      })}
+      {autoDose && (
+        <Controller
+          control={control}
+          name="autoDose"
+          render={({ field: { value = false, onChange } }) => (
+            <ToggleRow
+              title={RUN_OPTION_TITLES.autoDose}
+              subtitle={describeDosing(value, doses)}
+              value={value}
+              onValueChange={onChange}
+              disabled={disabled || autoDose.values.length === 1}
+            />
+          )}
+        />
+      )}
+    </ListGroup>
+  );
+}

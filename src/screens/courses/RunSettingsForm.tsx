@@ -1,0 +1,182 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import type {
+  Appliance,
+  CommandRequest,
+  Course,
+  RunOptions,
+} from '../../api/generated';
+import { CommandFeedback } from '../../components/CommandFeedback';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  Note,
+  OfflineBanner,
+  Screen,
+  useToast,
+} from '../../components/ui';
+import { useIsConnected } from '../../context/connection';
+import { useSelectedAppliance } from '../../queries/appliances';
+import { useCommand } from '../../queries/commands';
+import { useApplianceStatus } from '../../queries/status';
+import type { RootStackScreenProps } from '../../types/navigation';
+import { formatDayAndTime } from '../../utils/formatTime';
+import { hasFeature } from '../../utils/hasFeature';
+import { FinishTimeSheet } from '../reservation/FinishTimeSheet';
+import { LabelWarning } from './LabelWarning';
+import { RunOptionFields } from './RunOptionFields';
+import { createRunOptionsSchema, resolveRunOptions } from './runOptions';
+import { RunSummary } from './RunSummary';
+import { StartObstacleBanner } from './StartObstacleBanner';
+
+type ScreenProps = RootStackScreenProps<'RunSettings'>;
+
+type Props = {
+  appliance: Appliance;
+  course: Course;
+  params: ScreenProps['route']['params'];
+};
+
+export function RunSettingsForm({ appliance, course, params }: Props) {
+  const navigation = useNavigation<ScreenProps['navigation']>();
+  const showToast = useToast();
+  const isConnected = useIsConnected();
+  const { selectAppliance } = useSelectedAppliance();
+  const { data: status } = useApplianceStatus(appliance.id);
+  const command = useCommand(appliance.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { control, handleSubmit } = useForm<RunOptions>({
+    values: resolveRunOptions(course, params.options),
+    resolver: zodResolver(createRunOptionsSchema(course)),
+  });
+  const options = useWatch({ control });
+
+  const blockReason = status?.commandAvailability.start.reason ?? null;
+  // With the door open the buttons stay enabled, so that a tap shows the door message.
+  const isBlocked =
+    !isConnected || (blockReason !== null && blockReason !== 'remoteNotReady');
+  const isDisabled = isBlocked || command.isPending;
+  const plannedFinishAt = course.reservable ? params.finishAt : undefined;
+  const prefersReserve =
+    course.reservable && Boolean(params.intent ?? plannedFinishAt);
+
+  async function sendRun(request: CommandRequest, confirmation: string) {
+    if (!(await command.send(request))) return;
+    setIsSheetOpen(false);
+    showToast(confirmation);
+    selectAppliance(appliance.id);
+    navigation.popTo('Tabs', { screen: 'Home' });
+  }
+
+  const startRun = handleSubmit(validOptions =>
+    sendRun(
+      {
+        type: 'start',
+        payload: { courseId: course.id, options: validOptions },
+      },
+      `${course.name} started`,
+    ),
+  );
+
+  function reserveRun(finishAt: Date) {
+    void sendRun(
+      {
+        type: 'reserve',
+        payload: {
+          courseId: course.id,
+          options,
+          finishAt: finishAt.toISOString(),
+        },
+      },
+      `Reserved for ${formatDayAndTime(finishAt)}`,
+    );
+  }
+
+  const openSheet = handleSubmit(() => {
+    command.reset();
+    setIsSheetOpen(true);
+  });
+
+  return (
+    <Screen
+      title={course.name}
+      footer={
+        <>
+          {!isSheetOpen && <CommandFeedback command={command} />}
+          <ButtonRow>
+            {course.reservable && (
+              <Button
+                label="Reserve finish"
+                icon="time-outline"
+                variant={prefersReserve ? 'primary' : 'secondary'}
+                disabled={isDisabled}
+                onPress={() => void openSheet()}
+              />
+            )}
+            {hasFeature(appliance, 'remoteStart') && (
+              <Button
+                label="Start now"
+                icon="play"
+                variant={prefersReserve ? 'secondary' : 'primary'}
+                loading={command.pendingType === 'start'}
+                disabled={isDisabled}
+                onPress={() => void startRun()}
+              />
+            )}
+          </ButtonRow>
+        </>
+      }
+    >
+      <OfflineBanner message="You can start this course when you’re back online." />
+      {isConnected && status && !command.isPending && (
+        <StartObstacleBanner status={status} />
+      )}
+      <RunSummary
+        applianceId={appliance.id}
+        course={course}
+        options={options}
+        plannedFinishAt={plannedFinishAt}
+      />
+      {params.careSymbolIds && (
+        <LabelWarning
+          course={course}
+          options={options}
+          careSymbolIds={params.careSymbolIds}
+        />
+      )}
+      <RunOptionFields
+        course={course}
+        control={control}
+        doses={status?.doses}
+        disabled={command.isPending}
+      />
+      {options.autoDose && status?.tankLevels.detergent === 'empty' && (
+        <Banner
+          tone="warning"
+          title="The detergent tank is empty"
+          message="Refill it, or turn off automatic dosing and add detergent by hand."
+        />
+      )}
+      {isConnected && status?.commandAvailability.start.available && (
+        <Banner tone="success" message="Door closed, remote operation on" />
+      )}
+      <Note>{course.description}</Note>
+      {isSheetOpen && (
+        <FinishTimeSheet
+          title="Reserve finish"
+          confirmPrefix="Reserve for"
+          appliance={appliance}
+          courseId={course.id}
+          options={options}
+          initialFinishAt={plannedFinishAt}
+          command={command}
+          onConfirm={reserveRun}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,141 @@
+import { subMinutes } from 'date-fns';
+import { useState } from 'react';
+import type { Appliance, RunOptions } from '../../api/generated';
+import { CommandFeedback } from '../../components/CommandFeedback';
+import {
+  AppText,
+  Banner,
+  Button,
+  EmptyState,
+  QueryView,
+  Sheet,
+  SkeletonList,
+} from '../../components/ui';
+import type { CommandController } from '../../queries/commands';
+import { useCourseHistory } from '../../queries/history';
+import { useRunEstimate } from '../../queries/runEstimate';
+import { formatDayAndTime, formatTime } from '../../utils/formatTime';
+import { useNow } from '../../utils/useNow';
+import {
+  findLastFinishAt,
+  getFinishTimeError,
+  listQuickChoices,
+} from './finishTime';
+import { FinishTimeFields } from './FinishTimeFields';
+import { TimeZoneNote } from './TimeZoneNote';
+
+type Props = {
+  title: string;
+  /** The confirm button's label, before the time. */
+  confirmPrefix: string;
+  appliance: Appliance;
+  courseId: string;
+  options: RunOptions;
+  initialFinishAt: string | undefined;
+  command: CommandController;
+  onConfirm: (finishAt: Date) => void;
+  onClose: () => void;
+};
+
+export function FinishTimeSheet(props: Props) {
+  const {
+    title,
+    confirmPrefix,
+    appliance,
+    courseId,
+    options,
+    initialFinishAt,
+    command,
+    onConfirm,
+    onClose,
+  } = props;
+  const now = useNow();
+  const estimateQuery = useRunEstimate(appliance.id, courseId, options);
+  const { data: history = [] } = useCourseHistory(appliance.id);
+  const [finishAt, setFinishAt] = useState(
+    initialFinishAt ? new Date(initialFinishAt) : null,
+  );
+
+  const estimate = estimateQuery.data;
+  const window = estimate?.reservationWindow;
+  const quickChoices = window
+    ? listQuickChoices(window, now, findLastFinishAt(history))
+    : [];
+  // The first proposal is stored, so that it cannot move while the user reads it.
+  if (window && !finishAt)
+    setFinishAt(quickChoices[0]?.finishAt ?? new Date(window.earliestFinishAt));
+
+  if (!window || !finishAt) {
+    return (
+      <Sheet visible title={title} onClose={onClose}>
+        <QueryView
+          query={estimateQuery}
+          skeleton={<SkeletonList rowCount={3} />}
+          compact
+        >
+          {() => (
+            <EmptyState
+              compact
+              illustration="reserveFinish"
+              title="This wash can’t be reserved"
+              message="Try shorter settings, or start it now."
+            />
+          )}
+        </QueryView>
+      </Sheet>
+    );
+  }
+
+  const error = getFinishTimeError(finishAt, window, now);
+  const startAt = subMinutes(finishAt, estimate.durationMinutes);
+
+  function changeFinishAt(nextFinishAt: Date) {
+    if (command.isPending) return;
+    command.reset();
+    setFinishAt(nextFinishAt);
+  }
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          {error ? (
+            <Banner tone="danger" message={error} />
+          ) : (
+            <CommandFeedback command={command} />
+          )}
+          {!error && !command.isPending && !command.failureMessage && (
+            <Banner
+              icon="time"
+              title={`Finishes ${formatDayAndTime(finishAt, now)}`}
+              message={`Starts ${formatDayAndTime(startAt, now)}`}
+            />
+          )}
+          <Button
+            label={`${confirmPrefix} ${formatTime(finishAt)}`}
+            loading={command.isPending}
+            disabled={error !== null}
+            onPress={() => onConfirm(finishAt)}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">
+        Choose a finish from {formatDayAndTime(window.earliestFinishAt, now)} to{' '}
+        {formatDayAndTime(window.latestFinishAt, now)}.
+      </AppText>
+      <FinishTimeFields
+        finishAt={finishAt}
+        latestFinishAt={window.latestFinishAt}
+        quickChoices={quickChoices}
+        now={now}
+        disabled={command.isPending}
+        onChange={changeFinishAt}
+      />
+      <TimeZoneNote applianceTimeZone={appliance.timeZone} />
+    </Sheet>
+  );
+}

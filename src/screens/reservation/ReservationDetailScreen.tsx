@@ -1,0 +1,148 @@
+import { useState } from 'react';
+import type { CommandRequest } from '../../api/generated';
+import { CommandFeedback } from '../../components/CommandFeedback';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  Note,
+  OfflineBanner,
+  QueryView,
+  Screen,
+  useToast,
+} from '../../components/ui';
+import { useIsConnected } from '../../context/connection';
+import { useAppliance } from '../../queries/appliances';
+import { useCommand } from '../../queries/commands';
+import { useCourses } from '../../queries/courses';
+import { useApplianceStatus } from '../../queries/status';
+import type { RootStackScreenProps } from '../../types/navigation';
+import { findCourse } from '../../utils/courseLabels';
+import { formatDayAndTime } from '../../utils/formatTime';
+import { FinishTimeSheet } from './FinishTimeSheet';
+import { NoReservation } from './NoReservation';
+import { ReservationSummary } from './ReservationSummary';
+import { TimeZoneNote } from './TimeZoneNote';
+
+type SheetName = 'change' | 'cancel';
+
+const OFFLINE_CONSEQUENCE = 'The wash will still start as reserved.';
+
+export function ReservationDetailScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'ReservationDetail'>) {
+  const appliance = useAppliance(route.params.applianceId);
+  const statusQuery = useApplianceStatus(appliance.id);
+  const { data: courses } = useCourses(appliance.modelCode);
+  const isConnected = useIsConnected();
+  const command = useCommand(appliance.id);
+  const showToast = useToast();
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const status = statusQuery.data;
+
+  const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
+  const closeSheet = () => setSheetName(null);
+
+  function openSheet(name: SheetName) {
+    command.reset();
+    setSheetName(name);
+  }
+
+  async function sendChange(request: CommandRequest, confirmation: string) {
+    if (!(await command.send(request))) return;
+    closeSheet();
+    showToast(confirmation);
+    if (request.type === 'cancelReserve') goHome();
+  }
+
+  if (status?.state !== 'reserved') {
+    // A sheet for the ended reservation must not reopen for the next one.
+    if (sheetName) closeSheet();
+    return (
+      <Screen title="Reservation">
+        <QueryView query={statusQuery}>
+          {({ state }) => <NoReservation state={state} onGoHome={goHome} />}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const course = findCourse(courses, status.courseId);
+  const isDisabled = !isConnected || !status.online || command.isPending;
+
+  return (
+    <Screen
+      title="Reservation"
+      footer={
+        <>
+          {!sheetName && <CommandFeedback command={command} />}
+          {course?.reservable && (
+            <Button
+              label="Change time"
+              disabled={isDisabled}
+              onPress={() => openSheet('change')}
+            />
+          )}
+          <Button
+            label="Cancel reservation"
+            variant="dangerText"
+            disabled={isDisabled}
+            onPress={() => openSheet('cancel')}
+          />
+        </>
+      }
+    >
+      <OfflineBanner
+        message={`${OFFLINE_CONSEQUENCE} You can change or cancel it when you’re back online.`}
+      />
+      {isConnected && !status.online && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          title="Your washer is offline"
+          message={`${OFFLINE_CONSEQUENCE} To cancel it now, open the washer’s door.`}
+        />
+      )}
+      <ReservationSummary status={status} course={course} />
+      <Note>Keep the door closed. Opening it cancels the reservation.</Note>
+      <TimeZoneNote applianceTimeZone={appliance.timeZone} />
+      {sheetName === 'change' && course && (
+        <FinishTimeSheet
+          title="Change finish time"
+          confirmPrefix="Change to"
+          appliance={appliance}
+          courseId={course.id}
+          options={status.options ?? {}}
+          initialFinishAt={status.reservedFinishAt ?? undefined}
+          command={command}
+          onConfirm={finishAt =>
+            void sendChange(
+              {
+                type: 'changeReserve',
+                payload: { finishAt: finishAt.toISOString() },
+              },
+              `Changed to ${formatDayAndTime(finishAt)}`,
+            )
+          }
+          onClose={closeSheet}
+        />
+      )}
+      <ConfirmSheet
+        visible={sheetName === 'cancel'}
+        title="Cancel this reservation?"
+        message="The wash won’t start, and the laundry stays in the washer."
+        confirmLabel="Yes, cancel it"
+        cancelLabel="Keep reservation"
+        destructive
+        loading={command.isPending}
+        onConfirm={() =>
+          void sendChange({ type: 'cancelReserve' }, 'Reservation canceled')
+        }
+        onCancel={closeSheet}
+      >
+        <CommandFeedback command={command} />
+      </ConfirmSheet>
+    </Screen>
+  );
+}
