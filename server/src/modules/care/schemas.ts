@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instantSchema } from '../../schemas.ts';
 
 export const carePartSchema = z
   .enum(['tub', 'drainFilter'])
@@ -22,8 +23,7 @@ export const careEditSchema = z
   .strictObject({
     lastCleanedAt: z.iso.date().optional(),
     intervalDays: intervalDaysSchema.optional(),
-    editedAt: z.iso
-      .datetime({ offset: true })
+    editedAt: instantSchema
       .optional()
       .describe(
         'When the user made the edit; defaults to now. For each field, the latest edit wins.',

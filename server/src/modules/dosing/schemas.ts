@@ -1,48 +1,31 @@
 import { z } from 'zod';
-
-export const tankSchema = z
-  .enum(['detergent', 'softener'])
-  .meta({ id: 'Tank' });
-export type Tank = z.infer<typeof tankSchema>;
-
-export const tankLevelSchema = z
-  .enum(['ok', 'low', 'empty'])
-  .meta({ id: 'TankLevel' });
-export type TankLevel = z.infer<typeof tankLevelSchema>;
-
-const brandIdSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);
-const millilitersSchema = z.int().min(1).max(1000);
+import {
+  identifierSchema,
+  tankLevelSchema,
+  tankSchema,
+} from '../status/schemas.ts';
 
 export const brandSchema = z
   .object({
-    id: brandIdSchema,
+    id: identifierSchema,
     name: z.string().min(1).max(60),
     tank: tankSchema,
-    mlPerLoadStd: millilitersSchema,
+    mlPerLoadStd: z.int().min(1).max(1_000),
   })
   .meta({ id: 'Brand' });
-export type Brand = z.infer<typeof brandSchema>;
 
-/** A null `brandId` is a product outside the brand catalog. */
-export const doseSchema = z
-  .object({ brandId: brandIdSchema.nullable(), mlPerLoad: millilitersSchema })
-  .meta({ id: 'Dose' });
-
-/** The payload of a `doseSettings` command. An omitted tank keeps its dose. */
-export const doseSettingsSchema = z
-  .strictObject({
-    detergent: doseSchema.optional(),
-    softener: doseSchema.optional(),
-  })
-  .meta({ id: 'DoseSettings' });
-export type DoseSettings = z.infer<typeof doseSettingsSchema>;
-
-export const reportedDoseSettingSchema = z
+export const doseSettingSchema = z
   .object({
     applianceId: z.uuid(),
     tank: tankSchema,
-    brandId: z.string().nullable(),
+    brandId: z
+      .string()
+      .nullable()
+      .describe('Null for a product outside the brand catalog'),
     mlPerLoad: z.int().nullable(),
     tankLevel: tankLevelSchema.nullable(),
   })
-  .meta({ id: 'ReportedDoseSetting' });
+  .meta({
+    id: 'DoseSetting',
+    description: 'As the appliance last reported it',
+  });

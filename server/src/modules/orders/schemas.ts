@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { REFUSAL_REASONS } from '../../gateways/retailerClient.ts';
-import { tankSchema } from '../dosing/schemas.ts';
-
-export const orderStatusSchema = z.enum(['pending', 'placed', 'failed']);
+import { instantSchema } from '../../schemas.ts';
+import { tankSchema } from '../status/schemas.ts';
 
 /** Only `unconfirmed` and `notConfigured` are not refusals by the retailer. */
-export const orderFailureReasonSchema = z
+const orderFailureReasonSchema = z
   .enum([...REFUSAL_REASONS, 'unconfirmed', 'notConfigured'])
   .meta({ id: 'OrderFailureReason' });
 export type OrderFailureReason = z.infer<typeof orderFailureReasonSchema>;
@@ -20,16 +19,19 @@ export const orderSchema = z
     productRef: z.string(),
     productName: z.string().nullable(),
     automatic: z.boolean(),
-    status: orderStatusSchema,
+    status: z.enum(['pending', 'placed', 'failed']),
     failureReason: orderFailureReasonSchema.nullable(),
     retailerOrderId: z.string().nullable(),
+    tankRefilled: z
+      .boolean()
+      .describe('Whether the level has returned to ok since this order'),
     active: z
       .boolean()
       .describe(
         'True while this order prevents a new one for its tank. POST /orders returns an active order, and retries it if it failed.',
       ),
-    createdAt: z.iso.datetime(),
-    placedAt: z.iso.datetime().nullable(),
+    createdAt: instantSchema,
+    placedAt: instantSchema.nullable(),
   })
   .meta({ id: 'Order' });
 export type Order = z.infer<typeof orderSchema>;
