@@ -1,7 +1,7 @@
 import { addDays, setHours, startOfDay } from 'date-fns';
 
 import type {
-  ForecastHour,
+  SourceHour,
   ForecastSource,
 } from '../../server/src/gateways/forecastSource.ts';
 
@@ -42,7 +42,7 @@ function selectDayPatterns(lat: number): DayPattern[] {
   return [fairDay, goodDay, indoorDay];
 }
 
-function createHours(dayStart: Date, pattern: DayPattern): ForecastHour[] {
+function createHours(dayStart: Date, pattern: DayPattern): SourceHour[] {
   return pattern.tempC.map((tempC, hour) => ({
     time: setHours(dayStart, hour).toISOString(),
     tempC,

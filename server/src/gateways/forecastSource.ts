@@ -6,7 +6,7 @@ export interface Coordinates {
   lon: number;
 }
 
-export interface ForecastHour {
+export interface SourceHour {
   /** ISO 8601 instant in UTC. */
   time: string;
   tempC: number | null;
@@ -17,7 +17,7 @@ export interface ForecastHour {
 export interface SourceForecast {
   /** IANA time zone of the location. */
   timeZone: string;
-  hours: ForecastHour[];
+  hours: SourceHour[];
 }
 
 export interface ForecastSource {

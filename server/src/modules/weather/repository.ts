@@ -1,7 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Forecasts } from '../../db/schema.generated.ts';
-import type { SourceForecast } from '../../gateways/forecastSource.ts';
+import type { ForecastHour } from './schemas.ts';
 
 /** A 0.1 degree cell, named by its center in tenths of a degree. */
 export interface Cell {
@@ -47,18 +47,18 @@ export async function claimFetch(
 export async function saveForecast(
   database: Database,
   cell: Cell,
-  { timeZone, hours }: SourceForecast,
-  times: { fetchedAt: Date; nextFetchAt: Date },
+  forecast: {
+    timeZone: string;
+    hours: ForecastHour[];
+    fetchedAt: Date;
+    nextFetchAt: Date;
+  },
 ): Promise<void> {
+  // The driver would send an array as a PostgreSQL array, not as JSON.
+  const hours = sql<ForecastHour[]>`${JSON.stringify(forecast.hours)}`;
   await database
     .updateTable('forecasts')
-    // The driver would send an array as a PostgreSQL array, not as JSON.
-    .set({
-      ...times,
-      timeZone,
-      hours: sql`${JSON.stringify(hours)}`,
-      isFetching: false,
-    })
+    .set({ ...forecast, hours, isFetching: false })
     .where(where => where.and(cell))
     .execute();
 }

@@ -23,6 +23,9 @@ export const weatherQuerySchema = z.object({
 const forecastHourSchema = z
   .object({
     time: z.iso.datetime(),
+    localTime: z
+      .string()
+      .describe('YYYY-MM-DDTHH:mm in the time zone of the cell'),
     tempC: z.number().nullable(),
     humidity: z.int().nullable().describe('Relative humidity in percent'),
     precipProb: z
@@ -46,4 +49,5 @@ export const forecastSchema = z
   .meta({ id: 'Forecast' });
 
 export type WeatherQuery = z.infer<typeof weatherQuerySchema>;
+export type ForecastHour = z.infer<typeof forecastHourSchema>;
 export type Forecast = z.infer<typeof forecastSchema>;

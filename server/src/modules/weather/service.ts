@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addHours, addSeconds } from 'date-fns';
+import { tz } from '@date-fns/tz';
+import { addHours, addSeconds, format } from 'date-fns';
 import type { ServerContext } from '../../context.ts';
 import { ApiError } from '../../errors.ts';
 import {
@@ -40,10 +41,17 @@ async function refreshCell(
     return;
   }
   try {
-    const forecast = await gateways.forecastSource.fetchForecast(
+    const { timeZone, hours } = await gateways.forecastSource.fetchForecast(
       getCellCenter(cell),
     );
-    await saveForecast(database, cell, forecast, {
+    await saveForecast(database, cell, {
+      timeZone,
+      hours: hours.map(hour => ({
+        ...hour,
+        localTime: format(hour.time, "yyyy-MM-dd'T'HH:mm", {
+          in: tz(timeZone),
+        }),
+      })),
       fetchedAt: now,
       nextFetchAt: addHours(now, FORECAST_LIFETIME_HOURS),
     });
