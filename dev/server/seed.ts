@@ -1,0 +1,76 @@
+import type { ServerContext } from '../../server/src/context.ts';
+import {
+  createDevice,
+  findDevice,
+} from '../../server/src/modules/device/repository.ts';
+import { importBundledLocations } from '../../server/src/modules/locations/bundledLocations.ts';
+import { hasCities } from '../../server/src/modules/locations/repository.ts';
+import { seedPurchaseSites } from '../fakes/purchaseSites.ts';
+import type { DevSettings } from '../scripts/devSettings.ts';
+import { createApplianceControl } from '../simulator/applianceControl.ts';
+import {
+  getSampleSerialNumber,
+  listSampleAppliances,
+} from '../simulator/sampleAppliances.ts';
+import { waitUntil } from '../simulator/waitUntil.ts';
+import {
+  authenticateUser,
+  registerAppliance,
+  shareAppliance,
+  type Login,
+} from './accountSetup.ts';
+import { TEST_LOGINS } from './testLogins.ts';
+
+const OWNER_MODEL_CODE = 'SW-DD900';
+const SIMULATOR_START_TIMEOUT_MS = 60_000;
+
+export async function seedReferenceData({
+  database,
+  catalog,
+  clock,
+}: ServerContext) {
+  for (const sample of listSampleAppliances(catalog)) {
+    if (!(await findDevice(database, sample))) {
+      await createDevice(database, sample, clock.now());
+    }
+  }
+  await seedPurchaseSites(database);
+  if (!(await hasCities(database))) {
+    await importBundledLocations(database);
+  }
+}
+
+/** Does nothing once an account exists, so it never undoes a developer's changes. */
+export async function seedAccounts(
+  { database }: ServerContext,
+  urls: DevSettings['localUrls'],
+) {
+  if (await database.selectFrom('users').select('id').executeTakeFirst())
+    return;
+
+  const control = createApplianceControl(
+    urls.simulator,
+    getSampleSerialNumber(OWNER_MODEL_CODE),
+  );
+  await waitUntil(() => control.getView().then(Boolean, () => false), {
+    timeoutMs: SIMULATOR_START_TIMEOUT_MS,
+    description: 'the simulator to start',
+  });
+  // The simulator's state file may have outlived an earlier database.
+  await control.setPower(true);
+  await control.setOnline(true);
+  await control.setStatus({
+    state: 'idle',
+    doorClosed: true,
+    remoteEnabled: true,
+  });
+
+  const signUp = (login: Login) => authenticateUser(urls.api, 'sign-up', login);
+  const owner = await signUp(TEST_LOGINS.owner);
+  const { id } = await registerAppliance(owner, control, {
+    nickname: 'Laundry room',
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+  await shareAppliance(owner, id, await signUp(TEST_LOGINS.sharedUser));
+  await signUp(TEST_LOGINS.emptyAccount);
+}

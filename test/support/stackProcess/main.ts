@@ -1,0 +1,32 @@
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+} from '../../../dev/scripts/databases.ts';
+import { buildControlApp } from './controlApp.ts';
+import { createTestDatabaseUrl, prepareTestDatabase } from './testDatabase.ts';
+import { logger } from './testEnvironment.ts';
+
+const databaseUrl = createTestDatabaseUrl();
+await createDatabaseIfMissing(databaseUrl);
+
+let isExiting = false;
+
+async function exitProcess(exitCode: number) {
+  if (isExiting) return;
+  isExiting = true;
+  // The forced drop ends the server's connections, which it would log as errors.
+  logger.level = 'silent';
+  await dropDatabase(databaseUrl).finally(() => process.exit(exitCode));
+}
+
+for (const eventName of ['disconnect', 'SIGINT', 'SIGTERM']) {
+  process.on(eventName, () => exitProcess(0));
+}
+process.on('uncaughtException', error => {
+  console.error(error);
+  void exitProcess(1);
+});
+
+await prepareTestDatabase(databaseUrl);
+const app = buildControlApp(databaseUrl);
+process.send?.(await app.listen({ host: '127.0.0.1', port: 0 }));
