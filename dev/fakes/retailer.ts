@@ -7,11 +7,18 @@ import {
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
-const BEHAVIORS = ['succeed', 'refuse', 'hang', 'acceptAndDrop'] as const;
+const BEHAVIORS = [
+  'succeed',
+  'refuse',
+  'hang',
+  'acceptAndDrop',
+  'outage',
+] as const;
 
 /**
- * `hang` never responds and stores nothing. `acceptAndDrop` stores a new order
- * and closes the connection; a repeated idempotency key then gets its response.
+ * `hang` never responds and `outage` responds 503; neither stores anything.
+ * `acceptAndDrop` stores a new order and closes the connection; a repeated
+ * idempotency key then gets its response.
  */
 export type RetailerBehavior = (typeof BEHAVIORS)[number];
 
@@ -79,6 +86,8 @@ export async function startFakeRetailer({
     const order = { ...body, idempotencyKey };
     requests.push(order);
     if (behavior === 'hang') return;
+    if (behavior === 'outage')
+      return sendJson(response, 503, { message: 'Unavailable' });
 
     const storedResponse = responsesByKey.get(idempotencyKey);
     const result = storedResponse ?? decideOrder(order);

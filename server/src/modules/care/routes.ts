@@ -27,7 +27,7 @@ function assertValidCleaningDate(
   );
   if (lastCleanedAt < EARLIEST_DATE || lastCleanedAt > latestDate) {
     throw new ApiError(
-      'invalidRequest',
+      'invalidCareDate',
       `lastCleanedAt is ${lastCleanedAt}; expected ${EARLIEST_DATE} to ${latestDate}`,
     );
   }
@@ -55,7 +55,11 @@ export const careRoutes: FastifyPluginAsyncZod = async app => {
   app.put(
     '/appliances/:id/care-reminders/:part',
     {
-      config: { access: 'member', feature: 'careNotice' },
+      config: {
+        access: 'member',
+        feature: 'careNotice',
+        errors: ['invalidCareDate'],
+      },
       schema: {
         operationId: 'updateCareReminder',
         summary:

@@ -34,7 +34,7 @@ export const orderRoutes: FastifyPluginAsyncZod = async app => {
           'ownerOnly',
           'unsupportedFeature',
           'tankNotLow',
-          'purchaseSettingMissing',
+          'purchaseSiteRequired',
         ],
       },
       schema: {

@@ -78,7 +78,7 @@ export async function requestManualOrder(
   const setting = await findPurchaseSetting(transaction, key);
   if (!setting?.isAutoReorderRetailer) {
     throw new ApiError(
-      'purchaseSettingMissing',
+      'purchaseSiteRequired',
       `The ${key.tank} purchase site is not the auto-reorder retailer`,
     );
   }

@@ -65,7 +65,7 @@ export async function savePurchaseSetting(
   }
   if (autoReorder && site.retailerAccountUrl === null) {
     throw new ApiError(
-      'autoReorderUnsupported',
+      'autoReorderUnavailable',
       `autoReorder requires the auto-reorder retailer; siteId is "${siteId}"`,
     );
   }

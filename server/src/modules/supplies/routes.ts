@@ -55,7 +55,7 @@ export const supplyRoutes: FastifyPluginAsyncZod = async app => {
       config: {
         access: 'owner',
         feature: 'ordering',
-        errors: ['unknownPurchaseSite', 'autoReorderUnsupported'],
+        errors: ['unknownPurchaseSite', 'autoReorderUnavailable'],
       },
       schema: {
         operationId: 'updatePurchaseSetting',
