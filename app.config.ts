@@ -1,4 +1,4 @@
 import { createAppConfig } from './config/createAppConfig';
-import { readReleaseUrls } from './config/readReleaseUrls';
+import { readReleaseSettings } from './config/readReleaseSettings';
 
-export default () => createAppConfig(readReleaseUrls(process.env));
+export default () => createAppConfig(readReleaseSettings(process.env));

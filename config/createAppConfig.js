@@ -6,14 +6,15 @@ const DARK_BRAND_COLOR = '#0B3563';
 
 /**
  * The Expo config that the release and the development project root share.
- * @param {{ apiUrl?: string, setupUrl: string, assetDirectory?: string }} options
- * `assetDirectory` is relative to the project root.
+ * @param {{ apiUrl?: string, setupUrl: string, assetDirectory?: string, googleServicesFile?: string }} options
+ * `assetDirectory` is relative to the project root. `googleServicesFile` enables Android push.
  * @returns {import('expo/config').ExpoConfig}
  */
 function createAppConfig({
   apiUrl,
   setupUrl,
   assetDirectory = './src/assets',
+  googleServicesFile,
 }) {
   const setupHost = new URL(setupUrl).hostname;
   return {
@@ -32,6 +33,7 @@ function createAppConfig({
       infoPlist: {
         NSLocalNetworkUsageDescription:
           'Spinwell talks to your washer directly to connect it to your Wi-Fi.',
+        NSLocationDefaultAccuracyReduced: true,
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: false,
           NSAllowsLocalNetworking: true,
@@ -43,6 +45,7 @@ function createAppConfig({
     },
     android: {
       package: APPLICATION_ID,
+      googleServicesFile,
       // A backup would copy the cached household data out of the phone.
       allowBackup: false,
       adaptiveIcon: {
@@ -85,7 +88,8 @@ function createAppConfig({
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
-      'expo-localization',
+      // The app is in English only, so its layout must not be mirrored.
+      ['expo-localization', { supportsRTL: false }],
       '@react-native-community/datetimepicker',
       [require.resolve('./withSetupCleartext'), { setupHost }],
     ],

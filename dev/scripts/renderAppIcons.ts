@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { launchBrowser } from '../../test/support/launchBrowser';
+import { launchChromium } from '../../test/support/browser/chromium';
 
 const ASSET_DIRECTORY = path.resolve(import.meta.dirname, '../../src/assets');
 const ICON_BACKGROUND = 'linear-gradient(#0B6BC4, #02478A)';
@@ -32,7 +32,7 @@ const IMAGES = [
   },
 ];
 
-const browser = await launchBrowser();
+const browser = await launchChromium();
 try {
   const page = await browser.newPage();
   for (const { name, source, sizePx, logoScale, background } of IMAGES) {

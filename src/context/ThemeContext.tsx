@@ -7,7 +7,7 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance as NativeAppearance, useColorScheme } from 'react-native';
 import { z } from 'zod';
 import { darkTheme, lightTheme, type Theme } from '../theme';
 import { fontAssets } from '../theme/fontAssets';
@@ -38,6 +38,14 @@ export function ThemeProvider({ children }: PropsWithChildren) {
       () => setAppearance('system'),
     );
   }, []);
+
+  // Native pickers, dialogs and the share sheet follow the in-app choice too.
+  useEffect(() => {
+    if (!appearance) return;
+    NativeAppearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    );
+  }, [appearance]);
 
   const value = useMemo<ThemeContextValue | null>(() => {
     if (!appearance) return null;

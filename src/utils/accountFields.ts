@@ -6,9 +6,7 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_NAME_LENGTH = 40;
 export const RESET_CODE_LENGTH = 8;
 
-function countCodePoints(text: string) {
-  return Array.from(text).length;
-}
+const EMAIL_FORMAT_MESSAGE = 'Enter an email address like you@example.com';
 
 export const emailField = z
   .string()
@@ -16,29 +14,28 @@ export const emailField = z
   .trim()
   .toLowerCase()
   .min(1, 'Enter your email address')
-  .max(MAX_EMAIL_LENGTH, 'That email address is too long')
-  .pipe(z.email('Enter an email address like you@example.com'));
+  .max(MAX_EMAIL_LENGTH, {
+    error: 'That email address is too long',
+    abort: true,
+  })
+  .regex(z.regexes.html5Email, EMAIL_FORMAT_MESSAGE)
+  // The HTML pattern accepts a domain without a dot, which is nearly always a typo.
+  .regex(/@.+\./, EMAIL_FORMAT_MESSAGE);
 
 export const displayNameField = z
   .string()
   .trim()
   .min(1, 'Enter your name')
-  .refine(
-    name => countCodePoints(name) <= MAX_NAME_LENGTH,
-    `Use ${MAX_NAME_LENGTH} characters or fewer`,
-  );
+  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
 
 const passwordField = z
   .string()
-  .refine(
-    password => countCodePoints(password) <= MAX_PASSWORD_LENGTH,
-    `Use ${MAX_PASSWORD_LENGTH} characters or fewer`,
-  );
+  .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer`);
 
 export const currentPasswordField = passwordField.min(1, 'Enter your password');
 
-export const newPasswordField = passwordField.refine(
-  password => countCodePoints(password) >= MIN_PASSWORD_LENGTH,
+export const newPasswordField = passwordField.min(
+  MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters`,
 );
 

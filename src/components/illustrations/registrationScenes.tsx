@@ -21,11 +21,10 @@ export function NetworkButtonScene() {
   const { artworkColors: palette } = useTheme();
   return (
     <>
-      <DrumAppliance transform="translate(44 35)" isEmpty />
-      <Path d="M129 49l30-27v58z" fill={palette.yellow} opacity={0.35} />
-      <Circle cx={176} cy={51} r={41} fill={palette.yellow} opacity={0.25} />
+      <DrumAppliance transform="translate(38 35)" isEmpty />
+      <Path d="M123 49l46-28v60z" fill={palette.yellow} opacity={0.35} />
       <Circle
-        cx={176}
+        cx={180}
         cy={51}
         r={31}
         fill={palette.yellow}
@@ -33,7 +32,7 @@ export function NetworkButtonScene() {
         strokeWidth={4}
       />
       <WifiSignal
-        transform="translate(176 61) scale(.9)"
+        transform="translate(180 61) scale(.9)"
         color={palette.navy}
       />
     </>

@@ -113,7 +113,7 @@ export function StatusBadge({
   );
 }
 
-/** Radius 30, centered on the origin; the hands show six o'clock. */
+/** Radius 30, centered on the origin. */
 export function Clock({ transform }: ShapeProps) {
   const { artworkColors: palette } = useTheme();
   return (
@@ -125,18 +125,12 @@ export function Clock({ transform }: ShapeProps) {
         strokeWidth={6}
       />
       <Path
-        d="M0-17V12"
+        d="M0-17V0l10 8"
         stroke={palette.navy}
         strokeWidth={3.5}
         {...ROUND_STROKE}
       />
-      <Path
-        d="M-19 0h3M16 0h3"
-        stroke={palette.slate}
-        strokeWidth={2.5}
-        {...ROUND_STROKE}
-      />
-      <Circle r={4} fill={palette.blue} />
+      <Circle r={3.5} fill={palette.blue} />
     </G>
   );
 }

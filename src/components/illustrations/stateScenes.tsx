@@ -1,11 +1,11 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
-import { DrumAppliance } from './appliances';
 import {
   Basket,
   Clock,
   Cloud,
   Person,
+  Phone,
   ROUND_STROKE,
   Shirt,
   Sparkle,
@@ -235,13 +235,17 @@ export function ErrorScene() {
   const { artworkColors: palette } = useTheme();
   return (
     <>
-      <Path
-        d="M44 160c0-6 60-7 76-3s-4 11-36 10-40-3-40-7z"
-        fill={palette.water}
-      />
-      <DrumAppliance transform="translate(66 40) rotate(-4)" />
+      <Phone transform="translate(82 24) scale(1.3)">
+        <Rect x={9} y={20} width={38} height={28} rx={6} fill={palette.blue} />
+        <Path
+          d="M11 60h34M11 71h26M11 82h16"
+          stroke={palette.slate}
+          strokeWidth={4}
+          {...ROUND_STROKE}
+        />
+      </Phone>
       <StatusBadge
-        transform="translate(172 52)"
+        transform="translate(158 122)"
         glyph="alert"
         color={palette.coral}
       />

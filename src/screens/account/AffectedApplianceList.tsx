@@ -1,6 +1,6 @@
 import { WasherIcon } from '../../components/illustrations';
 import { ListGroup, ListRow } from '../../components/ui';
-import type { AffectedAppliance } from './useDeletionImpact';
+import type { AffectedAppliance } from '../../queries/deletionImpact';
 
 function describeLostAccess(sharedUserNames: string[]) {
   if (sharedUserNames.length === 0) return 'Only you use this washer';

@@ -21,7 +21,7 @@ import {
 import { useDeleteAccount } from '../../queries/account';
 import { currentPasswordField } from '../../utils/accountFields';
 import { AffectedApplianceList } from './AffectedApplianceList';
-import { useDeletionImpact } from './useDeletionImpact';
+import { useDeletionImpact } from '../../queries/deletionImpact';
 
 const formSchema = z.object({ password: currentPasswordField });
 

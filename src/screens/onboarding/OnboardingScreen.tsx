@@ -15,10 +15,10 @@ import {
   useReduceMotion,
 } from '../../components/ui';
 import { useTheme } from '../../context/ThemeContext';
+import { markOnboardingSeen } from '../../services/onboardingStore';
 import { radii, spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { OnboardingPage, type PageContent } from './OnboardingPage';
-import { markOnboardingComplete } from './useOnboarding';
 
 const PAGES: PageContent[] = [
   {
@@ -59,7 +59,8 @@ export function OnboardingScreen({
   }
 
   function finishOnboarding() {
-    markOnboardingComplete();
+    // A failed write only repeats the introduction at the next launch.
+    markOnboardingSeen().catch(() => {});
     navigation.replace('SignIn');
   }
 

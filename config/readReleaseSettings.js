@@ -12,10 +12,11 @@ const environmentSchema = z.object({
       error: 'must be the http or https URL of an appliance in set-up mode',
     })
     .default('http://192.168.4.1'),
+  SPINWELL_GOOGLE_SERVICES_FILE: z.string().min(1).optional(),
 });
 
 /** @param {Record<string, string | undefined>} environment */
-function readReleaseUrls(environment) {
+function readReleaseSettings(environment) {
   const { data, error } = environmentSchema.safeParse(environment);
   if (error) {
     const problems = error.issues.map(
@@ -23,7 +24,11 @@ function readReleaseUrls(environment) {
     );
     throw new Error(`Invalid release configuration: ${problems.join('; ')}`);
   }
-  return { apiUrl: data.SPINWELL_API_URL, setupUrl: data.SPINWELL_SETUP_URL };
+  return {
+    apiUrl: data.SPINWELL_API_URL,
+    setupUrl: data.SPINWELL_SETUP_URL,
+    googleServicesFile: data.SPINWELL_GOOGLE_SERVICES_FILE,
+  };
 }
 
-module.exports = { readReleaseUrls };
+module.exports = { readReleaseSettings };

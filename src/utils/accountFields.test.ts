@@ -1,0 +1,64 @@
+import {
+  displayNameField,
+  emailField,
+  newPasswordField,
+  resetCodeField,
+} from './accountFields';
+
+describe('emailField', () => {
+  it.each([' Sam@Example.COM\n', 'ｓａｍ＠ｅｘａｍｐｌｅ．ｃｏｍ'])(
+    'normalizes %p',
+    email => {
+      expect(emailField.parse(email)).toBe('sam@example.com');
+    },
+  );
+
+  it.each(['sam', 'sam@example', 'sam @example.com'])(
+    'rejects %p with an example',
+    email => {
+      expect(emailField.safeParse(email).error?.issues[0]?.message).toContain(
+        'you@example.com',
+      );
+    },
+  );
+});
+
+describe('newPasswordField', () => {
+  it('preserves leading and trailing spaces', () => {
+    expect(newPasswordField.parse(' secret ')).toBe(' secret ');
+  });
+
+  it.each([
+    [7, false],
+    [8, true],
+    [128, true],
+    [129, false],
+  ])('validates a length of %d as %p', (length, expected) => {
+    expect(newPasswordField.safeParse('x'.repeat(length)).success).toBe(
+      expected,
+    );
+  });
+});
+
+describe('displayNameField', () => {
+  it('rejects a name of whitespace only', () => {
+    expect(displayNameField.safeParse('  ').success).toBe(false);
+  });
+
+  it('counts a surrogate pair as one character', () => {
+    expect(displayNameField.safeParse('🧺'.repeat(40)).success).toBe(true);
+  });
+});
+
+describe('resetCodeField', () => {
+  it.each(['1234 5678', '1234-5678\n', '１２３４５６７８'])(
+    'normalizes %p',
+    code => {
+      expect(resetCodeField.parse(code)).toBe('12345678');
+    },
+  );
+
+  it('rejects an incomplete code', () => {
+    expect(resetCodeField.safeParse('1234').success).toBe(false);
+  });
+});

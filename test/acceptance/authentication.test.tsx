@@ -1,0 +1,151 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getSignInStatus, submitForm } from '../support/accountForms';
+import { renderApp } from '../support/renderApp';
+import { getStack } from '../support/stack/getStack';
+import { waitUntil } from '../support/waitUntil';
+
+const NEW_PASSWORD = 'a new password';
+
+describe('sign-in', () => {
+  it('accepts an email with different case and surrounding spaces', async () => {
+    const { owner } = await (await getStack()).createHousehold();
+    const app = await renderApp();
+
+    await submitForm('Sign in', {
+      Email: ` ${owner.email.toUpperCase()} `,
+      Password: owner.password,
+    });
+
+    await waitFor(() => expect(app.getRouteName()).toBe('Home'));
+  });
+
+  it('shows field errors without sending a request', async () => {
+    const app = await renderApp();
+
+    await submitForm('Sign in', { Email: 'sam@example' });
+
+    expect(
+      await screen.findByText('Enter an email address like you@example.com'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Enter your password')).toBeOnTheScreen();
+    expect(app.requests).toEqual([]);
+  });
+
+  it('keeps the input after rejected credentials', async () => {
+    const user = await (await getStack()).createUser();
+    await renderApp();
+
+    await submitForm('Sign in', {
+      Email: user.email,
+      Password: 'incorrect password',
+    });
+
+    expect(
+      await screen.findByText('That email and password don’t match.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(user.email);
+  });
+
+  it('names a missing connection as the cause', async () => {
+    const app = await renderApp();
+    app.setNetworkConnected(false);
+
+    await submitForm('Sign in', {
+      Email: 'sam@example.com',
+      Password: NEW_PASSWORD,
+    });
+
+    expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+  });
+
+  it('reveals the password on request', async () => {
+    await renderApp();
+    expect(await screen.findByLabelText('Password')).toHaveProp(
+      'secureTextEntry',
+      true,
+    );
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
+
+    await waitFor(() =>
+      expect(screen.getByLabelText('Password')).toHaveProp(
+        'secureTextEntry',
+        false,
+      ),
+    );
+  });
+});
+
+describe('sign-up', () => {
+  async function submitSignUp(email: string) {
+    const app = await renderApp();
+    fireEvent.press(
+      await screen.findByRole('button', { name: 'Create an account' }),
+    );
+    await submitForm('Create account', {
+      Name: 'Sam',
+      Email: email,
+      Password: NEW_PASSWORD,
+    });
+    return app;
+  }
+
+  it('creates the account and opens appliance registration', async () => {
+    const app = await submitSignUp('sam@example.com');
+
+    await waitFor(() => expect(app.getRouteName()).toBe('RegisterAppliance'));
+    expect(await getSignInStatus('sam@example.com', NEW_PASSWORD)).toBe(200);
+  });
+
+  it('reports an email that already has an account', async () => {
+    const user = await (await getStack()).createUser();
+
+    await submitSignUp(user.email);
+
+    expect(await screen.findByText(/already exists/)).toBeOnTheScreen();
+  });
+});
+
+describe('password reset', () => {
+  async function requestResetCode() {
+    const stack = await getStack();
+    const { owner } = await stack.createHousehold();
+    const app = await renderApp();
+    await submitForm('Forgot password?', { Email: owner.email });
+    await submitForm('Send code', {});
+    await waitUntil(async () => (await stack.listMail()).length > 0);
+    const [mail] = await stack.listMail();
+    const [code] = mail!.text.match(/\d{8}/)!;
+    return { app, owner, code };
+  }
+
+  it('sets the password with the emailed code and signs in', async () => {
+    const { app, owner, code } = await requestResetCode();
+
+    await submitForm('Set new password', {
+      Code: code,
+      'New password': NEW_PASSWORD,
+    });
+
+    await waitFor(() => expect(app.getRouteName()).toBe('Home'));
+    expect(await getSignInStatus(owner.email, NEW_PASSWORD)).toBe(200);
+  });
+
+  it('keeps the new password after an incorrect code', async () => {
+    const { code } = await requestResetCode();
+    const incorrectCode = code.replace(/^\d/, digit =>
+      digit === '0' ? '1' : '0',
+    );
+
+    await submitForm('Set new password', {
+      Code: incorrectCode,
+      'New password': NEW_PASSWORD,
+    });
+
+    expect(await screen.findByText(/wrong or has expired/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue(
+      NEW_PASSWORD,
+    );
+  });
+});

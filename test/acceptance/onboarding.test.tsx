@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { renderApp } from '../support/renderApp';
+
+describe('onboarding', () => {
+  it('opens Sign-in from its last page', async () => {
+    await renderApp({ isFirstLaunch: true });
+
+    fireEvent.scroll(await screen.findByLabelText('Introduction'), {
+      nativeEvent: { contentOffset: { x: 2 * Dimensions.get('window').width } },
+    });
+    fireEvent.press(await screen.findByRole('button', { name: 'Get started' }));
+
+    expect(
+      await screen.findByRole('button', { name: 'Sign in' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not appear again after Skip and a restart', async () => {
+    const app = await renderApp({ isFirstLaunch: true });
+    fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    await app.restart();
+
+    expect(app.getRouteName()).toBe('SignIn');
+  });
+});
