@@ -47,7 +47,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'dev/*.js'],
+    files: ['*.js', '{config,dev}/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

@@ -24,7 +24,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'unit',
       preset: 'jest-expo/ios',
-      testMatch: ['<rootDir>/{src,plugins}/**/*.test.{ts,tsx}'],
+      testMatch: ['<rootDir>/{src,config}/**/*.test.{ts,tsx}'],
     },
     createAcceptanceProject('ios'),
     createAcceptanceProject('android'),

@@ -1,4 +1,8 @@
-export const ERROR_MESSAGES = {
+import type { ErrorCode as ServerErrorCode } from './generated';
+
+export type ErrorCode = ServerErrorCode | 'noConnection' | 'unknown';
+
+export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   noConnection: 'No connection. Check your internet and try again.',
   unknown: 'Something went wrong. Please try again.',
 
@@ -57,13 +61,8 @@ export const ERROR_MESSAGES = {
   autoReorderUnsupported: 'This shop doesn’t offer automatic reordering.',
   purchaseSettingMissing: 'Choose a purchase site first.',
   tankNotLow: 'This tank doesn’t need a refill yet.',
-  orderExists: 'A refill for this tank has already been ordered.',
-  retailerUnavailable:
-    'The shop can’t take orders right now. Please try again later.',
 
   locationNotFound: 'We couldn’t find that place. Try a nearby city.',
   forecastUnavailable:
     'The forecast is unavailable right now. Please try again later.',
 };
-
-export type ErrorCode = keyof typeof ERROR_MESSAGES;

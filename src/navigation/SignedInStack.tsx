@@ -1,7 +1,6 @@
 import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
 
-import { ServerSync } from '../queries/ServerSync';
 import { AboutScreen } from '../screens/account/AboutScreen';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
@@ -31,6 +30,7 @@ import { WeatherLocationScreen } from '../screens/weather/WeatherLocationScreen'
 import { NotificationListener } from '../screens/notifications/NotificationListener';
 import { ApplianceRouteGuard } from './ApplianceRouteGuard';
 import { MainTabs } from './MainTabs';
+import { ServerSync } from './ServerSync';
 import { Stack, useStackOptions } from './Stack';
 
 export function SignedInStack() {

@@ -29,13 +29,18 @@ const selectedIdQueryOptions = queryOptions<string>({
   queryFn: skipToken,
 });
 
+export function storeSelectedId(
+  queryClient: QueryClient,
+  applianceId: string,
+): void {
+  queryClient.setQueryData(selectedIdQueryOptions.queryKey, applianceId);
+}
+
 export function useAppliances() {
   return useQuery(appliancesQueryOptions);
 }
 
-export function useOptionalAppliance(
-  applianceId: string,
-): Appliance | undefined {
+function useOptionalAppliance(applianceId: string): Appliance | undefined {
   return useQuery({
     ...appliancesQueryOptions,
     select: appliances => appliances.find(({ id }) => id === applianceId),
@@ -59,9 +64,7 @@ export function useSelectedAppliance() {
   const { data: selectedId } = useQuery(selectedIdQueryOptions);
 
   const selectAppliance = useCallback(
-    (applianceId: string) => {
-      queryClient.setQueryData(selectedIdQueryOptions.queryKey, applianceId);
-    },
+    (applianceId: string) => storeSelectedId(queryClient, applianceId),
     [queryClient],
   );
 
@@ -70,7 +73,7 @@ export function useSelectedAppliance() {
   return { appliance, selectAppliance };
 }
 
-/** Adds a registered or joined appliance to the list and selects it. */
+/** Adds a registered appliance to the list and selects it. */
 export function addAppliance(
   queryClient: QueryClient,
   appliance: Appliance,
@@ -82,7 +85,7 @@ export function addAppliance(
       appliance,
     ],
   );
-  queryClient.setQueryData(selectedIdQueryOptions.queryKey, appliance.id);
+  storeSelectedId(queryClient, appliance.id);
 }
 
 export function removeAppliance(

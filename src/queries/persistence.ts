@@ -5,11 +5,13 @@ import type {
   Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
 import { isPendingCareEdit } from './careEdits';
 
 export const QUERY_CACHE_KEY = 'spinwell.queryCache';
+
+/** Increment this when a release cannot read the data that an earlier release cached. */
+const CACHE_FORMAT_VERSION = 1;
 
 /** Stores each query as its last success: an error is not valid in a later launch. */
 function serializeCache(client: PersistedClient): string {
@@ -47,8 +49,8 @@ export function createPersistOptions(
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister,
-    // The cache of another account or app version is discarded on restore.
-    buster: `${Constants.expoConfig?.version}:${userId}`,
+    // The cache of another account or format version is discarded on restore.
+    buster: `${CACHE_FORMAT_VERSION}:${userId}`,
     maxAge: Infinity,
     dehydrateOptions: {
       // The default omits a query whose refetch failed, which is every query while offline.

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, request as sendRequest } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export type RecordedRequest = { method: string; path: string };
+export type RecordedRequest = { method: string; path: string; body: string };
 
 /** `refuse` resets every connection; `hang` accepts requests and never replies. */
 export type ProxyMode = 'forward' | 'refuse' | 'hang';
@@ -18,7 +18,9 @@ export async function startApiProxy(apiUrl: string) {
   const server = createServer((request, response) => {
     const { method = 'GET', url: path = '/', headers } = request;
     if (mode === 'refuse') return response.destroy();
-    requests.push({ method, path });
+    const recordedRequest = { method, path, body: '' };
+    requests.push(recordedRequest);
+    request.on('data', chunk => (recordedRequest.body += chunk));
     if (mode === 'hang') return;
 
     const upstream = sendRequest(

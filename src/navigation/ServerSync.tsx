@@ -1,0 +1,13 @@
+import { useToast } from '../components/ui';
+import { useApplianceListSync } from '../queries/useApplianceListSync';
+import { useEventStream } from '../queries/useEventStream';
+
+/** A component of its own, so that a change of connection does not re-render the navigator. */
+export function ServerSync() {
+  const showToast = useToast();
+  useEventStream();
+  useApplianceListSync(({ nickname }) =>
+    showToast(`${nickname} is no longer in your account`, 'primary'),
+  );
+  return null;
+}

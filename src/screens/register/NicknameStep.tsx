@@ -1,0 +1,132 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getCalendars } from 'expo-localization';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { getErrorCode } from '../../api/errors';
+import type { Model, Pairing } from '../../api/generated';
+import {
+  Banner,
+  Button,
+  Chip,
+  ChipGroup,
+  ConfirmSheet,
+  ErrorBanner,
+  FormTextField,
+} from '../../components/ui';
+import { useModels } from '../../queries/models';
+import { useRegisterAppliance } from '../../queries/pairing';
+import { NICKNAME_HINT, nicknameFormSchema } from '../../utils/nickname';
+import { StepHeading } from './StepHeading';
+import { type StepPosition, StepScreen } from './StepScreen';
+import { useStepBack } from './useStepBack';
+
+const SUGGESTED_NICKNAMES = ['Laundry room', 'Kitchen', 'Bathroom', 'Basement'];
+
+type Props = {
+  position: StepPosition;
+  pairing: Pairing;
+  chosenModel: Model;
+  onRegistered: () => void;
+  onRestart: () => void;
+};
+
+export function NicknameStep({
+  position,
+  pairing,
+  chosenModel,
+  onRegistered,
+  onRestart,
+}: Props) {
+  const registration = useRegisterAppliance();
+  const pairedModel = useModels().data?.find(
+    ({ modelCode }) => modelCode === pairing.modelCode,
+  );
+  const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(nicknameFormSchema),
+    defaultValues: { nickname: '' },
+  });
+  const currentNickname = useWatch({ control, name: 'nickname' });
+
+  const confirmRestart = () => setIsConfirmingRestart(true);
+  useStepBack(confirmRestart);
+
+  const submitForm = handleSubmit(({ nickname }) => {
+    const timeZone = getCalendars()[0].timeZone ?? 'UTC';
+    registration.mutate(
+      { pairingId: pairing.id, nickname, timeZone },
+      { onSuccess: onRegistered },
+    );
+  });
+  const isPairingInvalid = [
+    'pairingNotConnected',
+    'otherHousehold',
+    'notFound',
+  ].includes(getErrorCode(registration.error));
+
+  return (
+    <StepScreen
+      position={position}
+      onBack={confirmRestart}
+      footer={
+        <>
+          <ErrorBanner error={registration.error} />
+          {isPairingInvalid ? (
+            <Button label="Connect again" onPress={onRestart} />
+          ) : (
+            <Button
+              label="Finish"
+              loading={registration.isPending}
+              onPress={submitForm}
+            />
+          )}
+        </>
+      }
+    >
+      <StepHeading
+        illustration="done"
+        title="Connected. Now name it"
+        message="Your household sees this name in the app and in notices."
+      />
+      {pairing.modelCode !== chosenModel.modelCode && (
+        <Banner
+          title={`This is the ${pairedModel?.name ?? pairing.modelCode}`}
+          message={`You chose the ${chosenModel.name}. We’ll use the model that the washer reports.`}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="nickname"
+        label="Nickname"
+        hint={NICKNAME_HINT}
+        autoComplete="off"
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <ChipGroup>
+        {SUGGESTED_NICKNAMES.map(nickname => (
+          <Chip
+            key={nickname}
+            role="button"
+            label={nickname}
+            selected={nickname === currentNickname}
+            onPress={() =>
+              setValue('nickname', nickname, { shouldValidate: true })
+            }
+          />
+        ))}
+      </ChipGroup>
+      <ConfirmSheet
+        visible={isConfirmingRestart}
+        title="Go back without finishing?"
+        message="The washer isn’t yours in Spinwell until you tap Finish. You’d have to connect it again."
+        confirmLabel="Go back"
+        cancelLabel="Stay"
+        destructive
+        onConfirm={onRestart}
+        onCancel={() => setIsConfirmingRestart(false)}
+      />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { Linking, Platform } from 'react-native';
+
+import { Button, Note } from '../../components/ui';
+import { InstructionList } from '../../components/InstructionList';
+import { StepHeading } from './StepHeading';
+import { type StepPosition, StepScreen } from './StepScreen';
+
+type Props = {
+  position: StepPosition;
+  isSubmitting: boolean;
+  errorBanner: ReactNode;
+  onConnect: () => void;
+  onBack: () => void;
+};
+
+export function SetupNetworkStep({
+  position,
+  isSubmitting,
+  errorBanner,
+  onConnect,
+  onBack,
+}: Props) {
+  const isAndroid = Platform.OS === 'android';
+
+  return (
+    <StepScreen
+      position={position}
+      onBack={onBack}
+      footer={
+        <>
+          {errorBanner}
+          <Button
+            label="Connect washer"
+            loading={isSubmitting}
+            onPress={onConnect}
+          />
+        </>
+      }
+    >
+      <StepHeading
+        illustration="wifi"
+        title="Join the washer’s Wi-Fi"
+        message="For a moment, your phone talks to the washer directly."
+      />
+      <InstructionList
+        instructions={[
+          'Open your phone’s Wi-Fi settings.',
+          'Join the network whose name starts with “Spinwell”. It has no internet, and that’s fine.',
+          'Come back here and tap Connect washer.',
+        ]}
+      />
+      {/* iOS has no public link to its Wi-Fi settings. */}
+      {isAndroid && (
+        <Button
+          label="Open Wi-Fi settings"
+          variant="secondary"
+          icon="wifi-outline"
+          onPress={() => Linking.sendIntent('android.settings.WIFI_SETTINGS')}
+        />
+      )}
+      <Note>
+        {isAndroid
+          ? 'Turn off mobile data for this step, and choose to stay connected if your phone asks.'
+          : 'If your phone asks to find devices on your local network, choose Allow.'}
+      </Note>
+    </StepScreen>
+  );
+}

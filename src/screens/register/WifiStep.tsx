@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button, FormTextField, Note } from '../../components/ui';
+import type { WifiCredentials } from '../../services/applianceProvisioner';
+import { StepHeading } from './StepHeading';
+import { type StepPosition, StepScreen } from './StepScreen';
+import { wifiCredentialsSchema } from './wifiCredentials';
+
+type Props = {
+  position: StepPosition;
+  initialCredentials: WifiCredentials;
+  isSubmitting: boolean;
+  errorBanner: ReactNode;
+  onSubmit: (credentials: WifiCredentials) => void;
+  onBack: () => void;
+};
+
+export function WifiStep({
+  position,
+  initialCredentials,
+  isSubmitting,
+  errorBanner,
+  onSubmit,
+  onBack,
+}: Props) {
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(wifiCredentialsSchema),
+    defaultValues: initialCredentials,
+  });
+  const submitForm = handleSubmit(onSubmit);
+
+  return (
+    <StepScreen
+      position={position}
+      onBack={onBack}
+      footer={
+        <>
+          {errorBanner}
+          <Button
+            label="Continue"
+            loading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <StepHeading
+        illustration="networkButton"
+        title="Press the network button"
+        message="Hold it on the washer’s panel until the Wi-Fi light blinks, then enter your home Wi-Fi."
+      />
+      <FormTextField
+        control={control}
+        name="ssid"
+        label="Wi-Fi name"
+        icon="wifi-outline"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label="Wi-Fi password"
+        icon="lock-closed-outline"
+        hint="Leave it empty if your network has no password."
+        isPassword
+        autoComplete="off"
+        returnKeyType="go"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Note icon="shield-checkmark-outline">
+        Your password goes straight to the washer. Spinwell never receives or
+        stores it.
+      </Note>
+    </StepScreen>
+  );
+}

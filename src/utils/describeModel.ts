@@ -1,0 +1,5 @@
+import type { Model } from '../api/generated';
+
+export function describeModel({ modelCode, capacityKg }: Model): string {
+  return `${modelCode} · ${capacityKg} kg`;
+}
