@@ -1,0 +1,69 @@
+import type { Course } from '../../api/generated';
+import { CommandFeedback } from '../../components/CommandFeedback';
+import { AppText, Banner, Button, Sheet } from '../../components/ui';
+import type { CourseDownload } from './useCourseDownload';
+
+interface Props {
+  course: Course;
+  download: CourseDownload;
+  onClose: () => void;
+}
+
+function getBlockedReason(download: CourseDownload): string {
+  if (download.isLocked) return 'Unlock downloads first.';
+  if (download.isTransferring)
+    return 'Wait for the current download to finish.';
+  return download.isApplianceOffline
+    ? 'Your washer is offline.'
+    : 'No connection';
+}
+
+export function DownloadSheet({ course, download, onClose }: Props) {
+  const { command, slotCourseName, canDownload } = download;
+
+  function closeSheet() {
+    if (command.isPending) return;
+    command.reset();
+    onClose();
+  }
+
+  async function confirmDownload() {
+    if (await download.startDownload(course)) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={`Download ${course.name}?`}
+      onClose={closeSheet}
+      footer={
+        <>
+          <Button
+            label={slotCourseName ? `Replace ${slotCourseName}` : 'Download'}
+            loading={command.isPending}
+            disabled={!canDownload}
+            onPress={confirmDownload}
+          />
+          <Button
+            label="Cancel"
+            variant="text"
+            disabled={command.isPending}
+            onPress={closeSheet}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">{course.description}</AppText>
+      {slotCourseName && (
+        <Banner
+          icon="swap-horizontal"
+          message={`This replaces ${slotCourseName} on your washer. You can download it again at any time.`}
+        />
+      )}
+      {!canDownload && !command.isPending && (
+        <Banner tone="warning" message={getBlockedReason(download)} />
+      )}
+      <CommandFeedback command={command} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Banner,
+  Card,
+  OfflineBanner,
+  ProgressBar,
+} from '../../components/ui';
+import { spacing } from '../../theme';
+import { getCourseName } from '../../utils/courseLabels';
+import { UnlockCard } from './UnlockCard';
+import type { CourseDownload } from './useCourseDownload';
+
+interface Props {
+  download: CourseDownload;
+  /** Hides the failure of any other course's transfer. */
+  courseId?: string;
+}
+
+/** Whatever blocks a download, and the progress or failure of the latest transfer. */
+export function DownloadStatus({ download, courseId }: Props) {
+  const { transfer, slotCourseName, command } = download;
+  const courseName = getCourseName(download.transferCourse);
+  const progressPercent = transfer?.progressPercent ?? 0;
+  const hasFailed =
+    transfer?.state === 'failed' &&
+    !command.isPending &&
+    (!courseId || courseId === transfer.courseId);
+
+  return (
+    <>
+      <OfflineBanner message="Downloading a course needs a connection." />
+      {download.isApplianceOffline && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          title="Your washer is offline"
+          message="Check its power and your Wi-Fi. Downloads need it online."
+        />
+      )}
+      {download.isLocked && <UnlockCard />}
+      {download.isTransferring && (
+        <Card>
+          <View style={styles.heading}>
+            <AppText variant="cardTitle" style={styles.title}>
+              Downloading {courseName}
+            </AppText>
+            <AppText variant="bodyStrong" color="primary" tabular>
+              {progressPercent}%
+            </AppText>
+          </View>
+          <ProgressBar
+            label={`Downloading ${courseName}`}
+            progress={progressPercent / 100}
+          />
+          <AppText variant="secondary">
+            Leave the washer on. You can close this screen.
+          </AppText>
+        </Card>
+      )}
+      {hasFailed && (
+        <Banner
+          tone="danger"
+          title={`${courseName} didn’t download`}
+          message={`${slotCourseName ? `${slotCourseName} is still on your washer.` : 'Nothing changed on your washer.'} Check its Wi-Fi, then try again.`}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});
