@@ -11,17 +11,15 @@ jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 const NOW = new Date('2027-01-11T10:00');
 
 function setCalendar(overrides = {}) {
-  jest
-    .mocked(getCalendars)
-    .mockReturnValue([
-      {
-        calendar: null,
-        firstWeekday: null,
-        timeZone: 'Europe/London',
-        uses24hourClock: true,
-        ...overrides,
-      },
-    ]);
+  jest.mocked(getCalendars).mockReturnValue([
+    {
+      calendar: null,
+      firstWeekday: null,
+      timeZone: 'Europe/London',
+      uses24hourClock: true,
+      ...overrides,
+    },
+  ]);
 }
 
 beforeEach(() => setCalendar());

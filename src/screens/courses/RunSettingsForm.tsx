@@ -28,7 +28,10 @@ import { hasFeature } from '../../utils/hasFeature';
 import { FinishTimeSheet } from '../reservation/FinishTimeSheet';
 import { LabelWarning } from './LabelWarning';
 import { RunOptionFields } from './RunOptionFields';
-import { createRunOptionsSchema, resolveRunOptions } from './runOptions';
+import {
+  createRunOptionsSchema,
+  resolveRunOptions,
+} from '../../utils/runOptions';
 import { RunSummary } from './RunSummary';
 import { StartObstacleBanner } from './StartObstacleBanner';
 

@@ -4,7 +4,7 @@ import type {
   RunOptions,
 } from '../../api/generated';
 import { findCourse } from '../../utils/courseLabels';
-import { resolveRunOptions } from './runOptions';
+import { resolveRunOptions } from '../../utils/runOptions';
 
 export type UsedCourse = { course: Course; options: RunOptions; count: number };
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { Course, RunOptions } from '../../api/generated';
+import type { Course, RunOptions } from '../api/generated';
 
-export type OptionRange<Value> = { values: Value[]; default: Value };
+type OptionRange<Value> = { values: Value[]; default: Value };
 
 function selectAllowedValue<Value>(
   range: OptionRange<Value> | undefined,

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import type { Appliance, ApplianceStatus } from '../../api/generated';
+import { CommandFeedback } from '../../components/CommandFeedback';
+import { Button, ConfirmSheet } from '../../components/ui';
+import { useCommand } from '../../queries/commands';
+import { getPhaseActivity } from '../../utils/courseLabels';
+import { hasFeature } from '../../utils/hasFeature';
+import type { CardAction } from './ActionCard';
+import { MainActionCard, type OfflineCause } from './MainActionCard';
+
+type Props = {
+  appliance: Appliance;
+  status: ApplianceStatus;
+  offlineCause: OfflineCause | null;
+};
+
+const PAUSE = { type: 'pause', label: 'Pause', icon: 'pause' } as const;
+const RESUME = { type: 'resume', label: 'Resume', icon: 'play' } as const;
+
+function describeRun(
+  { state, phase, predictedFinishAt }: ApplianceStatus,
+  hasRunControl: boolean,
+) {
+  if (state === 'paused') {
+    return {
+      title: 'Paused',
+      message: hasRunControl
+        ? 'It picks up where it left off'
+        : 'Resume it at the washer’s panel',
+    };
+  }
+  return {
+    title: getPhaseActivity(phase),
+    message: predictedFinishAt
+      ? 'Finish predicted from past washes'
+      : 'We’ll tell you when it’s done',
+  };
+}
+
+export function RunActions({ appliance, status, offlineCause }: Props) {
+  const command = useCommand(appliance.id);
+  const [isConfirmingStop, setIsConfirmingStop] = useState(false);
+  const hasRunControl = hasFeature(appliance, 'runControl');
+  const { type, label, icon } = status.state === 'paused' ? RESUME : PAUSE;
+  const action: CardAction = {
+    label,
+    icon,
+    loading:
+      command.pendingType === 'pause' || command.pendingType === 'resume',
+    disabled: command.isPending,
+    onPress: () => void command.send({ type }),
+  };
+
+  async function stopRun() {
+    if (await command.send({ type: 'stop' })) setIsConfirmingStop(false);
+  }
+
+  return (
+    <>
+      <MainActionCard
+        offlineCause={offlineCause}
+        {...describeRun(status, hasRunControl)}
+        action={hasRunControl ? action : undefined}
+      />
+      {!isConfirmingStop && <CommandFeedback command={command} />}
+      {hasRunControl && (
+        <Button
+          label="Stop"
+          icon="stop-circle-outline"
+          variant="secondary"
+          compact
+          disabled={offlineCause !== null || command.isPending}
+          onPress={() => {
+            command.reset();
+            setIsConfirmingStop(true);
+          }}
+        />
+      )}
+      <ConfirmSheet
+        visible={isConfirmingStop}
+        title="Stop this wash?"
+        message="It can’t be resumed, and the laundry may be left wet and soapy."
+        confirmLabel="Stop wash"
+        cancelLabel="Keep washing"
+        destructive
+        loading={command.isPending}
+        onConfirm={() => void stopRun()}
+        onCancel={() => setIsConfirmingStop(false)}
+      >
+        <CommandFeedback command={command} />
+      </ConfirmSheet>
+    </>
+  );
+}

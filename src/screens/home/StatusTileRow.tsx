@@ -1,0 +1,67 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, Icon } from '../../components/ui';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, spacing } from '../../theme';
+import type { StatusTile } from './statusTiles';
+
+const MIN_TILE_WIDTH = 84;
+
+export function StatusTileRow({ tiles }: { tiles: StatusTile[] }) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const tileStyle = {
+    flexBasis: MIN_TILE_WIDTH * fontScale,
+    backgroundColor: colors.headerTile,
+    borderColor: colors.headerTileBorder,
+  };
+
+  return (
+    <View style={styles.row}>
+      {tiles.map(({ label, value, needsAttention }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, tileStyle]}
+        >
+          <View style={styles.value}>
+            {needsAttention && (
+              <Icon name="alert-circle" size={16} color="headerOffline" />
+            )}
+            <AppText
+              variant="cardTitle"
+              color="onHeader"
+              align="center"
+              style={styles.valueText}
+            >
+              {value}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="onHeader" align="center">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: 10,
+    paddingHorizontal: spacing.xxs,
+    borderWidth: 1,
+    borderRadius: radii.tile,
+  },
+  value: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  valueText: { flexShrink: 1 },
+});
