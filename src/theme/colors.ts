@@ -24,7 +24,7 @@ export const lightColors = {
   header: '#0358A8',
   headerEnd: '#02478A',
   onHeader: '#FFFFFF',
-  onHeaderSecondary: '#DCEAF9',
+  onHeaderSecondary: '#E6F0FB',
   headerTile: '#FFFFFF1F',
   headerTileBorder: '#FFFFFF33',
   headerTrack: '#FFFFFF30',

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
     borderRadius: radii.card,
+    overflow: 'hidden',
   },
   avatar: {
     width: 52,
