@@ -6,6 +6,7 @@ import type { Page } from 'playwright-core';
 
 import type { Stack, TestUser } from '../stack/stackClient';
 import { createRequestControl } from './requestControl';
+import { BLANK_PAGE_PATH } from './webApp';
 
 // Set by dev/index.ts in the page.
 declare const spinwellNavigation: NavigationContainerRef<ParamListBase>;
@@ -45,7 +46,7 @@ export function createAppDriver(page: Page, stack: Stack, appUrl: string) {
 
     /** Starts the app with empty storage, signed in when `user` is given. */
     async open(options: OpenOptions = {}) {
-      await page.goto(`${appUrl}/metadata.json`);
+      await page.goto(appUrl + BLANK_PAGE_PATH);
       await page.evaluate(entries => {
         localStorage.clear();
         Object.assign(localStorage, entries);
