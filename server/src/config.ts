@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+const commaListSchema = z
+  .string()
+  .default('')
+  .transform(text =>
+    text
+      .split(',')
+      .map(item => item.trim())
+      .filter(Boolean),
+  );
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: portSchema.default(3000),
+  LOG_LEVEL: z
+    .enum(['fatal', 'error', 'warn', 'info', 'debug', 'silent'])
+    .default('info'),
+  CORS_ORIGINS: commaListSchema,
+  TRUSTED_PROXIES: commaListSchema,
+  PUSH_RELAY_URL: httpUrlSchema.optional(),
+  PUSH_RELAY_TOKEN: z.string().optional(),
+  PUSH_IOS_TOPIC: z.string().optional(),
+  RETAILER_URL: httpUrlSchema.optional(),
+  RETAILER_API_KEY: z.string().optional(),
+  FORECAST_URL: httpUrlSchema.optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().optional(),
+});
+
+export type Config = ReturnType<typeof loadConfig>;
+
+/** Validates the environment. A variable that is set to the empty string counts as unset. */
+export function loadConfig(environment: Record<string, string | undefined>) {
+  const setVariables = Object.entries(environment).filter(([, value]) => value);
+  const result = environmentSchema.safeParse(Object.fromEntries(setVariables));
+  if (!result.success) {
+    throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  }
+  const values = result.data;
+  return {
+    database: { url: values.DATABASE_URL, poolSize: values.DATABASE_POOL_SIZE },
+    host: values.HOST,
+    port: values.PORT,
+    logLevel: values.LOG_LEVEL,
+    corsOrigins: values.CORS_ORIGINS,
+    trustedProxies: values.TRUSTED_PROXIES,
+    pushRelay: {
+      url: values.PUSH_RELAY_URL,
+      accessToken: values.PUSH_RELAY_TOKEN,
+      iosTopic: values.PUSH_IOS_TOPIC,
+    },
+    retailer: { url: values.RETAILER_URL, apiKey: values.RETAILER_API_KEY },
+    forecast: { url: values.FORECAST_URL },
+    mail: { url: values.SMTP_URL, from: values.MAIL_FROM },
+  };
+}

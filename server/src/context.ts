@@ -1,0 +1,36 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { Database } from './db/database.ts';
+import type { ForecastSource } from './gateways/forecastSource.ts';
+import type { Mailer } from './gateways/mailer.ts';
+import type { PushSender } from './gateways/pushSender.ts';
+import type { RetailerClient } from './gateways/retailerClient.ts';
+import type { JobQueue } from './jobs/jobQueue.ts';
+import type { Catalog } from './modules/catalog/catalog.ts';
+import type { EventBus } from './modules/events/eventBus.ts';
+
+export interface Gateways {
+  pushSender: PushSender;
+  retailerClient: RetailerClient;
+  forecastSource: ForecastSource;
+  mailer: Mailer;
+}
+
+export interface ServerContext {
+  database: Database;
+  /** The pool under `database`, for the hot queries that run as prepared statements. */
+  pool: Pool;
+  clock: Clock;
+  gateways: Gateways;
+  catalog: Catalog;
+  jobQueue: JobQueue;
+  eventBus: EventBus;
+  logger: Logger;
+}
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    context: ServerContext;
+  }
+}

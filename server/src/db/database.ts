@@ -1,0 +1,34 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Config } from '../config.ts';
+import type { DB } from './schema.generated.ts';
+
+/** A connection pool or a transaction: repositories accept either. */
+export type Database = Kysely<DB>;
+
+const CONNECTION_TIMEOUT_MS = 3_000;
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// A calendar date stays `YYYY-MM-DD`; the default parser would apply the process's time zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createPool({ url, poolSize }: Config['database']): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // A dropped connection rejects its query and leaves the pool. Without these
+  // listeners, its 'error' event would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,126 @@
+import { CompiledQuery } from 'kysely';
+import type { Pool } from 'pg';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Database } from '../db/database.ts';
+import { Scheduler, type PeriodicTask } from './scheduler.ts';
+
+export interface Queue {
+  name: string;
+  retryLimit: number;
+  /** The first delay; it doubles with each retry. */
+  retryDelaySeconds: number;
+}
+
+/** Throwing schedules a retry. A crash can run a job again, so handlers must be idempotent. */
+export type JobHandler<Data> = (
+  data: Data,
+  attempt: { isLastAttempt: boolean },
+) => Promise<void>;
+
+const POLL_INTERVAL_MS = 500;
+const BATCH_SIZE = 50;
+/** A job that a crashed instance held is retried after this time plus one maintenance interval. */
+const JOB_TIMEOUT_SECONDS = 45;
+const MAINTENANCE_INTERVAL_SECONDS = 15;
+
+/** Background work: durable jobs in pg-boss, and periodic tasks. */
+export class JobQueue {
+  readonly #boss: PgBoss;
+  readonly #scheduler: Scheduler;
+  readonly #logger: Logger;
+  readonly #queues: Queue[] = [];
+
+  constructor(pool: Pool, logger: Logger) {
+    this.#logger = logger;
+    this.#scheduler = new Scheduler(logger);
+    this.#boss = new PgBoss({
+      db: { executeSql: (text, values) => pool.query(text, values) },
+      schedule: false,
+      maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
+    });
+    this.#boss.on('error', err =>
+      logger.error({ err }, 'Job maintenance failed'),
+    );
+  }
+
+  /** The job becomes visible when `transaction` commits. */
+  async enqueue(
+    transaction: Database,
+    queue: Queue,
+    data: object,
+  ): Promise<void> {
+    await this.#boss.send(queue.name, data, {
+      retryLimit: queue.retryLimit,
+      retryDelay: queue.retryDelaySeconds,
+      retryBackoff: true,
+      expireInSeconds: JOB_TIMEOUT_SECONDS,
+      db: {
+        executeSql: (text, values) =>
+          transaction.executeQuery(CompiledQuery.raw(text, values)),
+      },
+    });
+  }
+
+  addWorker<Data>(queue: Queue, handler: JobHandler<Data>): void {
+    this.#queues.push(queue);
+    this.addPeriodicTask({
+      name: queue.name,
+      intervalMs: POLL_INTERVAL_MS,
+      run: () => this.#drain(queue, handler),
+    });
+  }
+
+  addPeriodicTask(task: PeriodicTask): void {
+    this.#scheduler.add(task);
+  }
+
+  /** Creates pg-boss's schema and the queues of all workers. */
+  async prepare(): Promise<void> {
+    await this.#boss.start();
+    for (const queue of this.#queues) {
+      await this.#boss.createQueue(queue.name);
+    }
+  }
+
+  start(): void {
+    this.#scheduler.start();
+  }
+
+  /** Runs every periodic task and worker once, in the order of registration. */
+  runPeriodicTasks(): Promise<void> {
+    return this.#scheduler.runAll();
+  }
+
+  async stop(): Promise<void> {
+    await this.#scheduler.stop();
+    await this.#boss.stop({ graceful: false });
+  }
+
+  // `PgBoss.work` gives a whole batch one outcome, and leaves a failed completion unhandled.
+  async #drain<Data>(queue: Queue, handler: JobHandler<Data>): Promise<void> {
+    let jobs;
+    do {
+      jobs = await this.#boss.fetch<Data>(queue.name, {
+        batchSize: BATCH_SIZE,
+        includeMetadata: true,
+      });
+      await Promise.all(jobs.map(job => this.#runJob(job, handler)));
+    } while (jobs.length === BATCH_SIZE);
+  }
+
+  async #runJob<Data>(
+    job: PgBoss.JobWithMetadata<Data>,
+    handler: JobHandler<Data>,
+  ): Promise<void> {
+    try {
+      await handler(job.data, {
+        isLastAttempt: job.retryCount >= job.retryLimit,
+      });
+      await this.#boss.complete(job.name, job.id);
+    } catch (err) {
+      this.#logger.warn({ err, queue: job.name, jobId: job.id }, 'Job failed');
+      await this.#boss.fail(job.name, job.id);
+    }
+  }
+}

@@ -1,0 +1,26 @@
+import type { FastifyRequest } from 'fastify';
+import { pino, type DestinationStream, type Logger } from 'pino';
+import type { Config } from './config.ts';
+
+/**
+ * Serializers list the fields that may be logged. URLs, headers and the `detail`
+ * of a database error are omitted, because they can hold credentials or user input.
+ */
+export function createLogger(
+  level: Config['logLevel'],
+  destination?: DestinationStream,
+): Logger {
+  const serializers = {
+    req: (request: FastifyRequest) => ({
+      method: request.method,
+      route: request.routeOptions.url,
+    }),
+    err: (error: Error & { code?: string }) => ({
+      type: error.name,
+      code: error.code,
+      message: error.message,
+      stack: error.stack,
+    }),
+  };
+  return pino({ level, serializers }, destination);
+}

@@ -1,0 +1,171 @@
+import type { WebSocket } from '@fastify/websocket';
+import { subMilliseconds } from 'date-fns';
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { ServerContext } from '../../context.ts';
+import { createDeviceMessage } from '../commands/messages.ts';
+import { listPendingCommands } from '../commands/repository.ts';
+import type { BusMessage } from '../events/messages.ts';
+import { DeviceConnection } from './connection.ts';
+import {
+  markDisconnected,
+  markSilentDisconnected,
+  refreshPresences,
+  type Presence,
+} from './presence.ts';
+import { SILENCE_TIMEOUT_MS } from './protocol.ts';
+import type { Device } from './repository.ts';
+
+/** The share of the pool that devices may hold, so that a reconnect storm cannot starve the API. */
+const DEVICE_POOL_SHARE = 0.8;
+const PRESENCE_BATCH_SIZE = 500;
+
+function listPresences(connections: DeviceConnection[]): Presence[] {
+  return connections.flatMap(({ applianceId, id, lastSeenAt }) =>
+    applianceId ? { applianceId, connectionId: id, lastSeenAt } : [],
+  );
+}
+
+/** The device connections of this instance, by serial number. */
+export class DeviceHub {
+  readonly limitTask: LimitFunction;
+  readonly #context: ServerContext;
+  readonly #connections = new Map<string, DeviceConnection>();
+
+  constructor(context: ServerContext) {
+    this.#context = context;
+    this.limitTask = pLimit(
+      Math.floor(context.pool.options.max * DEVICE_POOL_SHARE),
+    );
+    context.eventBus.on('message', message => this.#handleBusMessage(message));
+    context.eventBus.on('reconnected', () =>
+      this.#runInBackground(this.#recoverLostMessages()),
+    );
+  }
+
+  get connectionCount(): number {
+    return this.#connections.size;
+  }
+
+  accept(socket: WebSocket, device: Device): void {
+    const { serialNumber } = device;
+    const connection = new DeviceConnection(
+      this.#context,
+      socket,
+      device,
+      this.limitTask,
+    );
+    this.#connections.get(serialNumber)?.close('replaced');
+    this.#connections.set(serialNumber, connection);
+    socket.once('close', () => {
+      if (this.#connections.get(serialNumber) === connection) {
+        this.#connections.delete(serialNumber);
+        this.#runInBackground(this.#markOffline([connection]));
+      }
+    });
+  }
+
+  /** Stores heartbeats in batches, and takes silent appliances offline on every instance. */
+  async updatePresence(): Promise<void> {
+    const { database, clock } = this.#context;
+    const cutoff = subMilliseconds(clock.now(), SILENCE_TIMEOUT_MS);
+    const connections = [...this.#connections.values()];
+    for (const connection of connections) {
+      if (connection.lastSeenAt <= cutoff) {
+        connection.close('silent');
+      }
+    }
+    while (connections.length > 0) {
+      await this.#refreshBatch(connections.splice(0, PRESENCE_BATCH_SIZE));
+    }
+    this.#publishStatusChanges(await markSilentDisconnected(database, cutoff));
+  }
+
+  async close(): Promise<void> {
+    const connections = [...this.#connections.values()];
+    this.#connections.clear();
+    connections.forEach(connection => connection.close('shutdown'));
+    await this.#markOffline(connections).catch((err: unknown) =>
+      this.#logFailure(err),
+    );
+  }
+
+  async #refreshBatch(connections: DeviceConnection[]): Promise<void> {
+    const registered = connections.filter(connection => connection.applianceId);
+    const currentIds = new Set<string | undefined>(
+      await refreshPresences(this.#context.database, listPresences(registered)),
+    );
+    for (const connection of registered) {
+      if (!currentIds.has(connection.applianceId)) {
+        connection.close('registrationChanged');
+      }
+    }
+  }
+
+  async #markOffline(connections: DeviceConnection[]): Promise<void> {
+    await Promise.all(
+      connections.map(connection => connection.waitUntilIdle()),
+    );
+    const presences = listPresences(connections);
+    if (presences.length > 0) {
+      this.#publishStatusChanges(
+        await this.limitTask(() =>
+          markDisconnected(this.#context.database, presences),
+        ),
+      );
+    }
+  }
+
+  #handleBusMessage(message: BusMessage): void {
+    const connection =
+      'serialNumber' in message && this.#connections.get(message.serialNumber);
+    if (!connection) {
+      return;
+    }
+    if (
+      message.type === 'commandIssued' &&
+      message.applianceId === connection.applianceId
+    ) {
+      connection.deliverCommand(message.command);
+    } else if (message.type === 'registrationChanged') {
+      connection.close('registrationChanged');
+    } else if (
+      message.type === 'deviceConnected' &&
+      message.connectionId !== connection.id
+    ) {
+      connection.close('replaced');
+    }
+  }
+
+  async #recoverLostMessages(): Promise<void> {
+    const registered = new Map<string, DeviceConnection>();
+    for (const connection of this.#connections.values()) {
+      if (connection.applianceId) {
+        registered.set(connection.applianceId, connection);
+      } else {
+        connection.close('registrationChanged');
+      }
+    }
+    for (const command of await listPendingCommands(this.#context.database, [
+      ...registered.keys(),
+    ])) {
+      registered
+        .get(command.applianceId)
+        ?.deliverCommand(createDeviceMessage(command));
+    }
+  }
+
+  #publishStatusChanges(applianceIds: string[]): void {
+    for (const applianceId of applianceIds) {
+      this.#context.eventBus.publish({ type: 'statusChanged', applianceId });
+    }
+  }
+
+  #runInBackground(task: Promise<void>): void {
+    task.catch((err: unknown) => this.#logFailure(err));
+  }
+
+  /** The silence timeout and the command timeout repair whatever a failed task left undone. */
+  #logFailure(err: unknown): void {
+    this.#context.logger.error({ err }, 'Device connection task failed');
+  }
+}

@@ -1,0 +1,47 @@
+import type { FastifyPluginAsync } from 'fastify';
+import { serverEventSchema } from './schemas.ts';
+import type { StreamHub } from './streamHub.ts';
+
+const HEARTBEAT_INTERVAL_MS = 25_000;
+
+export const eventRoutes: FastifyPluginAsync<{ streamHub: StreamHub }> = async (
+  app,
+  { streamHub },
+) => {
+  app.context.jobQueue.addPeriodicTask({
+    name: 'sendStreamHeartbeats',
+    intervalMs: HEARTBEAT_INTERVAL_MS,
+    run: async () => streamHub.sendHeartbeats(),
+  });
+
+  app.get(
+    '/events',
+    {
+      config: { access: 'user', errors: ['streamLimitReached'] },
+      exposeHeadRoute: false,
+      schema: {
+        operationId: 'streamEvents',
+        summary: "Stream events for all of the user's appliances",
+        tags: ['events'],
+        response: {
+          200: {
+            description:
+              'Unnamed server-sent events, each with one ServerEvent as its data',
+            content: { 'text/event-stream': { schema: serverEventSchema } },
+          },
+        },
+      },
+    },
+    async (request, reply) => {
+      const { body } = streamHub.open(request.session);
+      return reply
+        .headers({
+          'content-type': 'text/event-stream',
+          'cache-control': 'no-store',
+          // Stops nginx from buffering the stream.
+          'x-accel-buffering': 'no',
+        })
+        .send(body);
+    },
+  );
+};

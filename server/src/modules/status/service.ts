@@ -1,0 +1,76 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ServerContext } from '../../context.ts';
+import type { Report } from '../device/reportSchema.ts';
+import { detectTransitions } from './detectTransitions.ts';
+import { buildNextRecord, type TimedReport } from './nextRecord.ts';
+import type { Snapshot, StatusRecord } from './record.ts';
+import { storeReportWithEffects } from './reportTransaction.ts';
+import { updateStatusIfUnchanged } from './repository.ts';
+
+function resolveReportTime(report: Report, now: Date): TimedReport {
+  const takenAtMs =
+    report.takenAt === null ? Infinity : Date.parse(report.takenAt);
+  return { ...report, takenAt: new Date(Math.min(takenAtMs, now.getTime())) };
+}
+
+function hasSideEffects(
+  previous: StatusRecord,
+  next: StatusRecord,
+  report: TimedReport,
+): boolean {
+  return (
+    next.lastKnownState !== previous.lastKnownState ||
+    next.tracking.runId !== previous.tracking.runId ||
+    next.tracking.endedRunId !== previous.tracking.endedRunId ||
+    next.tracking.lastCommandId !== previous.tracking.lastCommandId ||
+    detectTransitions(previous, report).length > 0
+  );
+}
+
+function hasVisibleChange(previous: Snapshot, next: Snapshot): boolean {
+  return (
+    next.remainingMin !== previous.remainingMin ||
+    !isDeepStrictEqual({ ...previous, updatedAt: next.updatedAt }, next)
+  );
+}
+
+/**
+ * Commits a report and returns the stored record, which the caller passes as `previous` next
+ * time. `previous` only saves a read: if it is stale, the report takes the locking path.
+ */
+export async function ingestReport(
+  context: ServerContext,
+  previous: StatusRecord,
+  untimedReport: Report,
+): Promise<StatusRecord> {
+  const { database, pool, clock, eventBus } = context;
+  const applianceId = untimedReport.registrationId;
+  if (untimedReport.sequence <= previous.sequence) {
+    return previous;
+  }
+  const now = clock.now();
+  const report = resolveReportTime(untimedReport, now);
+  const next = buildNextRecord(previous, report);
+
+  const isStored =
+    !hasSideEffects(previous, next, report) &&
+    (await updateStatusIfUnchanged(
+      pool,
+      applianceId,
+      previous.sequence,
+      next,
+      now,
+    ));
+  const stored = isStored
+    ? next
+    : await database
+        .transaction()
+        .execute(transaction =>
+          storeReportWithEffects(context, transaction, report),
+        );
+
+  if (!isStored || hasVisibleChange(previous.snapshot, stored.snapshot)) {
+    eventBus.publish({ type: 'statusChanged', applianceId });
+  }
+  return stored;
+}
