@@ -1,0 +1,98 @@
+import {
+  type Mutation,
+  type MutationState,
+  type QueryClient,
+  matchMutation,
+  useMutation,
+  useMutationState,
+} from '@tanstack/react-query';
+
+import { getErrorCode } from '../api/errors';
+import {
+  type CarePart,
+  type CareReminder,
+  updateCareReminder,
+} from '../api/generated';
+import { careRemindersQueryOptions } from './careReminders';
+
+export type CareChange = { lastCleanedAt: string } | { intervalDays: number };
+
+interface CareEdit {
+  applianceId: string;
+  part: CarePart;
+  change: CareChange;
+  editedAt: string;
+}
+
+export type CareEditState = MutationState<CareReminder[], unknown, CareEdit>;
+
+const MUTATION_KEY = ['careEdit'];
+const RETRY_DELAY_MS = 5000;
+const TRANSIENT_ERROR_CODES = [
+  'noConnection',
+  'serviceUnavailable',
+  'internalError',
+  'rateLimited',
+];
+
+/**
+ * Care edits are the only mutations that wait for a connection and are persisted.
+ * A restored mutation has no functions of its own, so it takes them from these defaults.
+ */
+export function registerCareEditDefaults(queryClient: QueryClient): void {
+  queryClient.setMutationDefaults<CareReminder[], unknown, CareEdit>(
+    MUTATION_KEY,
+    {
+      networkMode: 'online',
+      // One scope sends the edits in the order in which they were made.
+      scope: { id: 'careEdits' },
+      gcTime: Infinity,
+      retry: (_failureCount, error) =>
+        TRANSIENT_ERROR_CODES.includes(getErrorCode(error)),
+      retryDelay: RETRY_DELAY_MS,
+      async mutationFn({ applianceId, part, change, editedAt }) {
+        const path = { id: applianceId, part };
+        return (
+          await updateCareReminder({ path, body: { ...change, editedAt } })
+        ).data;
+      },
+      async onSuccess(reminders, { applianceId }) {
+        const { queryKey } = careRemindersQueryOptions(applianceId);
+        // A request that started before the edit was stored would overwrite the result.
+        await queryClient.cancelQueries({ queryKey });
+        queryClient.setQueryData(queryKey, reminders);
+      },
+    },
+  );
+}
+
+export function isPendingCareEdit(mutation: Mutation): boolean {
+  return matchMutation(
+    { mutationKey: MUTATION_KEY, status: 'pending' },
+    mutation,
+  );
+}
+
+/** `resumePausedMutations` would skip an edit that was in flight when the app ended. */
+export function resumeCareEdits(queryClient: QueryClient): Promise<unknown> {
+  const mutations = queryClient
+    .getMutationCache()
+    .getAll()
+    .filter(isPendingCareEdit);
+  return Promise.allSettled(mutations.map(mutation => mutation.continue()));
+}
+
+/** This phone's edits for all appliances, oldest first. */
+export function useCareEditStates(): CareEditState[] {
+  return useMutationState<CareEditState>({
+    filters: { mutationKey: MUTATION_KEY },
+  });
+}
+
+export function useEditCareReminder(applianceId: string, part: CarePart) {
+  const { mutate } = useMutation<CareReminder[], unknown, CareEdit>({
+    mutationKey: MUTATION_KEY,
+  });
+  return (change: CareChange) =>
+    mutate({ applianceId, part, change, editedAt: new Date().toISOString() });
+}

@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '../../api/errors';
+import {
+  Banner,
+  Button,
+  ListGroup,
+  ListRow,
+  Note,
+  useToast,
+} from '../../components/ui';
+import { useIsConnected } from '../../context/connection';
+import { useEditCareReminder } from '../../queries/careEdits';
+import { spacing } from '../../theme';
+import { formatDayCount } from './careDates';
+import { CARE_PARTS } from './careParts';
+import { CareSummary } from './CareSummary';
+import { CleaningStepsSheet } from './CleaningStepsSheet';
+import { IntervalSheet } from './IntervalSheet';
+import type { CareReminderView } from './useCareReminders';
+
+interface Props {
+  reminder: CareReminderView;
+  today: string;
+}
+
+export function CareCard({ reminder, today }: Props) {
+  const { applianceId, part, lastCleanedAt, intervalDays, editError } =
+    reminder;
+  const { name } = CARE_PARTS[part];
+  const editReminder = useEditCareReminder(applianceId, part);
+  const isConnected = useIsConnected();
+  const showToast = useToast();
+  const [openSheet, setOpenSheet] = useState<'interval' | 'steps' | null>(null);
+  const [undoDate, setUndoDate] = useState<string | null>(null);
+  const canUndo = undoDate !== null && lastCleanedAt === today;
+
+  function markCleaned() {
+    setUndoDate(lastCleanedAt);
+    editReminder({ lastCleanedAt: today });
+    showToast(`${name} marked cleaned`);
+  }
+
+  function undoCleaning(previousDate: string) {
+    setUndoDate(null);
+    editReminder({ lastCleanedAt: previousDate });
+  }
+
+  function saveInterval(dayCount: number) {
+    setOpenSheet(null);
+    if (dayCount !== intervalDays) editReminder({ intervalDays: dayCount });
+  }
+
+  return (
+    <>
+      <ListGroup role="group" aria-label={name}>
+        <View style={styles.top}>
+          <CareSummary reminder={reminder} today={today} />
+          <View style={styles.actions}>
+            {canUndo ? (
+              <Button
+                compact
+                variant="secondary"
+                icon="arrow-undo-outline"
+                label="Undo"
+                onPress={() => undoCleaning(undoDate)}
+              />
+            ) : (
+              <Button
+                compact
+                variant={reminder.daysUntilDue <= 0 ? 'primary' : 'secondary'}
+                icon="checkmark"
+                label="Mark cleaned"
+                onPress={markCleaned}
+              />
+            )}
+            {reminder.hasUnsentEdit && !isConnected && (
+              <Note icon="cloud-upload-outline">
+                Saved on this phone. Waiting to sync.
+              </Note>
+            )}
+            {editError !== null && (
+              <Banner
+                tone="danger"
+                title="Your last change wasn’t saved"
+                message={getErrorMessage(editError)}
+              />
+            )}
+          </View>
+        </View>
+        <ListRow
+          title="Remind every"
+          value={formatDayCount(intervalDays)}
+          onPress={() => setOpenSheet('interval')}
+        />
+        <ListRow
+          title="How to clean it"
+          onPress={() => setOpenSheet('steps')}
+        />
+      </ListGroup>
+      {openSheet === 'interval' && (
+        <IntervalSheet
+          reminder={reminder}
+          today={today}
+          onSave={saveInterval}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'steps' && (
+        <CleaningStepsSheet part={part} onClose={() => setOpenSheet(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingBottom: spacing.card },
+  actions: { gap: spacing.md },
+});

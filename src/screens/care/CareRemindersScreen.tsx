@@ -1,0 +1,36 @@
+import { Note, OfflineBanner, QueryView, Screen } from '../../components/ui';
+import { useAppliance } from '../../queries/appliances';
+import type { RootStackScreenProps } from '../../types/navigation';
+import { formatTimeZone, getPhoneZoneLabel } from '../../utils/formatTime';
+import { CareCard } from './CareCard';
+import { useCareReminders } from './useCareReminders';
+
+export function CareRemindersScreen({
+  route,
+}: RootStackScreenProps<'CareReminders'>) {
+  const appliance = useAppliance(route.params.applianceId);
+  const { timeZone } = appliance;
+  const remindersQuery = useCareReminders(appliance);
+
+  return (
+    <Screen title="Care Reminders" onRefresh={remindersQuery.refetch}>
+      <QueryView query={remindersQuery}>
+        {reminders => (
+          <>
+            <OfflineBanner message="You can still make changes. They’ll sync when you’re back online." />
+            {reminders.map(reminder => (
+              <CareCard
+                key={reminder.part}
+                reminder={reminder}
+                today={remindersQuery.today}
+              />
+            ))}
+            {getPhoneZoneLabel(timeZone) && (
+              <Note>{`Dates follow your washer, which is on ${formatTimeZone(timeZone)} time.`}</Note>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

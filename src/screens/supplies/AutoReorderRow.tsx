@@ -1,0 +1,75 @@
+import { useState } from 'react';
+
+import { getErrorMessage } from '../../api/errors';
+import type { PurchaseSetting } from '../../api/generated';
+import { ToggleRow, useToast } from '../../components/ui';
+import { useIsConnected } from '../../context/connection';
+import { useUpdatePurchaseSetting } from '../../queries/purchaseSettings';
+import { PurchaseConfirmSheet } from './PurchaseConfirmSheet';
+
+interface Props {
+  setting: PurchaseSetting;
+  isTankEmpty: boolean;
+}
+
+export function AutoReorderRow({ setting, isTankEmpty }: Props) {
+  const { applianceId, tank, siteId, siteName, productRef } = setting;
+  const updateSetting = useUpdatePurchaseSetting(applianceId, tank);
+  const isConnected = useIsConnected();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function toggleAutoReorder(autoReorder: boolean) {
+    if (autoReorder) {
+      updateSetting.reset();
+      setIsConfirming(true);
+      return;
+    }
+    updateSetting.mutate(
+      { siteId, productRef, autoReorder },
+      {
+        onError: error =>
+          showToast(
+            `Automatic reorder is still on. ${getErrorMessage(error)}`,
+            'danger',
+          ),
+      },
+    );
+  }
+
+  function enableAutoReorder() {
+    updateSetting.mutate(
+      { siteId, productRef, autoReorder: true },
+      { onSuccess: () => setIsConfirming(false) },
+    );
+  }
+
+  const terms = `Each time the ${tank} runs out, we’ll place one order and let you know. ${siteName} charges its price on that day.`;
+  return (
+    <>
+      <ToggleRow
+        title="Reorder automatically"
+        subtitle="One order when the tank is empty"
+        value={setting.autoReorder}
+        disabled={!isConnected || updateSetting.isPending}
+        onValueChange={toggleAutoReorder}
+      />
+      {isConfirming && (
+        <PurchaseConfirmSheet
+          title="Reorder automatically?"
+          message={
+            isTankEmpty
+              ? `${terms} The tank is already empty, so turning this on won’t order now.`
+              : terms
+          }
+          confirmLabel="Turn on"
+          purchase={setting}
+          retailerAccountUrl={setting.retailerAccountUrl}
+          mutation={updateSetting}
+          onConfirm={enableAutoReorder}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

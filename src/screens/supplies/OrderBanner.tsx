@@ -1,0 +1,41 @@
+import type { Order } from '../../api/generated';
+import { Banner, useAnnouncement } from '../../components/ui';
+import { formatDay } from '../../utils/formatTime';
+import { ORDER_FAILURES } from './orderLabels';
+
+interface Props {
+  order: Order;
+  isOwner: boolean;
+}
+
+export function OrderBanner({ order, isOwner }: Props) {
+  const { siteName, placedAt, failureReason } = order;
+  useAnnouncement(placedAt && `Order placed with ${siteName}`);
+
+  if (failureReason) {
+    const { cause, advice } = ORDER_FAILURES[failureReason];
+    return (
+      <Banner
+        tone="danger"
+        title={`Order failed: ${cause}`}
+        message={isOwner ? advice : 'We’ve told the washer’s owner.'}
+      />
+    );
+  }
+  if (placedAt) {
+    return (
+      <Banner
+        tone="success"
+        title={`Ordered ${formatDay(placedAt)}`}
+        message={`${siteName} has the order. No more will be placed until the tank is refilled.`}
+      />
+    );
+  }
+  return (
+    <Banner
+      icon="time-outline"
+      title="Placing the order"
+      message={`Waiting for ${siteName} to confirm. You can leave this screen.`}
+    />
+  );
+}

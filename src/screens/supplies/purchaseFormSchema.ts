@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const purchaseFormSchema = z.object({
+  siteId: z.string().min(1),
+  productRef: z
+    .string()
+    .trim()
+    .min(1, 'Enter the product code.')
+    .max(100, 'A product code has at most 100 characters.')
+    .refine(
+      text => !/^https?:\/\//i.test(text),
+      'Enter only the product code, not the page’s address.',
+    ),
+});
+
+export type PurchaseFormValues = z.infer<typeof purchaseFormSchema>;
