@@ -22,7 +22,7 @@ export type Theme = Options['theme'][number];
 export type Size = Options['size'][number];
 
 /** A list option may be repeated, or hold values separated by commas. */
-export function parseOptions(args: string[]): Options {
+function parseOptions(args: string[]): Options {
   const listOption = { type: 'string', multiple: true } as const;
   const { values } = parseArgs({
     args,
@@ -42,4 +42,14 @@ export function parseOptions(args: string[]): Options {
   const result = optionsSchema.safeParse(Object.fromEntries(entries));
   if (!result.success) throw new Error(z.prettifyError(result.error));
   return result.data;
+}
+
+/** Calls `run` with the command line's options, and turns its failure into exit code 1. */
+export async function runWithOptions(run: (options: Options) => Promise<void>) {
+  try {
+    await run(parseOptions(process.argv.slice(2)));
+  } catch (error) {
+    console.error((error as Error).message);
+    process.exitCode = 1;
+  }
 }

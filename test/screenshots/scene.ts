@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { BrowserSession } from '../support/browser/browserSession';
+import type { Options } from './options';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 
@@ -18,36 +19,34 @@ export type Scenes = Record<
 
 export type Scene = { area: string; name: string; setUp: Scenes[string] };
 
-export function listAreas(): string[] {
-  const fileNames = readdirSync(SCENE_DIRECTORY);
-  return fileNames
-    .filter(name => name.endsWith('.ts'))
-    .map(name => path.parse(name).name);
-}
-
-export function loadScenes(area: string): Scene[] {
+function loadScenes(area: string): Scene[] {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the path is computed
-  const module: { scenes: Scenes } = require(path.join(SCENE_DIRECTORY, area));
-  return Object.entries(module.scenes).map(([name, setUp]) => ({
-    area,
-    name,
-    setUp,
-  }));
+  const { scenes }: { scenes: Scenes } = require(
+    path.join(SCENE_DIRECTORY, area),
+  );
+  return Object.entries(scenes).map(([name, setUp]) => ({ area, name, setUp }));
 }
 
-/** Calls `inspectState` for each captured step, and for the final state. */
-export async function runScene(
-  scene: Scene,
-  { stack, app, page, pageErrors }: BrowserSession,
-  inspectState: (stateName: string) => Promise<void>,
-): Promise<void> {
-  async function captureState(stateName: string) {
-    await app.waitUntilSettled();
-    if (pageErrors[0]) throw pageErrors[0];
-    await inspectState(stateName);
+export function selectScenes(options: Options): Scene[] {
+  const knownAreas = readdirSync(SCENE_DIRECTORY).map(
+    fileName => path.parse(fileName).name,
+  );
+  const unknownArea = options.area?.find(area => !knownAreas.includes(area));
+  if (unknownArea) {
+    throw new Error(
+      `--area ${unknownArea} is not one of: ${knownAreas.join(', ')}`,
+    );
   }
-  const capture = (stepName: string) =>
-    captureState(`${scene.name}-${stepName}`);
-  await scene.setUp({ stack, app, page, capture });
-  await captureState(scene.name);
+  const scenes = (options.area ?? knownAreas)
+    .flatMap(loadScenes)
+    .filter(
+      ({ name }) =>
+        options.scene?.some(text =>
+          name.toLowerCase().includes(text.toLowerCase()),
+        ) ?? true,
+    );
+  if (scenes.length === 0) {
+    throw new Error(`--scene ${options.scene} matches no scene`);
+  }
+  return scenes;
 }

@@ -3,8 +3,6 @@ import { openBrowserSession, type BrowserSession } from './browserSession';
 import { launchChromium } from './chromium';
 import { startWebApp } from './webApp';
 
-export type SessionPool = Awaited<ReturnType<typeof startSessionPool>>;
-
 /** Starts the web app, Chromium and one stack for each concurrent session. */
 export async function startSessionPool({
   size = 1,
@@ -24,7 +22,9 @@ export async function startSessionPool({
     browser,
 
     /** At most `size` calls may be in progress. */
-    async withSession(run: (session: BrowserSession) => Promise<void>) {
+    async withSession<Result>(
+      run: (session: BrowserSession) => Promise<Result>,
+    ) {
       const stack = idleStacks.pop();
       if (!stack) throw new Error(`More than ${size} sessions are in progress`);
       let session: BrowserSession | undefined;
@@ -35,7 +35,7 @@ export async function startSessionPool({
           controlUrl: stack.controlUrl,
           deviceScaleFactor,
         });
-        await run(session);
+        return await run(session);
       } finally {
         await session?.close();
         idleStacks.push(stack);
