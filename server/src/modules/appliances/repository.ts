@@ -66,18 +66,6 @@ export function findApplianceBySerialNumber(
     .executeTakeFirst();
 }
 
-export async function lockUser(
-  transaction: Database,
-  userId: string,
-): Promise<void> {
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
-}
-
 /** Returns undefined if the device is already registered. */
 export async function insertAppliance(
   transaction: Database,

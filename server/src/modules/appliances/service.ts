@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../errors.ts';
+import { lockUser } from '../account/repository.ts';
 import {
   createCareReminders,
   rescheduleCareNotifications,
@@ -19,7 +20,6 @@ import {
   listApplianceIds,
   listApplianceRows,
   listMemberIds,
-  lockUser,
   updateApplianceRow,
 } from './repository.ts';
 import type { Appliance, ApplianceChanges, Registration } from './schemas.ts';

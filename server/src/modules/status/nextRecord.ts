@@ -37,8 +37,8 @@ export function findEndedRun(
   const runId = report.runId ?? tracking.runId;
   if (
     report.state === 'finished' &&
-    report.lastRun === null &&
-    runId !== null
+    runId !== null &&
+    report.lastRun?.runId !== runId
   ) {
     const { commandId, courseId, options, startedAt } = report;
     return {
