@@ -55,7 +55,7 @@ export function DownloadCourseScreen({
             />
           </ListGroup>
         )}
-        <Note>Your washer holds one downloaded course at a time.</Note>
+        <Note>It holds one downloaded course at a time.</Note>
         <SectionTitle title="Available to download" />
         {courses
           .filter(

@@ -62,7 +62,7 @@ export function DownloadStatus({ download, courseId }: Props) {
         <Banner
           tone="danger"
           title={`${courseName} didn’t download`}
-          message={`${slotCourseName ? `${slotCourseName} is still on your washer.` : 'Nothing changed on your washer.'} Check its Wi-Fi, then try again.`}
+          message={`${slotCourseName ? `${slotCourseName} is still on your washer.` : 'Nothing changed on your washer.'} Check its connection, then try again.`}
         />
       )}
     </>

@@ -11,7 +11,7 @@ export function UnlockCard() {
         icon="lock-closed-outline"
         iconTone="warning"
         title="Downloads are locked"
-        subtitle="Unlock them to add any of these courses to your washer."
+        subtitle="Unlock them to add new courses to your washer."
       />
       {unlock.isError && (
         <Banner

@@ -4,6 +4,7 @@ import { fontFamilies } from '../../theme';
 import type { CareSymbol } from '../../utils/care/careSymbolTypes';
 import {
   BASE_SHAPES,
+  CROSSED_STEAM_PATH,
   getCenteredOffsets,
   getMarkPaths,
   HAND_PATH,
@@ -33,6 +34,9 @@ export function CareSymbolIcon({ symbol, size }: Props) {
       >
         <Path d={[shape.path, ...getMarkPaths(symbol)].join(' ')} />
         {marks.hasHand && <Path d={HAND_PATH} strokeWidth={1.4} />}
+        {marks.hasCrossedSteam && (
+          <Path d={CROSSED_STEAM_PATH} strokeWidth={1.4} />
+        )}
       </G>
       {getCenteredOffsets(marks.dotCount, DOT_SPACING).map(offset => (
         <Circle

@@ -7,13 +7,14 @@ import {
   HeaderGradient,
   useIsCompactLayout,
 } from '../../components/ui';
-import { useSelectedAppliance } from '../../queries/appliances';
+import { useAppliances, useSelectedAppliance } from '../../queries/appliances';
 import { radii, spacing } from '../../theme';
 
 export function CourseSearchCard() {
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
   const { appliance } = useSelectedAppliance();
+  const hasNoAppliance = useAppliances().data?.length === 0;
 
   return (
     <HeaderGradient style={styles.card}>
@@ -23,14 +24,14 @@ export function CourseSearchCard() {
             Not sure which course?
           </AppText>
           <AppText variant="secondary" color="onHeaderSecondary">
-            {appliance
-              ? `Say what’s in the load, and get the best fit on ${appliance.nickname}.`
-              : 'Add your washer, and we’ll find its best course for any load.'}
+            {hasNoAppliance
+              ? 'Add your washer to find its best course for any load.'
+              : 'Say what’s in the load, and we’ll find the best fit.'}
           </AppText>
         </View>
         {!isCompact && <Illustration name="assistant" width={124} />}
       </View>
-      {appliance ? (
+      {appliance && (
         <Button
           variant="accent"
           icon="search"
@@ -39,7 +40,8 @@ export function CourseSearchCard() {
             navigation.navigate('CourseSearch', { applianceId: appliance.id })
           }
         />
-      ) : (
+      )}
+      {hasNoAppliance && (
         <Button
           variant="accent"
           icon="add"

@@ -27,12 +27,11 @@ interface Props {
 
 function summarizeCareOptions({ options }: CourseRecommendation): string {
   const { temperatureC, spinMinutes, dryMinutes } = options;
-  const summary = summarizeRunOptions({
+  return summarizeRunOptions({
     temperatureC,
     spinMinutes,
     dryMinutes,
   });
-  return dryMinutes === 0 ? `${summary} · No drying` : summary;
 }
 
 export function LabelCourses({ appliance, label }: Props) {
@@ -89,7 +88,7 @@ export function LabelCourses({ appliance, label }: Props) {
         <>
           <View style={styles.heading}>
             <AppText variant="secondary" style={styles.title}>
-              Safe for this label on {appliance.nickname}
+              Safe for this label · {appliance.nickname}
             </AppText>
             {matches.length > 1 && (
               <Button

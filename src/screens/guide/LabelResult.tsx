@@ -16,9 +16,7 @@ export function LabelResult({ label }: { label: CareSymbol[] }) {
 
   if (!hasWashingSymbol(label)) {
     return (
-      <Note icon="pricetag-outline">
-        Tap the symbols on your label, starting with the tub.
-      </Note>
+      <Note icon="pricetag-outline">Tap your label’s symbols, tub first.</Note>
     );
   }
   if (getLabelLimits(label).allowsWashing === false) {

@@ -17,8 +17,8 @@ const SQUARE_PATH = 'M8 8H40V40H8Z';
 const CROSS_PATH = 'M5 5L43 41M43 5L5 41';
 const DIAGONALS_PATH = 'M28.5 15.1L14.5 39M33.2 23.1L23.9 39';
 const SHADE_PATH = 'M8 19L19 8';
-const CROSSED_STEAM_PATH =
-  'M21 36.5L19 45M29 36.5L31 45M15 37L35 45M35 37L15 45';
+export const CROSSED_STEAM_PATH =
+  'M20.5 35L17.5 46.5M28.5 35L31.5 46.5M12.5 36.5L36.5 45.5M36.5 36.5L12.5 45.5';
 const WAVE_PATH = 'M7 15.5q4.25 5 8.5 0q4.25 5 8.5 0q4.25 5 8.5 0q4.25 5 8.5 0';
 const WAVE_BESIDE_HAND_PATH = 'M7 15.5q3.5 4.5 7.5 .5M34.5 16.5q3.3 3 6.5 -1';
 const FIRST_BAR_Y = 40;
@@ -94,7 +94,6 @@ export function getMarkPaths({ category, marks }: CareSymbol): string[] {
     paths.push(marks.hasHand ? WAVE_BESIDE_HAND_PATH : WAVE_PATH);
   if (marks.hasDiagonals) paths.push(DIAGONALS_PATH);
   if (marks.hasShade) paths.push(SHADE_PATH);
-  if (marks.hasCrossedSteam) paths.push(CROSSED_STEAM_PATH);
   if (marks.isCrossed) paths.push(CROSS_PATH);
   return paths;
 }

@@ -1,4 +1,4 @@
-import type { Goal, ItemTag, SoilLevel } from '../../api/generated';
+import type { Course, Goal, ItemTag, SoilLevel } from '../../api/generated';
 import type {
   Criterion,
   SearchCriteria,
@@ -63,9 +63,10 @@ const GOAL_PHRASES: Record<Goal, Phrases> = {
   quiet: { met: 'runs quietly', unmet: 'not extra quiet' },
 };
 
-function getItemPhrases(item: ItemTag): Phrases {
+function getItemPhrases(item: ItemTag, course: Course): Phrases {
   const itemName = ITEM_LABELS[item].toLowerCase();
-  return { met: `suits ${itemName}`, unmet: `not made for ${itemName}` };
+  const verb = course.itemTags[0] === item ? 'made for' : 'suits';
+  return { met: `${verb} ${itemName}`, unmet: `not made for ${itemName}` };
 }
 
 /** "Suits wool, but you’ll need to air dry it". Without criteria, the course's summary. */
@@ -74,7 +75,7 @@ export function explainResult(
   { item, soilLevel, goal }: SearchCriteria,
 ): string {
   const phrases: Record<Criterion, Phrases | undefined> = {
-    item: item && getItemPhrases(item),
+    item: item && getItemPhrases(item, result.course),
     soilLevel: soilLevel && SOIL_LEVEL_PHRASES[soilLevel],
     goal: goal && GOAL_PHRASES[goal],
   };

@@ -70,9 +70,10 @@ const ITEM_LIMITS: Record<ItemTag, CareLimits> = {
 function isCandidate(course: Course, { item, goal }: SearchCriteria): boolean {
   if (!course.care || (item && course.care.unsafeItemTags.includes(item)))
     return false;
-  return course.phases.includes('dry')
-    ? goal === 'dry'
-    : course.phases.includes('wash');
+  return (
+    course.phases.includes('wash') &&
+    (goal === 'dry' || !course.phases.includes('dry'))
+  );
 }
 
 function getPreferredOptions(

@@ -14,7 +14,8 @@ export const scenes: Scenes = {
     await capture('noSymbol');
     await app.fill('Search symbols', 'drying');
     await capture('symbolSearch');
-    await app.press('Hang to dry in the shade');
+    await app.fill('Search symbols', 'steam');
+    await app.press('Iron up to 120°C, no steam');
   },
 
   async withoutWasher({ stack, app, capture }) {
@@ -49,6 +50,11 @@ export const scenes: Scenes = {
     await capture('search');
     await app.navigate('MatchLabel');
     await app.press('Machine wash up to 60°C');
+    await capture('label');
+    await app.holdRequests('GET /courses');
+    await app.press('Retry');
+    await capture('labelLoading');
+    await app.press('Back');
   },
 
   async matchLabel({ stack, app, capture }) {

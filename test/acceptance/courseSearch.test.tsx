@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../support/pressControl';
+import { renderApp } from '../support/renderApp';
+import { getStack } from '../support/stack/getStack';
+import { waitUntil } from '../support/waitUntil';
+
+async function selectCriterion(title: string, label: string) {
+  await pressControl('button', `${title}: Any`);
+  await pressControl('radio', label);
+}
+
+async function openCourseSearch(modelCode?: string) {
+  const stack = await getStack();
+  const { owner, appliance } = await stack.createHousehold({ modelCode });
+  const app = await renderApp({ user: owner });
+  await pressControl('button', 'Guide');
+  await pressControl('button', 'Course search');
+  await screen.findByRole('button', { name: /^Standard,/ });
+  return { app, appliance };
+}
+
+it('starts a result with the options that fit the criteria', async () => {
+  const { appliance } = await openCourseSearch();
+
+  await selectCriterion('Item', 'Towels');
+  await selectCriterion('Goal', 'Dry it too');
+  await pressControl(
+    'button',
+    'Towels, Made for towels, comes out dry, 2 h 30 min',
+  );
+  await pressControl('button', 'Start now');
+
+  await waitUntil(
+    async () => (await appliance.getStatus()).state === 'running',
+  );
+  expect(await appliance.getStatus()).toMatchObject({
+    courseId: 'towels',
+    options: { dryMinutes: 90 },
+  });
+});
+
+it('offers the nearest safe courses when wool is to be dried', async () => {
+  await openCourseSearch();
+
+  await selectCriterion('Item', 'Wool');
+  await selectCriterion('Goal', 'Dry it too');
+
+  expect(screen.getByText('No exact match')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Wool & Hand Wash, .*air dry it/ }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Auto Wash & Dry')).toBeNull();
+});
+
+it('omits a course that the model cannot run', async () => {
+  await openCourseSearch('SW-T300');
+
+  await selectCriterion('Item', 'Sportswear');
+
+  expect(screen.getByRole('button', { name: /^Easy Care,/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Sportswear,/ })).toBeNull();
+});
+
+it('searches the cached courses without a connection', async () => {
+  const { app } = await openCourseSearch();
+  await app.setNetworkConnected(false);
+
+  await selectCriterion('Item', 'Denim');
+
+  expect(
+    screen.getByRole('button', { name: /^Denim, Made for denim/ }),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createFakeEntitlements,
+  type FakeEntitlementsState,
+} from '../../dev/fakes/fakeEntitlements';
+import { pressControl } from '../support/pressControl';
+import { renderApp } from '../support/renderApp';
+import { getStack } from '../support/stack/getStack';
+
+async function openHome({
+  downloadedCourseId,
+  entitlements,
+}: {
+  downloadedCourseId?: string;
+  entitlements?: Partial<FakeEntitlementsState>;
+} = {}) {
+  const stack = await getStack();
+  const { owner, appliance } = await stack.createHousehold();
+  if (downloadedCourseId) await appliance.setStatus({ downloadedCourseId });
+  const app = await renderApp({
+    user: owner,
+    services: { entitlements: createFakeEntitlements(entitlements) },
+  });
+  return { app, appliance };
+}
+
+async function openDownloads(overrides?: Parameters<typeof openHome>[0]) {
+  const result = await openHome(overrides);
+  await pressControl('button', /^Download Course/i);
+  return result;
+}
+
+it('names the replaced course before it sends the download', async () => {
+  const { appliance } = await openDownloads({ downloadedCourseId: 'cashmere' });
+
+  await pressControl('button', /^Down Jacket,/);
+  expect(screen.getByText(/This replaces Cashmere/)).toBeOnTheScreen();
+  expect(await appliance.listCommands()).toEqual([]);
+  await pressControl('button', 'Replace Cashmere');
+
+  expect(
+    await screen.findByRole('button', { name: /^Down Jacket, .*Ready$/ }),
+  ).toBeOnTheScreen();
+});
+
+it('shows the progress of a transfer', async () => {
+  const { appliance } = await openDownloads();
+  await appliance.setBehavior({ downloadMode: 'stall' });
+
+  await pressControl('button', /^Down Jacket,/);
+  await pressControl('button', 'Download');
+
+  expect(
+    await screen.findByRole('progressbar', { name: 'Downloading Down Jacket' }),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the earlier course when the transfer fails', async () => {
+  const { appliance } = await openDownloads({ downloadedCourseId: 'cashmere' });
+  await appliance.setBehavior({ downloadMode: 'fail' });
+
+  await pressControl('button', /^Down Jacket,/);
+  await pressControl('button', 'Replace Cashmere');
+
+  expect(
+    await screen.findByText(/^Cashmere is still on your washer/),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Cashmere, .*Ready$/ }),
+  ).toBeOnTheScreen();
+});
+
+it('continues to Run Settings after downloading a course that was not in the slot', async () => {
+  await openHome();
+  await pressControl('button', /^Choose course/);
+  await pressControl('tab', 'Downloadable');
+  await pressControl('button', /^Down Jacket,/);
+
+  await pressControl('button', 'Download to washer');
+
+  expect(
+    await screen.findByRole('button', { name: 'Start now' }),
+  ).toBeOnTheScreen();
+});
+
+describe('with the download entitlement locked', () => {
+  it('disables the download', async () => {
+    await openDownloads({ entitlements: { isLocked: true } });
+
+    await pressControl('button', /^Down Jacket,/);
+
+    expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
+  });
+
+  it.each(['Unlock', 'Restore'])(
+    'allows the download after %s',
+    async buttonName => {
+      await openDownloads({
+        entitlements: { isLocked: true, hasEarlierPurchase: true },
+      });
+
+      await pressControl('button', buttonName);
+      await pressControl('button', /^Down Jacket,/);
+      await pressControl('button', 'Download');
+
+      expect(
+        await screen.findByText('Down Jacket is on your washer'),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  it('stays locked when the purchase is refused', async () => {
+    await openDownloads({
+      entitlements: { isLocked: true, refusesPurchase: true },
+    });
+
+    await pressControl('button', 'Unlock');
+
+    expect(
+      await screen.findByText(/downloads are still locked/),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../support/pressControl';
+import { renderApp } from '../support/renderApp';
+import { getStack } from '../support/stack/getStack';
+
+async function openGuide({ hasAppliance = true } = {}) {
+  const stack = await getStack();
+  const owner = await stack.createUser();
+  if (hasAppliance) await stack.createHousehold({ owner });
+  const app = await renderApp({ user: owner });
+  if (!hasAppliance) await pressControl('button', 'Not now');
+  await pressControl('button', 'Guide');
+  return app;
+}
+
+async function selectSymbols(...meanings: string[]) {
+  await pressControl('button', /^Match my label/);
+  for (const meaning of meanings) await pressControl('checkbox', meaning);
+}
+
+it('opens Run Settings with options within the label', async () => {
+  await openGuide();
+
+  await selectSymbols('Machine wash up to 30°C');
+  await pressControl('button', /^See all/);
+  await pressControl('button', /^Towels, 30°C/);
+
+  expect(
+    await screen.findByText('These settings stay within your label'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '30°C' })).toBeChecked();
+});
+
+it('warns when an option is changed past the label', async () => {
+  await openGuide();
+  await selectSymbols('Machine wash up to 30°C, mild');
+  await pressControl('button', /^Easy Care,/);
+
+  await pressControl('radio', '40°C');
+
+  expect(
+    await screen.findByText('The label allows up to 30°C.'),
+  ).toBeOnTheScreen();
+});
+
+it('gives a reason and no course for a label that forbids washing', async () => {
+  await openGuide();
+
+  await selectSymbols('Do not wash at home');
+
+  expect(screen.getByText(/water would damage it/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Safe for this label/)).toBeNull();
+});
+
+it('offers registration instead of a course when the account has no appliance', async () => {
+  await openGuide({ hasAppliance: false });
+
+  await selectSymbols('Machine wash up to 40°C');
+
+  expect(screen.getByText(/^Add your washer to see which/)).toBeOnTheScreen();
+});
+
+it('explains a care symbol without an appliance or a connection', async () => {
+  const app = await openGuide({ hasAppliance: false });
+  await app.setNetworkConnected(false);
+
+  await pressControl('button', /^Care symbols/);
+  fireEvent.changeText(
+    await screen.findByLabelText('Search symbols'),
+    ' STEAM ',
+  );
+  await pressControl('button', 'Iron up to 120°C, no steam');
+
+  expect(screen.getByText(/with the steam turned off/)).toBeOnTheScreen();
+});
