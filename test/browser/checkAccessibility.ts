@@ -11,13 +11,15 @@ declare const window: { axe: typeof axe };
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-// These rules concern the browser's document and keyboard, which a phone app lacks.
-const DOCUMENT_RULES = [
+const DISABLED_RULES = [
+  // These concern the browser's document and keyboard, which a phone app lacks.
   'aria-hidden-focus',
   'document-title',
   'html-has-lang',
   'meta-viewport',
   'scrollable-region-focusable',
+  // The web build drops `accessibilityHint`, in which a phone reads a row's second line.
+  'label-content-name-mismatch',
 ];
 
 async function runAxe(page: Page, options: axe.RunOptions): Promise<string[]> {
@@ -42,7 +44,7 @@ async function listViolations(page: Page, { area, stateName }: SceneState) {
   const lightViolations = await runAxe(page, {
     runOnly: WCAG_TAGS,
     rules: Object.fromEntries(
-      DOCUMENT_RULES.map(id => [id, { enabled: false }]),
+      DISABLED_RULES.map(id => [id, { enabled: false }]),
     ),
   });
   await setAppearance(page, 'dark', '390');
