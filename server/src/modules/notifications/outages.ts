@@ -1,5 +1,5 @@
 import { subMinutes } from 'date-fns';
-import { sql, type NotNull } from 'kysely';
+import type { NotNull } from 'kysely';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { createNotifications } from './service.ts';
@@ -23,12 +23,8 @@ function listUnnotifiedOutages(database: Database, cutoff: Date) {
         'status.lastSeenAt',
         'appliances.nickname',
       ])
-      // Literals, so that the planner matches the partial index appliance_statuses_active.
-      .where('status.lastKnownState', 'in', [
-        sql.lit('running'),
-        sql.lit('paused'),
-        sql.lit('reserved'),
-      ])
+      // The predicate of the partial index appliance_statuses_active.
+      .where('status.lastKnownState', 'in', ['running', 'paused', 'reserved'])
       .where('status.lastSeenAt', '<=', cutoff)
       .whereRef('notified.lastSeenAt', 'is distinct from', 'status.lastSeenAt')
       .$narrowType<{ lastSeenAt: NotNull }>()
