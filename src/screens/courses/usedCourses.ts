@@ -1,6 +1,6 @@
 import type {
   Course,
-  ListCourseHistoryResponse,
+  CourseHistoryEntry,
   RunOptions,
 } from '../../api/generated';
 import { findCourse } from '../../utils/courseLabels';
@@ -10,7 +10,7 @@ export type UsedCourse = { course: Course; options: RunOptions; count: number };
 
 /** History in its order, without courses and option values that the catalog no longer allows. */
 export function listUsedCourses(
-  history: ListCourseHistoryResponse,
+  history: CourseHistoryEntry[],
   courses: Course[],
 ): UsedCourse[] {
   return history.flatMap(({ courseId, lastOptions, count }) => {

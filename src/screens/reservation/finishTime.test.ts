@@ -1,5 +1,5 @@
 import { addHours, addMinutes } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   getFinishTimeError,
   listQuickChoices,

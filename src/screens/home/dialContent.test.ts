@@ -1,0 +1,58 @@
+import { createStatus } from '../../../test/support/factories/status';
+import { getDialContent } from './dialContent';
+
+const NOW = new Date('2027-01-12T10:00:00Z');
+
+function getRunningDial(overrides = {}) {
+  const status = createStatus({
+    state: 'running',
+    remainingMin: 30,
+    totalMin: 60,
+    estimatedFinishAt: '2027-01-12T10:30:00Z',
+    ...overrides,
+  });
+  return getDialContent(status, false, NOW);
+}
+
+it('shows the estimated finish without a prediction', () => {
+  expect(getRunningDial()).toMatchObject({
+    value: '10:30',
+    detail: '30 min left',
+    progress: 0.5,
+  });
+});
+
+it('prefers the predicted finish to the estimate', () => {
+  expect(
+    getRunningDial({ predictedFinishAt: '2027-01-12T10:42:00Z' }),
+  ).toMatchObject({
+    value: '10:42',
+    detail: '42 min left',
+  });
+});
+
+it('names the day of a finish after midnight', () => {
+  expect(
+    getRunningDial({ estimatedFinishAt: '2027-01-13T00:15:00Z' }).caption,
+  ).toBe('Done tomorrow');
+});
+
+it('stays running when the countdown reaches zero', () => {
+  const dial = getRunningDial({
+    remainingMin: 0,
+    estimatedFinishAt: '2027-01-12T09:58:00Z',
+  });
+
+  expect(dial).toMatchObject({ value: 'Running', detail: 'Almost done' });
+  expect(dial.progress).toBeLessThan(1);
+});
+
+it('shows no time for a run whose remaining time is unknown', () => {
+  expect(
+    getRunningDial({ remainingMin: null, estimatedFinishAt: null }),
+  ).toEqual({
+    caption: 'Washer is',
+    value: 'Running',
+    progress: 0,
+  });
+});

@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native';
+import * as homeLinks from '../../src/screens/home/HomeLinks';
+import { pressButton } from '../support/interactions';
+import { pressControl } from '../support/pressControl';
+import { renderApp } from '../support/renderApp';
+import { createReadyHousehold, findDial } from '../support/runs';
+import { advanceTime } from '../support/time';
+
+async function renderHome() {
+  const household = await createReadyHousehold();
+  const app = await renderApp({ user: household.owner });
+  await findDial('Washer is Ready');
+  return { ...household, app };
+}
+
+it('shows the course, settings, phase and finish of a run started at the panel', async () => {
+  const { appliance } = await renderHome();
+
+  await appliance.startAtPanel('standard', { temperatureC: 20 });
+
+  expect(await findDial('Done about 10:45, 45 min left')).toBeOnTheScreen();
+  expect(screen.getByText('Running · Standard')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Auto water: 20°C')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Wash, step 1 of 3')).toBeOnTheScreen();
+});
+
+it('asks the user to unload a finished run', async () => {
+  const { appliance } = await renderHome();
+
+  await appliance.setStatus({ state: 'finished' });
+
+  expect(await findDial('Laundry is Done, at 10:00')).toBeOnTheScreen();
+  expect(screen.getByText('Time to unload')).toBeOnTheScreen();
+});
+
+it('says what happened and what to do for a known error', async () => {
+  const { appliance } = await renderHome();
+
+  await appliance.setStatus({ state: 'error', errorCode: 'E02' });
+
+  expect(await screen.findByText('No water coming in')).toBeOnTheScreen();
+  expect(screen.getByText('Open the faucet all the way.')).toBeOnTheScreen();
+});
+
+it('gives general advice for an unknown errorCode', async () => {
+  const { appliance } = await renderHome();
+
+  await appliance.sendReport({ state: 'error', errorCode: 'X77' });
+
+  expect(await screen.findByText('Washer needs attention')).toBeOnTheScreen();
+});
+
+it('uses generic labels for an unknown course and phase', async () => {
+  const { appliance } = await renderHome();
+
+  await appliance.sendReport({
+    state: 'running',
+    courseId: 'steam-plus',
+    phase: 'steam',
+    remainingMin: 20,
+  });
+
+  expect(await screen.findByText('Running · Other course')).toBeOnTheScreen();
+  expect(screen.queryByText(/steam/i)).not.toBeOnTheScreen();
+});
+
+it('shows an unknown state as unknown, not as idle', async () => {
+  const { appliance } = await renderHome();
+
+  await appliance.sendReport({ state: 'selfTest' });
+
+  expect(await findDial('Status is Unknown')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start' })).not.toBeOnTheScreen();
+});
+
+it('shows no countdown when an appliance that is off reports remainingMin', async () => {
+  const { appliance } = await renderHome();
+
+  await appliance.sendReport({ state: 'off', remainingMin: 3 });
+
+  await findDial('Washer is Off');
+  expect(screen.queryByText(/min left/)).not.toBeOnTheScreen();
+});
+
+it('keeps the finish time while whole-minute reports arrive every 20 s', async () => {
+  const { appliance } = await renderHome();
+  await appliance.startAtPanel('quick');
+  const initialFinish = (await findDial(/^Done about/)).props[
+    'aria-label'
+  ].split(',')[0];
+
+  for (let reportCount = 0; reportCount < 7; reportCount += 1) {
+    await advanceTime({ seconds: 20 });
+    // A visible change that follows the report proves that the report has been rendered.
+    const tankLevel = reportCount % 2 === 0 ? 'low' : 'ok';
+    await appliance.setStatus({ tankLevels: { detergent: tankLevel } });
+    await screen.findByText(
+      tankLevel === 'low' ? 'Refill soon' : 'Both tanks OK',
+    );
+
+    expect(
+      screen.getByRole('img', { name: new RegExp(`^${initialFinish},`) }),
+    ).toBeOnTheScreen();
+  }
+});
+
+it('stamps the last status and invents no finish when the appliance goes offline during a run', async () => {
+  const { appliance } = await renderHome();
+  await appliance.setStatus({ state: 'running', remainingMin: 5 });
+  await appliance.setOnline(false);
+
+  await advanceTime({ minutes: 30 });
+
+  expect(await screen.findByText('Offline · as of 10:00')).toBeOnTheScreen();
+  expect(await findDial('Last seen Running, 5 min left')).toBeOnTheScreen();
+  expect(screen.getByText('Your washer is offline')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeDisabled();
+});
+
+it('enables the controls again when the appliance reconnects', async () => {
+  const { appliance } = await renderHome();
+  await appliance.setOnline(false);
+  await screen.findByText('Your washer is offline');
+
+  await appliance.setOnline(true);
+
+  expect(
+    await screen.findByRole('button', { name: 'Start', disabled: false }),
+  ).toBeOnTheScreen();
+});
+
+it('switches to another appliance', async () => {
+  const { stack, owner } = await createReadyHousehold();
+  const { appliance: secondAppliance } = await stack.createHousehold({
+    owner,
+    nickname: 'Garage',
+  });
+  await secondAppliance.setStatus({ state: 'off' });
+  await renderApp({ user: owner });
+
+  await pressButton(/switch washer$/);
+  await pressControl('radio', /Garage/);
+
+  expect(await findDial('Washer is Off')).toBeOnTheScreen();
+});
+
+it('does not re-render the links for a status event', async () => {
+  const renderLinks = jest.spyOn(homeLinks, 'HomeLinks');
+  const { appliance } = await renderHome();
+  expect(renderLinks).toHaveBeenCalled();
+  renderLinks.mockClear();
+
+  await appliance.setStatus({ doorClosed: false });
+
+  await screen.findByLabelText('Door: Open');
+  expect(renderLinks).not.toHaveBeenCalled();
+});
