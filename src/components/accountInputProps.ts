@@ -4,7 +4,7 @@ import type { TextFieldProps } from './ui/TextField';
 export const nameInputProps: TextFieldProps = {
   label: 'Name',
   icon: 'person-outline',
-  hint: 'People who share your washer see this name.',
+  hint: 'Your household sees this name.',
   autoComplete: 'name',
   autoCapitalize: 'words',
   autoCorrect: false,

@@ -45,8 +45,8 @@ describe('displayNameField', () => {
     expect(displayNameField.safeParse('  ').success).toBe(false);
   });
 
-  it('counts a surrogate pair as one character', () => {
-    expect(displayNameField.safeParse('🧺'.repeat(40)).success).toBe(true);
+  it('counts a joined emoji as one character', () => {
+    expect(displayNameField.safeParse('👩‍👧'.repeat(40)).success).toBe(true);
   });
 });
 

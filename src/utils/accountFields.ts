@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createTextField } from './createTextField';
+
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
@@ -22,11 +24,10 @@ export const emailField = z
   // The HTML pattern accepts a domain without a dot, which is nearly always a typo.
   .regex(/@.+\./, EMAIL_FORMAT_MESSAGE);
 
-export const displayNameField = z
-  .string()
-  .trim()
-  .min(1, 'Enter your name')
-  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
+export const displayNameField = createTextField(
+  MAX_NAME_LENGTH,
+  'Enter your name',
+);
 
 const passwordField = z
   .string()

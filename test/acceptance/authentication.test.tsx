@@ -59,6 +59,14 @@ describe('sign-in', () => {
     expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
   });
 
+  it('explains the return to Sign-in after a 401', async () => {
+    const { owner } = await (await getStack()).createHousehold();
+
+    await renderApp({ user: { id: owner.id, token: 'revoked' } });
+
+    expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+  });
+
   it('reveals the password on request', async () => {
     await renderApp();
     expect(await screen.findByLabelText('Password')).toHaveProp(

@@ -10,13 +10,13 @@ interface Props {
 }
 
 export function WasherIcon({ family, size = 44 }: Props) {
-  const { colors } = useTheme();
+  const { artworkColors } = useTheme();
   const Drawing = family.startsWith('drum') ? DrumAppliance : TopLoadAppliance;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 164 164">
-        <Rect width={164} height={164} rx={44} fill={colors.primaryTint} />
-        <Drawing transform="translate(32 20)" />
+        <Rect width={164} height={164} rx={44} fill={artworkColors.blue} />
+        <Drawing transform="translate(37 26) scale(.9)" />
       </Svg>
     </View>
   );

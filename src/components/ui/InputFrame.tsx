@@ -22,20 +22,20 @@ export function InputFrame({
 }: InputFrameProps) {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.border;
+  const validBorderColor = isFocused ? colors.primary : colors.borderStrong;
+  const borderColor = isInvalid ? colors.danger : validBorderColor;
   return (
     <View
       style={[
         styles.frame,
         {
           backgroundColor: colors.card,
-          borderColor: isInvalid ? colors.danger : validBorderColor,
+          borderColor,
         },
+        isFocused && { boxShadow: `inset 0 0 0 1px ${borderColor}` },
       ]}
     >
-      {icon && (
-        <Icon name={icon} color={isFocused ? 'primary' : 'textSecondary'} />
-      )}
+      {icon && <Icon name={icon} color="textSecondary" />}
       <TextInput
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: spacing.card,
     paddingRight: spacing.xs,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: radii.control,
   },
   input: {

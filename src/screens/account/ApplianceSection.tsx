@@ -48,7 +48,7 @@ export function ApplianceSection() {
         <ListRow
           icon="people-outline"
           title="Join with a code"
-          subtitle="Share someone else’s washer"
+          subtitle="From the washer’s owner"
           onPress={() => navigation.navigate('JoinHousehold')}
         />
       </ListGroup>

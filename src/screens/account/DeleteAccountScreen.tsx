@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
-import { getErrorMessage } from '../../api/errors';
+import { getErrorCode, getErrorMessage } from '../../api/errors';
 import { currentPasswordInputProps } from '../../components/accountInputProps';
 import {
   Banner,
@@ -39,6 +39,7 @@ export function DeleteAccountScreen() {
 
   const openConfirmation = handleSubmit(() => {
     Keyboard.dismiss();
+    deleteAccount.reset();
     setIsConfirming(true);
   });
 
@@ -47,6 +48,7 @@ export function DeleteAccountScreen() {
     deleteAccount.mutateAsync(getValues()).then(
       () => showToast('Your account was deleted'),
       error => {
+        if (getErrorCode(error) !== 'wrongPassword') return;
         setIsConfirming(false);
         setError(
           'password',
@@ -76,16 +78,16 @@ export function DeleteAccountScreen() {
             <Banner
               tone="warning"
               title="This can’t be undone"
-              message="Your name, email, course history and notices are erased, and you leave every washer shared with you."
+              message="Your name, email, course history and notices will be erased, and you’ll leave every washer shared with you."
             />
             {ownsAppliances && (
               <>
-                <SectionTitle title="These washers are unregistered" />
+                <SectionTitle title="Washers to be unregistered" />
                 <AffectedApplianceList
                   affectedAppliances={affectedAppliances}
                 />
                 <Note>
-                  Their runs, reminders and orders are erased too. A wash in
+                  Their runs, reminders and orders will be erased too. A wash in
                   progress goes on.
                 </Note>
               </>
@@ -107,12 +109,13 @@ export function DeleteAccountScreen() {
         title="Delete your account for good?"
         message={
           ownsAppliances
-            ? 'Your data is erased, and these washers are unregistered for everyone.'
-            : 'Your data is erased and can’t be restored.'
+            ? 'This erases your data and unregisters the washers you own.'
+            : 'This erases your data. It can’t be restored.'
         }
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
         loading={deleteAccount.isPending}
+        error={deleteAccount.error && getErrorMessage(deleteAccount.error)}
         onConfirm={confirmDeletion}
         onCancel={() => setIsConfirming(false)}
       >

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { User } from '../../api/generated';
 import { AppText, HeaderGradient, Icon, Touchable } from '../../components/ui';
@@ -13,7 +14,7 @@ export function ProfileCard({
   onPress: () => void;
 }) {
   const { colors } = useTheme();
-  const [initial] = Array.from(user.displayName.toUpperCase());
+  const [initial] = splitGraphemes(user.displayName.toUpperCase());
   return (
     <Touchable
       aria-label={`${user.displayName}, ${user.email}. Edit name`}

@@ -53,7 +53,7 @@ export const HELP_TOPICS: { title: string; entries: HelpEntry[] }[] = [
           'Create an invitation in the washer’s settings and send the code. The other person signs in with their own account and chooses Join with a code.',
       },
       {
-        question: 'What if I sell my washer, or buy a used one?',
+        question: 'Selling or buying a used washer?',
         answer:
           'Before you sell, choose Unregister in the washer’s settings to erase your household’s data. If a used washer still belongs to its last owner, do a factory reset on its panel, then add it.',
       },

@@ -29,7 +29,8 @@ const FORM_HEIGHT = 500;
 const MIN_ARTWORK_HEIGHT = 84;
 
 export function AuthLayout({ title, subtitle, onBack, children }: Props) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const sheetColor = isDark ? colors.background : colors.card;
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const artworkHeight = Math.min(
@@ -38,7 +39,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: Props) {
   );
 
   return (
-    <KeyboardFrame style={{ backgroundColor: colors.card }}>
+    <KeyboardFrame style={{ backgroundColor: sheetColor }}>
       <FocusedStatusBar style="light" />
       {/* Keeps the light status bar legible while the sheet scrolls up. */}
       <View style={{ height: insets.top, backgroundColor: colors.header }} />
@@ -60,7 +61,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: Props) {
           style={[
             styles.sheet,
             {
-              backgroundColor: colors.card,
+              backgroundColor: sheetColor,
               paddingBottom: insets.bottom + spacing.lg,
             },
           ]}

@@ -61,7 +61,7 @@ export function ResetPasswordScreen({
   return (
     <AuthLayout
       title="Check your email"
-      subtitle={`If ${email} has an account, we sent it a code.`}
+      subtitle={`If ${email} has a Spinwell account, a code is on its way there.`}
       onBack={navigation.goBack}
     >
       <FormTextField

@@ -27,7 +27,7 @@ export function OnboardingPage({
   const { width, height } = useWindowDimensions();
   const isCompact = useIsCompactLayout();
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} style={{ width, flexGrow: 1 }}>
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}

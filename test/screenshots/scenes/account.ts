@@ -12,7 +12,7 @@ async function createSharedHousehold(stack: Stack) {
 }
 
 export const scenes: Scenes = {
-  async overview({ stack, app, capture }) {
+  async overview({ stack, app, page, capture }) {
     const { owner } = await createSharedHousehold(stack);
     await app.open({ user: owner });
     await app.navigate('Tabs', { screen: 'Account' });
@@ -24,6 +24,7 @@ export const scenes: Scenes = {
     await app.goOffline();
     await capture('signOutOffline');
     await app.press('Stay signed in');
+    await page.getByText('sam@example.com').scrollIntoViewIfNeeded();
   },
 
   async unavailableProfile({ stack, app, capture }) {
