@@ -12,8 +12,6 @@ import {
   ensureDatabase,
 } from './preflight.ts';
 
-const KILL_TIMEOUT_MS = 5000;
-
 async function runDevProcesses() {
   const { values } = parseArgs({ options: { lan: { type: 'boolean' } } });
   const settings = loadDevSettings({
@@ -31,7 +29,6 @@ async function runDevProcesses() {
     prefixColors: ['blue', 'yellow', 'magenta'],
     padPrefix: true,
     killOthersOn: ['success', 'failure'],
-    killTimeout: KILL_TIMEOUT_MS,
   });
   // The process that failed has already printed its error.
   await result.catch(() => (process.exitCode = 1));

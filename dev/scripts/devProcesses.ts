@@ -19,6 +19,8 @@ export function listDevProcesses({
     {
       name: 'expo',
       command: `expo start dev ${hostFlag} --port ${ports.expo}`,
+      // With EXPO_UNSTABLE_HEADLESS=0, Expo's QR code and shortcuts need the terminal.
+      raw: true,
       env: {
         ...EXPO_OFFLINE_ENVIRONMENT,
         REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress ?? '',

@@ -56,8 +56,7 @@ export type CommandExecution =
 
 type Requirements = {
   feature: Feature;
-  /** Omitted when every state is allowed. */
-  states?: MachineState[];
+  states: MachineState[];
   needsRemote?: boolean;
   conflictsWithTransfer?: boolean;
 };
@@ -85,7 +84,10 @@ const REQUIREMENTS: Record<Command['commandType'], Requirements> = {
     states: ['idle', 'finished'],
     conflictsWithTransfer: true,
   },
-  doseSettings: { feature: 'autoDose' },
+  doseSettings: {
+    feature: 'autoDose',
+    states: ['idle', 'reserved', 'finished'],
+  },
 };
 
 function findRejectionReason(
@@ -96,7 +98,7 @@ function findRejectionReason(
   const { feature, states, needsRemote, conflictsWithTransfer } =
     REQUIREMENTS[command.commandType];
   if (!machine.model.features.includes(feature)) return 'unsupportedFeature';
-  if (states && !states.includes(machine.state)) return 'invalidState';
+  if (!states.includes(machine.state)) return 'invalidState';
   if (conflictsWithTransfer && machine.download?.state === 'transferring') {
     return 'transferInProgress';
   }

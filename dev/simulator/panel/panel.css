@@ -180,7 +180,8 @@ input {
   padding: 10px;
   border: 14px solid var(--border);
   border-radius: 50%;
-  background: var(--header);
+  background: linear-gradient(#bfdcfa 52%, #4f9be8 52.5%);
+  box-shadow: inset 0 0 0 10px var(--header);
   transform-origin: left;
   transition: transform 0.3s;
 }
@@ -192,8 +193,7 @@ input {
   border-radius: 50%;
   background:
     radial-gradient(circle at 35% 70%, var(--accent) 14%, transparent 15%),
-    radial-gradient(circle at 62% 74%, white 17%, transparent 18%),
-    linear-gradient(#bfdcfa 55%, #4f9be8 56%);
+    radial-gradient(circle at 62% 74%, white 17%, transparent 18%);
 }
 @media (prefers-reduced-motion: no-preference) {
   [data-state='running'] .drum {
