@@ -23,10 +23,15 @@ import { EventBus } from './modules/events/eventBus.ts';
 import { StreamHub } from './modules/events/streamHub.ts';
 import { registerModules } from './modules/index.ts';
 import { accessPlugin } from './plugins/access.ts';
-import { errorHandlerPlugin } from './plugins/errorHandler.ts';
+import { errorHandlerPlugin, sendError } from './plugins/errorHandler.ts';
+import { metricsPlugin } from './plugins/metrics.ts';
 import { openApiPlugin } from './plugins/openApi.ts';
+import { rateLimitPlugin } from './plugins/rateLimit.ts';
+import { requestLogPlugin } from './plugins/requestLog.ts';
 
 export const MAX_BODY_BYTES = 16 * 1_024;
+const REQUEST_TIMEOUT_MS = 30_000;
+const STATEMENT_TIMEOUT_MS = 30_000;
 const SOCKET_CLOSE_TIMEOUT_MS = 2_000;
 const CORS_MAX_AGE_SECONDS = 600;
 
@@ -43,7 +48,7 @@ function createContext({
   gateways,
   logger,
 }: AppOptions): ServerContext {
-  const pool = createPool(config.database);
+  const pool = createPool(config.database, STATEMENT_TIMEOUT_MS);
   return {
     database: createDatabase(pool),
     pool,
@@ -70,6 +75,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
   });
   app.decorate('context', context);
@@ -100,6 +107,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(websocket, { options: socketOptions });
   await app.register(openApiPlugin);
   await app.register(accessPlugin);
+  await app.register(rateLimitPlugin, { max: config.requestsPerMinute });
+  await app.register(requestLogPlugin);
+  await app.register(metricsPlugin, { ...config.metrics, ...hubs });
   await registerModules(app, hubs);
 
   await app.ready();

@@ -42,8 +42,9 @@ export const ERROR_STATUSES = {
   unknownBrand: 422,
   invalidDose: 422,
   unknownPurchaseSite: 422,
-  autoReorderUnsupported: 422,
-  purchaseSettingMissing: 409,
+  autoReorderUnavailable: 422,
+  purchaseSiteRequired: 409,
+  invalidCareDate: 422,
   tankNotLow: 409,
 
   locationNotFound: 404,

@@ -7,17 +7,23 @@ import type { DB } from './schema.generated.ts';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 3_000;
+const KEEPALIVE_DELAY_MS = 10_000;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // A calendar date stays `YYYY-MM-DD`; the default parser would apply the process's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
-export function createPool({ url, poolSize }: Config['database']): pg.Pool {
+export function createPool(
+  { url, poolSize }: Config['database'],
+  statementTimeoutMs?: number,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
   });
   // A dropped connection rejects its query and leaves the pool. Without these
   // listeners, its 'error' event would also end the process.

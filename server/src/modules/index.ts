@@ -14,6 +14,7 @@ import { deviceRoutes } from './device/routes.ts';
 import { dosingRoutes } from './dosing/routes.ts';
 import { eventRoutes } from './events/routes.ts';
 import type { StreamHub } from './events/streamHub.ts';
+import { healthRoutes } from './health/routes.ts';
 import { historyRoutes } from './history/routes.ts';
 import { locationRoutes } from './locations/routes.ts';
 import { memberRoutes } from './members/routes.ts';
@@ -39,6 +40,7 @@ export async function registerModules(
   app: FastifyInstance,
   hubs: Hubs,
 ): Promise<void> {
+  await app.register(healthRoutes);
   await app.register(deviceRoutes, hubs);
   await app.register(eventRoutes, hubs);
   await app.register(authRoutes);

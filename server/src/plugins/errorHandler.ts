@@ -1,5 +1,6 @@
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
+import { isDatabaseUnavailable } from '../db/unavailability.ts';
 import { ApiError, ERROR_STATUSES } from '../errors.ts';
 
 function convertToApiError(error: FastifyError): ApiError {
@@ -12,21 +13,29 @@ function convertToApiError(error: FastifyError): ApiError {
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError('invalidRequest', error.message);
   }
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError('serviceUnavailable', 'The database is unavailable');
+  }
   return new ApiError('internalError', 'Internal server error');
+}
+
+export function sendError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { code, message } = convertToApiError(error);
+  const status = ERROR_STATUSES[code];
+  if (status >= 500) {
+    request.log.error({ err: error }, 'Request failed');
+  }
+  void reply.status(status).send({ code, message });
 }
 
 /** Answers every failure as `{ code, message }`. */
 export const errorHandlerPlugin = fastifyPlugin(async app => {
+  app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new ApiError('notFound', 'No route matches the method and path');
-  });
-
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { code, message } = convertToApiError(error);
-    const status = ERROR_STATUSES[code];
-    if (status >= 500) {
-      request.log.error({ err: error, req: request }, 'Request failed');
-    }
-    return reply.status(status).send({ code, message });
   });
 });

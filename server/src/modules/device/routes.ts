@@ -37,7 +37,7 @@ export const deviceRoutes: FastifyPluginAsync<{
     {
       websocket: true,
       // Devices authenticate below, with their factory secret instead of a bearer token.
-      config: { access: 'public' },
+      config: { access: 'public', rateLimit: false },
       schema: { hide: true },
       onRequest: async request => {
         const credentials = parseCredentials(request.headers.authorization);

@@ -16,7 +16,6 @@ const RECONNECT_BACKOFF = {
   maxTimeout: 2_000,
   randomize: true,
 };
-const KEEPALIVE_DELAY_MS = 10_000;
 
 /** Carries messages between server instances over PostgreSQL's LISTEN and NOTIFY. */
 export class EventBus extends EventEmitter<BusEvents> {
@@ -41,7 +40,6 @@ export class EventBus extends EventEmitter<BusEvents> {
     const client = new pg.Client({
       ...this.#pool.options,
       application_name: 'spinwell-listener',
-      keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     });
     client.on('error', err =>
       this.#logger.warn({ err }, 'LISTEN connection failed'),
