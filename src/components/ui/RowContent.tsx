@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -17,6 +17,9 @@ export interface RowContentProps {
   destructive?: boolean;
 }
 
+// Above this text scale a decorative icon would force words to break.
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
+
 /** The icon, texts and details that every kind of row shares. */
 export function RowContent({
   title,
@@ -29,9 +32,11 @@ export function RowContent({
   trailing,
 }: RowContentProps) {
   const isCompact = useIsCompactLayout();
+  const hasIconSpace =
+    useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <>
-      {icon ? <IconBox icon={icon} tone={iconTone} /> : leading}
+      {icon ? hasIconSpace && <IconBox icon={icon} tone={iconTone} /> : leading}
       <View style={[styles.body, isCompact ? styles.stacked : styles.inline]}>
         <View style={isCompact ? styles.stackedTexts : styles.inlineTexts}>
           <AppText variant="cardTitle" color={destructive ? 'danger' : 'text'}>

@@ -1,10 +1,14 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { SelectOption } from './SegmentedControl';
 import { Touchable } from './Touchable';
-import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface Props<Value> {
   options: readonly SelectOption<Value>[];
@@ -18,7 +22,7 @@ export function Tabs<Value extends string>({
   onChange,
 }: Props<Value>) {
   const { colors } = useTheme();
-  const isCompact = useIsCompactLayout();
+  const { fontScale } = useWindowDimensions();
   return (
     <ScrollView
       horizontal
@@ -41,7 +45,7 @@ export function Tabs<Value extends string>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.tab,
-                isCompact && styles.compactTab,
+                { paddingHorizontal: spacing.xs * fontScale },
                 isSelected && { borderBottomColor: colors.primary },
               ]}
             >
@@ -68,9 +72,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
-  compactTab: { paddingHorizontal: spacing.xs },
 });
