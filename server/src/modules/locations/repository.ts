@@ -25,19 +25,6 @@ export function findCitiesByPrefix(
     .execute();
 }
 
-export function findCitiesByKeys(
-  database: Database,
-  searchKeys: string[],
-): Promise<CityRecord[]> {
-  return database
-    .selectFrom('cities')
-    .selectAll()
-    .where('searchKey', 'in', searchKeys)
-    .orderBy('population', 'desc')
-    .orderBy('id')
-    .execute();
-}
-
 /** A full postcode comes before the area that contains it. */
 export function findPostcodesByKeys(
   database: Database,

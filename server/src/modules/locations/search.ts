@@ -1,6 +1,5 @@
 import type { Database } from '../../db/database.ts';
 import {
-  findCitiesByKeys,
   findCitiesByPrefix,
   findPostcodesByKeys,
   type CityRecord,
@@ -14,6 +13,8 @@ import {
 } from './searchKey.ts';
 
 const MAX_MATCH_COUNT = 10;
+const MAX_CANDIDATE_COUNT = 300;
+const MAX_QUALIFIER_WORD_COUNT = 5;
 /** A shorter prefix would sort a large part of the table. */
 const MIN_PREFIX_LENGTH = 2;
 
@@ -40,30 +41,35 @@ function matchesQualifier(city: CityRecord, qualifierKey: string): boolean {
   );
 }
 
-/** Reads "Paris TX" or "Paris, France" by trying every word boundary as the end of the name. */
+/** Reads "Paris TX" or "Paris, France" by trying each of the last words as the qualifier's first. */
 async function findQualifiedCities(
   database: Database,
   query: string,
+  { isWholeName }: { isWholeName: boolean },
 ): Promise<CityRecord[]> {
   const words = splitSearchWords(query);
-  const qualifierKeysByNameKey = new Map<string, string>();
-  for (let wordCount = 1; wordCount < words.length; wordCount += 1) {
-    qualifierKeysByNameKey.set(
-      createSearchKey(words.slice(0, wordCount).join(' ')),
-      createSearchKey(words.slice(wordCount).join(' ')),
-    );
-  }
-  if (qualifierKeysByNameKey.size === 0) return [];
-
-  const cities = await findCitiesByKeys(database, [
-    ...qualifierKeysByNameKey.keys(),
-  ]);
-  return cities.filter(city =>
-    matchesQualifier(
-      city,
-      qualifierKeysByNameKey.get(createSearchKey(city.name)) ?? '',
-    ),
+  const maxQualifierWordCount = Math.min(
+    words.length - 1,
+    MAX_QUALIFIER_WORD_COUNT,
   );
+  for (let wordCount = 1; wordCount <= maxQualifierWordCount; wordCount += 1) {
+    const nameKey = createSearchKey(words.slice(0, -wordCount).join(' '));
+    const qualifierKey = createSearchKey(words.slice(-wordCount).join(' '));
+    if (nameKey.length < MIN_PREFIX_LENGTH) break;
+
+    const candidates = await findCitiesByPrefix(
+      database,
+      nameKey,
+      MAX_CANDIDATE_COUNT,
+    );
+    const cities = candidates.filter(
+      city =>
+        (!isWholeName || createSearchKey(city.name) === nameKey) &&
+        matchesQualifier(city, qualifierKey),
+    );
+    if (cities.length > 0) return cities;
+  }
+  return [];
 }
 
 function createCityMatch({
@@ -109,7 +115,11 @@ export async function searchLocations(
     listPostcodeKeys(query),
   );
   const cities = await findCitiesByPrefix(database, searchKey, MAX_MATCH_COUNT);
-  const qualifiedCities = await findQualifiedCities(database, query);
+  // Otherwise "Saint Louis" would also list every Saint-something in Louisiana.
+  const isWholeName = postcodes.length + cities.length > 0;
+  const qualifiedCities = await findQualifiedCities(database, query, {
+    isWholeName,
+  });
 
   const cityMatches = [...cities, ...qualifiedCities].map(createCityMatch);
   return [...postcodes.map(createPostcodeMatch), ...cityMatches].slice(
