@@ -35,6 +35,8 @@ export type ConnectionOptions = {
   random?: () => number;
 };
 
+type Timer = ReturnType<typeof setTimeout>;
+
 type Peer = {
   serialNumber: string;
   factorySecret: string;
@@ -60,9 +62,9 @@ export class DeviceConnection {
 
   private socket?: WebSocket;
   private failureCount = 0;
-  private reconnectTimer?: NodeJS.Timeout;
-  private heartbeatTimer?: NodeJS.Timeout;
-  private silenceTimer?: NodeJS.Timeout;
+  private reconnectTimer?: Timer;
+  private heartbeatTimer?: Timer;
+  private silenceTimer?: Timer;
 
   constructor(
     private readonly peer: Peer,
@@ -81,10 +83,7 @@ export class DeviceConnection {
       handshakeTimeout: HANDSHAKE_TIMEOUT_MS,
     });
     this.socket = socket;
-    this.silenceTimer = setTimeout(
-      () => socket.terminate(),
-      SILENCE_TIMEOUT_MS,
-    );
+    this.restartSilenceTimer();
     socket.on('open', () => this.send('hello', this.peer.createHello()));
     socket.on('message', data => this.handleFrame(data.toString()));
     socket.on('close', code => this.handleClose(code));
@@ -111,8 +110,16 @@ export class DeviceConnection {
     }
   }
 
+  private restartSilenceTimer(): void {
+    clearTimeout(this.silenceTimer);
+    this.silenceTimer = setTimeout(
+      () => this.socket?.terminate(),
+      SILENCE_TIMEOUT_MS,
+    );
+  }
+
   private handleFrame(text: string): void {
-    this.silenceTimer?.refresh();
+    this.restartSilenceTimer();
     // Heartbeat replies and unknown types need no handling.
     const { data: message } = serverMessageSchema.safeParse(JSON.parse(text));
     if (!message) return;
