@@ -34,7 +34,7 @@ describe('the end of a run', () => {
           applianceId: household.applianceId,
           runId,
           title: 'Laundry room has finished',
-          body: 'Standard is done. Time to take the laundry out.',
+          body: 'The Standard course is done. Time to unload.',
         },
       ]);
     }
@@ -90,7 +90,7 @@ describe('the end of a run', () => {
     expect(await listNotifications(server, owner)).toMatchObject([
       {
         kind: 'runFinished',
-        body: 'The wash is done. Time to take the laundry out.',
+        body: 'The wash is done. Time to unload.',
       },
     ]);
   });

@@ -3,7 +3,6 @@ import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errors';
 import {
-  AppText,
   Banner,
   OfflineBanner,
   PullToRefresh,
@@ -14,6 +13,7 @@ import { useIsConnected } from '../../context/connection';
 import { useTheme } from '../../context/ThemeContext';
 import type { PagedQuery } from '../../queries/usePagedQuery';
 import { spacing } from '../../theme';
+import { DayHeading } from './DayHeading';
 import { groupByDay } from './groupByDay';
 
 interface Props<Item> {
@@ -68,16 +68,7 @@ export function DayGroupedList<Item extends { id: string }>({
       renderItem={({ item }) => (
         <View style={styles.item}>{renderItem(item)}</View>
       )}
-      renderSectionHeader={({ section }) => (
-        <AppText
-          variant="label"
-          color="textSecondary"
-          role="heading"
-          style={styles.sectionTitle}
-        >
-          {section.title}
-        </AppText>
-      )}
+      renderSectionHeader={({ section }) => <DayHeading day={section.key} />}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={
         query.data && (
@@ -114,7 +105,6 @@ const styles = StyleSheet.create({
   // A virtualized list leaves `gap` out of the offsets that it computes.
   content: { gap: 0 },
   header: { gap: spacing.md },
-  sectionTitle: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   item: { paddingBottom: spacing.sm },
   spinner: { padding: spacing.lg },
 });

@@ -1,13 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Course, Run } from '../../api/generated';
-import {
-  AppText,
-  Badge,
-  Card,
-  IconBox,
-  useIsCompactLayout,
-} from '../../components/ui';
+import { AppText, Badge, Card, IconBox } from '../../components/ui';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { getCourseIcon, getCourseName } from '../../utils/courseLabels';
@@ -20,9 +14,11 @@ import {
 
 type Props = { run: Run; course: Course | undefined; nickname: string };
 
+const MIN_FIGURE_WIDTH = 76;
+
 export function RunSummaryCard({ run, course, nickname }: Props) {
   const { colors } = useTheme();
-  const isCompact = useIsCompactLayout();
+  const { fontScale } = useWindowDimensions();
   const figures = [
     { label: 'Duration', value: formatRunDuration(run) },
     {
@@ -50,15 +46,17 @@ export function RunSummaryCard({ run, course, nickname }: Props) {
         <Badge {...OUTCOME_BADGES[run.outcome]} />
       </View>
       {figures.length > 0 && (
-        <View style={[styles.figures, !isCompact && styles.inlineFigures]}>
+        <View style={styles.figures}>
           {figures.map(({ label, value }) => (
             <View
               key={label}
               accessible
               style={[
                 styles.figure,
-                !isCompact && styles.inlineFigure,
-                { backgroundColor: colors.background },
+                {
+                  flexBasis: MIN_FIGURE_WIDTH * fontScale,
+                  backgroundColor: colors.background,
+                },
               ]}
             >
               <AppText variant="cardTitle" align="center" tabular>
@@ -81,12 +79,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  figures: { gap: spacing.sm },
-  inlineFigures: { flexDirection: 'row' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   figure: {
+    flexGrow: 1,
+    justifyContent: 'center',
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,
   },
-  inlineFigure: { flex: 1 },
 });

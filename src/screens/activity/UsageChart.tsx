@@ -35,7 +35,7 @@ const METRIC_FORMATS: Record<
 
 const MAX_BAR_HEIGHT = 76;
 const MIN_BAR_HEIGHT = 3;
-// Six labels share one row. The spoken label of each bar and the headline scale without a limit.
+// Six labels share one row, so they cannot grow with the text size as the headline does.
 const MAX_LABEL_SCALE = 1.15;
 
 /** `months` is oldest first and ends with the current month. */
@@ -64,7 +64,6 @@ export function UsageChart({ months }: { months: MonthlyUsage[] }) {
             variant: isCurrent ? 'captionStrong' : 'caption',
             maxFontSizeMultiplier: MAX_LABEL_SCALE,
           } as const;
-          const barColor = isCurrent ? colors.primary : colors.chartBar;
           return (
             <View
               key={usage.month}
@@ -84,8 +83,10 @@ export function UsageChart({ months }: { months: MonthlyUsage[] }) {
                       MIN_BAR_HEIGHT,
                       (value / maxValue) * MAX_BAR_HEIGHT,
                     ),
-                    backgroundColor: value === 0 ? colors.border : barColor,
+                    backgroundColor:
+                      value === 0 ? colors.borderStrong : colors.primary,
                   },
+                  !isCurrent && styles.pastBar,
                 ]}
               />
               <AppText {...labelProps}>{format(month, 'MMM')}</AppText>
@@ -106,5 +107,6 @@ export function UsageChart({ months }: { months: MonthlyUsage[] }) {
 const styles = StyleSheet.create({
   bars: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  pastBar: { opacity: 0.45 },
   bar: { width: '62%', maxWidth: 36, borderRadius: 6 },
 });

@@ -1,19 +1,9 @@
-import { format, startOfDay } from 'date-fns';
-
-import { capitalize, formatDate, formatDay } from '../../utils/formatTime';
+import { startOfDay } from 'date-fns';
 
 export interface DaySection<Item> {
+  /** The start of the day, as an ISO 8601 instant. */
   key: string;
-  title: string;
   data: Item[];
-}
-
-/** "Today", "Yesterday" or "Friday, Jan 8". */
-function formatDayTitle(day: Date): string {
-  const dayName = formatDay(day);
-  return dayName === formatDate(day)
-    ? `${format(day, 'EEEE')}, ${dayName}`
-    : capitalize(dayName);
 }
 
 /** Groups sorted `items` by calendar day in the phone's zone, keeping their order. */
@@ -23,11 +13,10 @@ export function groupByDay<Item>(
 ): DaySection<Item>[] {
   const sections: DaySection<Item>[] = [];
   for (const item of items) {
-    const day = startOfDay(getInstant(item));
-    const key = day.toISOString();
+    const key = startOfDay(getInstant(item)).toISOString();
     const lastSection = sections[sections.length - 1];
     if (lastSection?.key === key) lastSection.data.push(item);
-    else sections.push({ key, title: formatDayTitle(day), data: [item] });
+    else sections.push({ key, data: [item] });
   }
   return sections;
 }

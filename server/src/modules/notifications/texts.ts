@@ -62,10 +62,10 @@ export function describeFinishedRun(
   const nextStep =
     course?.id === 'tub-clean'
       ? 'Leave the door open so the tub can dry.'
-      : 'Time to take the laundry out.';
+      : 'Time to unload.';
   return {
     title: `${nickname} has finished`,
-    body: `${course?.name ?? 'The wash'} is done. ${nextStep}`,
+    body: `The ${course ? `${course.name} course` : 'wash'} is done. ${nextStep}`,
   };
 }
 

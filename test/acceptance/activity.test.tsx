@@ -1,0 +1,223 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { SectionList } from 'react-native';
+
+import { renderApp } from '../support/renderApp';
+import {
+  getStack,
+  type Household,
+  type TestUser,
+} from '../support/stack/getStack';
+import { advanceTime, setTime } from '../support/time';
+
+async function createHousehold() {
+  await setTime('2027-01-12T10:00:00Z');
+  return (await getStack()).createHousehold();
+}
+
+async function completeRun(
+  { owner, appliance }: Household,
+  { user = owner, options = {} } = {},
+) {
+  await (
+    await getStack()
+  ).sendCommand(user, appliance, 'start', { courseId: 'standard', options });
+  await appliance.setStatus({ state: 'finished' });
+  await appliance.setStatus({
+    state: 'idle',
+    doorClosed: true,
+    remoteEnabled: true,
+  });
+}
+
+async function openActivity(
+  user: TestUser,
+  tabName: 'Notices' | 'Runs' = 'Notices',
+) {
+  const app = await renderApp({ user });
+  fireEvent.press(await screen.findByRole('button', { name: /^Activity/ }));
+  fireEvent.press(await screen.findByRole('tab', { name: tabName }));
+  return app;
+}
+
+describe('the notification list', () => {
+  test('shows an empty state without notifications', async () => {
+    await openActivity((await createHousehold()).owner);
+
+    expect(await screen.findByText('No notices yet')).toBeOnTheScreen();
+  });
+
+  test('groups notifications by day', async () => {
+    const household = await createHousehold();
+    await completeRun(household);
+    await advanceTime({ days: 1 });
+    await household.appliance.setStatus({ state: 'error', errorCode: 'E03' });
+
+    await openActivity(household.owner);
+
+    const texts = await screen.findAllByText(
+      /^(Today|Yesterday|Laundry room (has|needs).*)$/,
+    );
+    expect(texts.map(text => text.props.children)).toEqual([
+      'Today',
+      'Laundry room needs attention',
+      'Yesterday',
+      'Laundry room has finished',
+    ]);
+  });
+
+  test('Mark all read clears the tab badge', async () => {
+    const household = await createHousehold();
+    await completeRun(household);
+    await openActivity(household.owner);
+    await screen.findByRole('button', { name: 'Activity, 1 unread' });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Mark all read' }));
+
+    await waitFor(() =>
+      expect(screen.queryAllByRole('button', { name: /unread/i })).toHaveLength(
+        0,
+      ),
+    );
+  });
+
+  test('a finished notification opens its run', async () => {
+    const household = await createHousehold();
+    await completeRun(household);
+    await openActivity(household.owner);
+
+    fireEvent.press(
+      await screen.findByRole('button', { name: /has finished/ }),
+    );
+
+    expect(
+      await screen.findByRole('button', { name: 'Run again' }),
+    ).toBeOnTheScreen();
+  });
+
+  describe('with two pages', () => {
+    async function loadSecondPage() {
+      const { owner, appliance } = await createHousehold();
+      for (let index = 0; index < 31; index += 1) {
+        await appliance.setStatus({ state: 'error', errorCode: `X${index}` });
+      }
+      const app = await openActivity(owner);
+      await waitFor(() => {
+        fireEvent(screen.getByLabelText('Notices'), 'endReached');
+        expect(countListItems()).toBeGreaterThan(30);
+      });
+      return app;
+    }
+
+    const countListItems = () =>
+      screen.UNSAFE_getByType(SectionList).props.sections[0]?.data.length ?? 0;
+
+    test('loads the second page at the end of the list', async () => {
+      await loadSecondPage();
+
+      expect(countListItems()).toBe(31);
+    });
+
+    test('reopens with the first page only', async () => {
+      await loadSecondPage();
+
+      fireEvent.press(screen.getByRole('tab', { name: 'Runs' }));
+      fireEvent.press(screen.getByRole('tab', { name: 'Notices' }));
+
+      await waitFor(() => expect(countListItems()).toBe(30));
+    });
+  });
+
+  test('shows the cached notifications after an offline restart', async () => {
+    const household = await createHousehold();
+    await completeRun(household);
+    const app = await openActivity(household.owner);
+    await screen.findByText('Laundry room has finished');
+    app.setNetworkConnected(false);
+
+    await app.restart();
+    fireEvent.press(await screen.findByRole('button', { name: /^Activity/ }));
+
+    expect(
+      await screen.findByText('Laundry room has finished'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText('Showing what was saved on this phone.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the run list', () => {
+  test('adds a run that ends while it is open, with the member who started it', async () => {
+    const household = await createHousehold();
+    const member = await (
+      await getStack()
+    ).addMember(household, { displayName: 'Sam' });
+    await openActivity(household.owner, 'Runs');
+    await screen.findByText('No runs yet');
+
+    await completeRun(household, { user: member });
+
+    expect(await screen.findByText(/By Sam/)).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('img', { name: 'January: 1 load' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('the chart switches between loads, energy and water', async () => {
+    const household = await createHousehold();
+    await completeRun(household);
+    await openActivity(household.owner, 'Runs');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Energy' }));
+    expect(
+      screen.getByRole('img', { name: /^January: [\d.]+ kWh$/ }),
+    ).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('radio', { name: 'Water' }));
+    expect(
+      screen.getByRole('img', { name: 'December: 0 L' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('Run again starts the same course with the same options', async () => {
+    const household = await createHousehold();
+    await completeRun(household, { options: { rinseCount: 3 } });
+    await openActivity(household.owner, 'Runs');
+    fireEvent.press(await screen.findByRole('button', { name: /^Standard/ }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Run again' }));
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Start now' })).toBeEnabled(),
+    );
+    fireEvent.press(screen.getByRole('button', { name: 'Start now' }));
+
+    await waitFor(async () =>
+      expect(await household.appliance.getStatus()).toMatchObject({
+        state: 'running',
+        courseId: 'standard',
+        options: { rinseCount: 3 },
+      }),
+    );
+  });
+
+  test('a run of an unknown course has a generic name and no Run again', async () => {
+    const { owner, appliance } = await createHousehold();
+    await appliance.sendReport({
+      lastRun: {
+        runId: crypto.randomUUID(),
+        courseId: 'steam-plus',
+        endedAt: new Date().toISOString(),
+        outcome: 'finished',
+      },
+    });
+    await openActivity(owner, 'Runs');
+
+    fireEvent.press(
+      await screen.findByRole('button', { name: /^Other course/ }),
+    );
+
+    expect(
+      await screen.findByText(/doesn’t know this course/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Run again' })).toBeNull();
+  });
+});

@@ -1,0 +1,53 @@
+import type { Page } from 'playwright-core';
+
+import type { Scenes } from '../scene';
+
+/** Sets what the browser's PushGateway reports. Call before `app.open`. */
+function setPermission(page: Page, permission: 'undetermined' | 'denied') {
+  return page.addInitScript(
+    value => localStorage.setItem('dev.pushPermission', value),
+    permission,
+  );
+}
+
+export const scenes: Scenes = {
+  async settings({ stack, app, capture }) {
+    const { owner, appliance } = await stack.createHousehold();
+    await app.open({ user: owner });
+    await app.navigate('NotificationSettings', { applianceId: appliance.id });
+    await app.press('Unload reminder');
+    await capture('saved');
+    await app.failRequests('PUT /appliances/*/notification-prefs');
+    await app.press('Errors');
+    await app.waitForText(/wasn’t saved/);
+  },
+
+  async permissionDenied({ stack, app, page, capture }) {
+    const { owner, appliance } = await stack.createHousehold({
+      modelCode: 'SW-T300',
+    });
+    await setPermission(page, 'denied');
+    await app.open({ user: owner });
+    await app.navigate('NotificationSettings', { applianceId: appliance.id });
+    await app.waitForText('Open phone settings');
+    await capture('online');
+    await app.goOffline();
+  },
+
+  async permissionUndetermined({ stack, app, page }) {
+    const { owner } = await stack.createHousehold();
+    await setPermission(page, 'undetermined');
+    await app.open({ user: owner });
+    await app.navigate('Tabs', { screen: 'Activity' });
+    await app.waitForText('Allow notifications');
+  },
+
+  async banner({ stack, app }) {
+    const { owner, appliance } = await stack.createHousehold();
+    await appliance.startAtPanel('standard');
+    await app.open({ user: owner });
+    await app.waitForText('Laundry room');
+    await appliance.setStatus({ state: 'finished' });
+    await app.waitForText('Laundry room has finished');
+  },
+};
