@@ -23,7 +23,11 @@ export function configureApiClient({
 }: ApiClientOptions): void {
   const instance = create({
     timeout: REQUEST_TIMEOUT_MS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: {
+      // Otherwise axios labels a POST without a body as a form, which the server refuses.
+      'Content-Type': false,
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
   });
   const isCurrentInstance = () => client.getConfig().axios === instance;
 

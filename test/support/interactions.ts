@@ -5,6 +5,15 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
+/** By label, because a tab's role is `button` on iOS and `tab` on Android. */
+export async function pressTab(
+  name: 'Home' | 'Guide' | 'Activity' | 'Account',
+): Promise<void> {
+  fireEvent.press(
+    await screen.findByLabelText(new RegExp(`^${name}(, \\d+ unread)?$`)),
+  );
+}
+
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,7 +1,12 @@
 import { EventEmitter } from 'node:events';
 
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { AppState, type AppStateStatus, BackHandler } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  type AppStateStatus,
+  BackHandler,
+} from 'react-native';
 
 /** Drives the mocked native modules that report the phone's state. */
 export function createPhone() {
@@ -9,6 +14,8 @@ export function createPhone() {
   const backHandlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];
   let networkState = { isConnected: true } as NetInfoState;
 
+  // A native animation never updates the rendered opacity in Jest, so its content would stay invisible.
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
   AppState.currentState = 'active';
   jest
     .mocked(AppState.addEventListener)

@@ -4,8 +4,11 @@ import * as Linking from 'expo-linking';
 
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { createApplianceProvisioner } from '../../src/services/applianceProvisioner';
+import { createEntitlements } from '../../src/services/entitlements';
 import { markOnboardingSeen } from '../../src/services/onboardingStore';
-import { createServices, type Services } from '../../src/services/services';
+import type { Services } from '../../src/services/services';
+import { createWeatherSource } from '../../src/services/weatherSource';
 import { createNodeEventStream } from '../fakes/eventStream';
 import { createFakeLocationProvider } from '../fakes/locationProvider';
 import { createFakePushGateway } from '../fakes/pushGateway';
@@ -48,7 +51,9 @@ export async function renderApp({
   proxies.push(proxy);
   const phone = createPhone();
   const services: Services = {
-    ...createServices({ apiUrl: proxy.url, setupUrl: stack.setupUrl }),
+    apiUrl: proxy.url,
+    applianceProvisioner: createApplianceProvisioner(stack.setupUrl),
+    entitlements: createEntitlements(),
     eventStream: createNodeEventStream(),
     locationProvider: createFakeLocationProvider(),
     pushGateway: createFakePushGateway(),
@@ -56,6 +61,7 @@ export async function renderApp({
     tokenStore: createFakeTokenStore(
       user && { token: user.token, userId: user.id },
     ),
+    weatherSource: createWeatherSource(),
     ...serviceOverrides,
   };
 

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
@@ -26,5 +27,8 @@ jest.mock('expo-linking', () => ({
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
+
+// The preset reports version 1000, for which the stack navigator uses a deprecated API.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -90,7 +90,7 @@ function InvitationRow({ applianceId, invitation }: RowProps) {
         {...sheetProps}
         title="Revoke this invitation?"
         message={`The code ${codeLabel} stops working right away.`}
-        confirmLabel="Revoke"
+        confirmLabel="Revoke invitation"
       />
     </>
   );

@@ -41,7 +41,7 @@ export function MemberRow({ appliance, member }: Props) {
         {...sheetProps}
         title={`Remove ${displayName}?`}
         message={`They lose access to ${appliance.nickname} right away and stop getting its notices.`}
-        confirmLabel="Remove"
+        confirmLabel="Remove from household"
       />
     </>
   );
