@@ -43,6 +43,7 @@ export async function startTestEnvironment(
       config: loadConfig({
         DATABASE_URL: databaseUrl,
         DATABASE_POOL_SIZE: '5',
+        REQUESTS_PER_MINUTE: '100000',
         PORT: port,
         CORS_ORIGINS: corsOrigins.join(),
       }),
