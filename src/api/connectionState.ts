@@ -1,8 +1,8 @@
 import { createStore } from '../utils/createStore';
 
-/** `connecting` lasts from launch, foreground or a network change until the server's first reply. */
-export type ConnectionState = 'connecting' | 'connected' | 'disconnected';
-
-export const connectionState = createStore<ConnectionState>('connecting');
+/** `disconnected` lasts from a lost network or an unanswered request until the server's next reply. */
+export const connectionState = createStore<'connected' | 'disconnected'>(
+  'connected',
+);
 
 export const isEventStreamOpen = createStore(false);

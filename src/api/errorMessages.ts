@@ -58,8 +58,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invalidDose: 'Your washer can’t dose that amount.',
   unknownPurchaseSite:
     'That shop or product is no longer listed. Choose another.',
-  autoReorderUnsupported: 'This shop doesn’t offer automatic reordering.',
-  purchaseSettingMissing: 'Choose a purchase site first.',
+  autoReorderUnavailable: 'This shop doesn’t offer automatic reordering.',
+  purchaseSiteRequired: 'Choose a purchase site first.',
+  invalidCareDate:
+    'That date hasn’t come yet. Check your phone’s date and time.',
   tankNotLow: 'This tank doesn’t need a refill yet.',
 
   locationNotFound: 'We couldn’t find that place. Try a nearby city.',

@@ -1,4 +1,5 @@
 import { useToast } from '../components/ui';
+import { useAccount } from '../queries/account';
 import { useApplianceListSync } from '../queries/useApplianceListSync';
 import { useEventStream } from '../queries/useEventStream';
 
@@ -6,6 +7,8 @@ import { useEventStream } from '../queries/useEventStream';
 export function ServerSync() {
   const showToast = useToast();
   useEventStream();
+  // Cached now, so that the Account tab also opens offline.
+  useAccount();
   useApplianceListSync(({ nickname }) =>
     showToast(`${nickname} is no longer in your account`, 'primary'),
   );

@@ -73,18 +73,26 @@ export function useSelectedAppliance() {
   return { appliance, selectAppliance };
 }
 
+function updateApplianceList(
+  queryClient: QueryClient,
+  update: (appliances: Appliance[]) => Appliance[],
+) {
+  queryClient.setQueryData(appliancesQueryOptions.queryKey, (appliances = []) =>
+    update(appliances),
+  );
+  // Replaces a request in flight, whose older response would undo the update.
+  void queryClient.invalidateQueries(appliancesQueryOptions);
+}
+
 /** Adds a registered appliance to the list and selects it. */
 export function addAppliance(
   queryClient: QueryClient,
   appliance: Appliance,
 ): void {
-  queryClient.setQueryData(
-    appliancesQueryOptions.queryKey,
-    (appliances = []) => [
-      ...appliances.filter(({ id }) => id !== appliance.id),
-      appliance,
-    ],
-  );
+  updateApplianceList(queryClient, appliances => [
+    ...appliances.filter(({ id }) => id !== appliance.id),
+    appliance,
+  ]);
   storeSelectedId(queryClient, appliance.id);
 }
 
@@ -92,8 +100,8 @@ export function removeAppliance(
   queryClient: QueryClient,
   applianceId: string,
 ): void {
-  queryClient.setQueryData(appliancesQueryOptions.queryKey, appliances =>
-    appliances?.filter(({ id }) => id !== applianceId),
+  updateApplianceList(queryClient, appliances =>
+    appliances.filter(({ id }) => id !== applianceId),
   );
 }
 
@@ -103,8 +111,8 @@ export function useUpdateAppliance(applianceId: string) {
     mutationFn: async (body: UpdateApplianceData['body']) =>
       (await updateAppliance({ path: { id: applianceId }, body })).data,
     onSuccess(updatedAppliance) {
-      queryClient.setQueryData(appliancesQueryOptions.queryKey, appliances =>
-        appliances?.map(appliance =>
+      updateApplianceList(queryClient, appliances =>
+        appliances.map(appliance =>
           appliance.id === applianceId ? updatedAppliance : appliance,
         ),
       );

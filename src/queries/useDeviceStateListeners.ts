@@ -5,21 +5,16 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { connectionState } from '../api/connectionState';
 
-function resetConnectionState() {
-  connectionState.set(onlineManager.isOnline() ? 'connecting' : 'disconnected');
-}
-
 function handleAppStateChange(appState: AppStateStatus) {
   // iOS reports `inactive` under system dialogs, while the app is still visible.
-  const isForeground = appState !== 'background';
-  if (isForeground && !focusManager.isFocused()) resetConnectionState();
-  focusManager.setFocused(isForeground);
+  focusManager.setFocused(appState !== 'background');
 }
 
 /** Reports the phone's network and foreground state to React Query and the connection state. */
 export function useDeviceStateListeners(): void {
   useEffect(() => {
-    resetConnectionState();
+    // Assumed until a request fails, so that a launch does not flash "No connection".
+    connectionState.set('connected');
     handleAppStateChange(AppState.currentState);
     const appStateSubscription = AppState.addEventListener(
       'change',

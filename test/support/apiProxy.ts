@@ -4,8 +4,9 @@ import type { AddressInfo } from 'node:net';
 
 export type RecordedRequest = { method: string; path: string; body: string };
 
-/** `refuse` resets every connection; `hang` accepts requests and never replies. */
-export type ProxyMode = 'forward' | 'refuse' | 'hang';
+/** `refuse` resets every connection; `hang` accepts requests and never replies;
+ * `dropPostResponses` forwards a POST and resets the connection instead of relaying its response. */
+export type ProxyMode = 'forward' | 'refuse' | 'hang' | 'dropPostResponses';
 
 export type ApiProxy = Awaited<ReturnType<typeof startApiProxy>>;
 
@@ -27,6 +28,8 @@ export async function startApiProxy(apiUrl: string) {
       `${apiUrl}${path}`,
       { method, headers },
       upstreamResponse => {
+        if (mode === 'dropPostResponses' && method === 'POST')
+          return response.destroy();
         response.writeHead(
           upstreamResponse.statusCode ?? 502,
           upstreamResponse.headers,
@@ -47,9 +50,9 @@ export async function startApiProxy(apiUrl: string) {
     requests,
     getOpenStreamCount: () => openStreamCount,
     setMode(nextMode: ProxyMode) {
-      if (nextMode === mode) return;
+      const isOutage = nextMode === 'refuse' || nextMode === 'hang';
+      if (isOutage || mode === 'hang') server.closeAllConnections();
       mode = nextMode;
-      server.closeAllConnections();
     },
     close() {
       server.close();

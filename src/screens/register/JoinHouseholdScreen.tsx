@@ -20,8 +20,8 @@ const invitationFormSchema = z.object({
   code: z
     .string()
     .trim()
-    .min(1, 'Enter the code from your invitation.')
-    .max(MAX_CODE_LENGTH, 'Enter only the code, such as ABCD-EFGH.'),
+    .min(1, 'Enter the code from your invitation')
+    .max(MAX_CODE_LENGTH, 'Enter only the code, such as ABCD-EFGH'),
 });
 
 export function JoinHouseholdScreen({

@@ -7,12 +7,12 @@ const MAX_PASSWORD_LENGTH = 64;
 export const wifiCredentialsSchema = z.object({
   ssid: z
     .string()
-    .min(1, 'Enter your Wi-Fi network’s name.')
+    .min(1, 'Enter your Wi-Fi network’s name')
     .refine(
       ssid => new TextEncoder().encode(ssid).length <= MAX_SSID_BYTES,
-      'That’s too long for a Wi-Fi name.',
+      'That’s too long for a Wi-Fi name',
     ),
   password: z
     .string()
-    .max(MAX_PASSWORD_LENGTH, 'That’s too long for a Wi-Fi password.'),
+    .max(MAX_PASSWORD_LENGTH, 'That’s too long for a Wi-Fi password'),
 });
