@@ -3,7 +3,7 @@ import { CLOSE_CODES } from '../src/modules/device/protocol.ts';
 import { startDatabaseProxy } from './support/databaseProxy.ts';
 import { openEventStream } from './support/eventStream.ts';
 import { createHousehold, getStatus } from './support/factories.ts';
-import { getDatabaseUrl } from './support/postgres.ts';
+import { getDatabaseUrl } from '../tools/temporaryDatabase.ts';
 import { resetTestDatabase } from './support/testDatabase.ts';
 import { startTestServer } from './support/testServer.ts';
 

@@ -10,7 +10,7 @@ import {
   createTemporaryDatabase,
   dropDatabase,
   getDatabaseUrl,
-} from './support/postgres.ts';
+} from '../tools/temporaryDatabase.ts';
 import { startTestServer } from './support/testServer.ts';
 
 async function runCreateDeviceScript(databaseUrl) {

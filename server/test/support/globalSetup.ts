@@ -5,7 +5,7 @@ import {
   dropDatabase,
   executeSql,
   getDatabaseUrl,
-} from './postgres.ts';
+} from '../../tools/temporaryDatabase.ts';
 
 /** Migrates one template database, which each test file copies. */
 export default async function createTemplateDatabase(project) {

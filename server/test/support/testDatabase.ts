@@ -1,18 +1,38 @@
 import { inject } from 'vitest';
 import {
   createTemporaryDatabase,
-  deleteAllRows,
   dropDatabase,
-} from './postgres.ts';
+  executeSql,
+} from '../../tools/temporaryDatabase.ts';
 
 let databaseName;
 
-/** Returns the test file's own database, emptied. It is created on first use. */
-export async function resetTestDatabase() {
-  databaseName ??= await createTemporaryDatabase(
-    inject('templateDatabaseName'),
+async function createTestDatabase() {
+  const name = await createTemporaryDatabase(inject('templateDatabaseName'));
+  // Tests never crash PostgreSQL, so commits need not wait for the disk.
+  await executeSql(
+    'postgres',
+    `alter database ${name} set synchronous_commit = off`,
   );
-  await deleteAllRows(databaseName);
+  return name;
+}
+
+export async function listTableNames() {
+  const { rows } = await executeSql(
+    databaseName,
+    `select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`,
+  );
+  return [...rows.map(row => row.tablename), 'pgboss.job'];
+}
+
+/** Returns the name of the test file's own database, emptied. It is created on first use. */
+export async function resetTestDatabase() {
+  databaseName ??= await createTestDatabase();
+  // One statement, so that foreign keys are checked after all the deletes.
+  const deletes = (await listTableNames()).map(
+    (table, index) => `delete_${index} as (delete from ${table})`,
+  );
+  await executeSql(databaseName, `with ${deletes.join(', ')} select`);
   return databaseName;
 }
 

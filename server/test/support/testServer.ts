@@ -6,7 +6,7 @@ import { createFakeForecastSource } from '../fakes/forecastSource.ts';
 import { createFakeMailer } from '../fakes/mailer.ts';
 import { createFakePushSender } from '../fakes/pushSender.ts';
 import { createFakeRetailerClient } from '../fakes/retailerClient.ts';
-import { getDatabaseUrl } from './postgres.ts';
+import { getDatabaseUrl } from '../../tools/temporaryDatabase.ts';
 import { createTestClock } from './testClock.ts';
 import { resetTestDatabase } from './testDatabase.ts';
 
