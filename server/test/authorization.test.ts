@@ -1,20 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
-import { request } from 'node:http';
+import { request as createRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import {
-  addSharedUser,
-  createHousehold,
-  createUser,
-  sendCommand,
-} from './support/factories.ts';
+  createSampleHousehold,
+  createSampleRequest,
+  formatRequestUrl,
+  OPERATIONS,
+} from './support/sampleRequests.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const ROLES = ['anonymous', 'nonMember', 'shared', 'owner'];
 
-/** The error code that each role gets. A role that is not listed is admitted. */
+/** The error code that each role gets. A role that is not listed succeeds. */
 const REFUSALS = {
   public: {},
   user: { anonymous: 'unauthenticated' },
@@ -33,6 +31,8 @@ const REFUSALS = {
 };
 
 const ACCESS_BY_OPERATION = {
+  getLiveness: 'public',
+  getReadiness: 'public',
   signUp: 'public',
   signIn: 'public',
   requestPasswordReset: 'public',
@@ -91,123 +91,53 @@ const ACCESS_BY_OPERATION = {
   createOrder: 'owner',
 };
 
-/** For routes that authorize in their handler, after validation. Others need no valid body. */
-const BODY_BUILDERS = {
-  registerAppliance: ({ pairingId }) => ({
-    pairingId,
-    nickname: 'Washer',
-    timeZone: 'UTC',
-  }),
-  createOrder: ({ id }) => ({ applianceId: id, tank: 'detergent' }),
-};
-
-const ACCESS_ERROR_CODES = ['unauthenticated', 'notFound', 'ownerOnly'];
-
-const { paths } = JSON.parse(
-  readFileSync(new URL('../openapi.json', import.meta.url), 'utf8'),
-);
-const operations = Object.entries(paths).flatMap(([path, methods]) =>
-  Object.entries(methods).map(([method, { operationId }]) => ({
-    operationId,
-    method,
-    path,
-  })),
-);
-
-/** Creates a record for every path parameter, so that a 404 can only mean a refusal. */
-async function createFixture(server) {
-  const household = await createHousehold(server);
-  const { owner, path, device, applianceId } = household;
-  const runId = randomUUID();
-  const command = await sendCommand(server, household, 'start', {
-    courseId: 'standard',
-    options: {},
-  });
-  await device.report({
-    state: 'running',
-    runId,
-    courseId: 'standard',
-    startedAt: server.clock.now(),
-  });
-  const lastRun = {
-    runId,
-    courseId: 'standard',
-    startedAt: server.clock.now(),
-    endedAt: server.clock.now(),
-    outcome: 'finished',
-  };
-  await device.report({ state: 'finished', runId, lastRun });
-  return {
-    users: {
-      anonymous: null,
-      nonMember: await createUser(server),
-      shared: await addSharedUser(server, household),
-      owner,
+/** Resolves with "success" or the error code. Uses a socket, because the event stream never ends. */
+async function requestOutcome(server, operation, role) {
+  const household = await createSampleHousehold(server);
+  const sample = await createSampleRequest(server, household, operation);
+  const user = household.users[role];
+  const request = createRequest(
+    server.url + formatRequestUrl(operation, sample),
+    {
+      method: operation.method,
+      agent: false,
+      headers: {
+        ...sample.headers,
+        ...(user && { authorization: `Bearer ${user.token}` }),
+        ...(sample.body && { 'content-type': 'application/json' }),
+      },
     },
-    parameters: {
-      id: applianceId,
-      userId: (await addSharedUser(server, household)).id,
-      invitationId: (await server.request(owner, 'POST', `${path}/invitations`))
-        .body.id,
-      pairingId: (await server.request(owner, 'POST', '/pairings')).body.id,
-      notificationId: randomUUID(),
-      commandId: command.body.id,
-      runId,
-      tank: 'detergent',
-      part: 'tub',
-    },
-  };
-}
-
-/** Returns the code of an access error or a server error, and otherwise "admitted". */
-async function requestOutcome(
-  server,
-  user,
-  { operationId, method, path },
-  parameters,
-) {
-  const url =
-    server.url + path.replace(/{(\w+)}/g, (_match, name) => parameters[name]);
-  const body = BODY_BUILDERS[operationId]?.(parameters);
-  const headers = {
-    ...(user && { authorization: `Bearer ${user.token}` }),
-    ...(body && { 'content-type': 'application/json' }),
-  };
+  );
   const [response] = await once(
-    request(url, { method, headers, agent: false }).end(JSON.stringify(body)),
+    request.end(JSON.stringify(sample.body)),
     'response',
   );
-  if (response.statusCode < 400) {
-    // The event stream's body never ends.
-    response.destroy();
-    return 'admitted';
+  if (response.statusCode >= 300) {
+    return (await json(response)).code;
   }
-  const { code } = await json(response);
-  return ACCESS_ERROR_CODES.includes(code) || code === 'internalError'
-    ? code
-    : 'admitted';
+  response.destroy();
+  return 'success';
 }
 
 describe('route authorization', () => {
   it('has an entry for exactly the operations of the OpenAPI file', () => {
+    const operationIds = OPERATIONS.map(({ operationId }) => operationId);
+
     expect(Object.keys(ACCESS_BY_OPERATION).sort()).toEqual(
-      operations.map(({ operationId }) => operationId).sort(),
+      operationIds.sort(),
     );
   });
 
-  it.each(operations)(
+  it.each(OPERATIONS)(
     '$operationId admits and refuses the expected roles',
     async operation => {
       const server = await startTestServer();
-      const { users, parameters } = await createFixture(server);
       const refusals = REFUSALS[ACCESS_BY_OPERATION[operation.operationId]];
 
-      // The owner is last, because their request may delete the record.
       for (const role of ROLES) {
-        expect(
-          await requestOutcome(server, users[role], operation, parameters),
-          role,
-        ).toBe(refusals[role] ?? 'admitted');
+        expect(await requestOutcome(server, operation, role), role).toBe(
+          refusals[role] ?? 'success',
+        );
       }
     },
   );
