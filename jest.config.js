@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // A zone with daylight saving time that equals UTC in winter.
 process.env.TZ = 'Europe/London';
 
@@ -18,6 +20,8 @@ const createAcceptanceProject = platform => ({
 });
 
 module.exports = {
+  // The tests mostly wait, so every core is used; the limit bounds the database connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 90_000,
   projects: [
     {

@@ -1,0 +1,199 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createApplianceProvisioner } from '../../src/services/applianceProvisioner';
+import { fillField, pressButton } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { getStack } from '../support/stack/getStack';
+import { advanceTime } from '../support/time';
+
+async function startRegistration({
+  modelCode = 'SW-DD900',
+  services = {},
+} = {}) {
+  const stack = await getStack();
+  const user = await stack.createUser();
+  const appliance = await stack.createAppliance({ modelCode });
+  await appliance.pressButton('network');
+  const app = await renderApp({ user, services });
+  await pressButton(/SW-DD900/);
+  return { stack, user, appliance, app };
+}
+
+async function enterCredentials(overrides = {}) {
+  const { ssid, password } = { ...(await getStack()).wifi, ...overrides };
+  await fillField('Wi-Fi name', ssid);
+  await fillField('Wi-Fi password', password);
+  await pressButton('Continue');
+  await screen.findByText('Join the washer’s Wi-Fi');
+}
+
+async function connectAppliance(overrides = {}) {
+  await enterCredentials(overrides);
+  await pressButton('Connect washer');
+}
+
+const findNicknameStep = () => screen.findByText('Step 4 of 4');
+const findWaitingStep = () =>
+  screen.findByLabelText('Reaching Spinwell, in progress');
+
+test('the four steps register the appliance with its nickname and the time zone of the phone', async () => {
+  const { user, app } = await startRegistration();
+
+  await connectAppliance();
+  await fillField('Nickname', '  Basement 🧺 ');
+  await pressButton('Finish');
+
+  expect(await screen.findByText('Basement 🧺')).toBeVisible();
+  expect(app.getRouteName()).toBe('Home');
+  expect((await user.api.get('/appliances')).data).toMatchObject([
+    { nickname: 'Basement 🧺', timeZone: 'Europe/London' },
+  ]);
+});
+
+test('the Wi-Fi password reaches neither the server nor storage', async () => {
+  const { stack, app } = await startRegistration();
+
+  await connectAppliance();
+  await findNicknameStep();
+
+  const storedEntries = await AsyncStorage.multiGet(
+    await AsyncStorage.getAllKeys(),
+  );
+  expect(JSON.stringify([app.requests, storedEntries])).not.toContain(
+    stack.wifi.password,
+  );
+});
+
+test('a wrong password can be corrected while the phone has no internet', async () => {
+  const { app } = await startRegistration();
+  await enterCredentials({ password: 'not-the-password' });
+  app.setServerMode('refuse');
+  await pressButton('Connect washer');
+  await screen.findByText('Wrong Wi-Fi password');
+
+  await pressButton('Try again');
+  await connectAppliance();
+  await findWaitingStep();
+  app.setServerMode('forward');
+
+  expect(await findNicknameStep()).toBeVisible();
+});
+
+test('the SSID keeps its spaces, also after a failure', async () => {
+  await startRegistration();
+  await connectAppliance({ ssid: 'Home Wi-Fi ' });
+  await screen.findByText('Network not found');
+
+  await pressButton('Try again');
+
+  expect((await screen.findByLabelText('Wi-Fi name')).props.value).toBe(
+    'Home Wi-Fi ',
+  );
+});
+
+test('pairing times out after 120 s and succeeds on a retry', async () => {
+  const { appliance } = await startRegistration();
+  await appliance.setOnline(false);
+  await connectAppliance();
+  await findWaitingStep();
+
+  await advanceTime({ seconds: 121 });
+  await screen.findByText('The washer didn’t connect');
+  await appliance.setOnline(true);
+  await appliance.pressButton('network');
+  await pressButton('Try again');
+  await connectAppliance();
+
+  expect(await findNicknameStep()).toBeVisible();
+});
+
+test('an appliance of another household can be registered after a factory reset', async () => {
+  const stack = await getStack();
+  const { appliance } = await stack.createHousehold();
+  await appliance.pressButton('network');
+  await renderApp({ user: await stack.createUser() });
+  await pressButton(/SW-DD900/);
+  await connectAppliance();
+  await screen.findByText('Registered to another household');
+
+  await appliance.pressButton('factoryReset');
+  await appliance.pressButton('network');
+  await pressButton('Try again');
+  await connectAppliance();
+
+  expect(await findNicknameStep()).toBeVisible();
+});
+
+test('a first request that the local network prompt blocks is retried', async () => {
+  const { provision } = createApplianceProvisioner((await getStack()).setupUrl);
+  const applianceProvisioner = {
+    provision: jest.fn(provision).mockResolvedValueOnce('unreachable'),
+  };
+  await startRegistration({ services: { applianceProvisioner } });
+
+  await connectAppliance();
+
+  expect(await findNicknameStep()).toBeVisible();
+});
+
+test('an appliance that never answers is reported as unreachable', async () => {
+  const { appliance } = await startRegistration();
+  await appliance.setPower(false);
+  await connectAppliance();
+  await screen.findByText('Connecting your washer');
+
+  await advanceTime({ seconds: 30 });
+
+  expect(await screen.findByText('Can’t reach the washer')).toBeVisible();
+});
+
+test('a model other than the chosen one is named before registration', async () => {
+  await startRegistration({ modelCode: 'SW-T300' });
+
+  await connectAppliance();
+
+  expect(
+    await screen.findByText(/We’ll use the model that the washer reports/),
+  ).toBeVisible();
+});
+
+test('the hardware back button asks before it stops pairing', async () => {
+  const { appliance, app } = await startRegistration();
+  await appliance.setOnline(false);
+  await connectAppliance();
+  await findWaitingStep();
+
+  app.pressHardwareBack();
+  await pressButton('Stop');
+
+  expect(await screen.findByText('Press the network button')).toBeVisible();
+});
+
+test('Change Wi-Fi keeps the registration', async () => {
+  const { owner, appliance } = await (await getStack()).createHousehold();
+  const app = await renderApp({ user: owner });
+  app.navigate('ApplianceSettings', { applianceId: appliance.id });
+  await pressButton('Change Wi-Fi');
+  await appliance.pressButton('network');
+
+  await connectAppliance();
+
+  await waitFor(() => expect(app.getRouteName()).toBe('ApplianceSettings'));
+  expect(screen.getByText('Your washer is on the new Wi-Fi')).toBeVisible();
+  expect((await owner.api.get('/appliances')).data).toMatchObject([
+    { id: appliance.id },
+  ]);
+});
+
+test('Change Wi-Fi fails when another appliance pairs', async () => {
+  const stack = await getStack();
+  const { owner, appliance } = await stack.createHousehold();
+  await (await stack.createAppliance()).pressButton('network');
+  const app = await renderApp({ user: owner });
+  app.navigate('ChangeWifi', { applianceId: appliance.id });
+
+  await connectAppliance();
+
+  expect(await screen.findByText('That was a different washer')).toBeVisible();
+});

@@ -1,0 +1,137 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { QUERY_CACHE_KEY } from '../../src/queries/persistence';
+import * as homeLinks from '../../src/screens/home/HomeLinks';
+import { pressButton, signIn } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { getStack } from '../support/stack/getStack';
+
+const eventStreamThatNeverOpens = { open: () => () => {} };
+
+async function openHome(options = {}) {
+  const stack = await getStack();
+  const household = await stack.createHousehold();
+  const app = await renderApp({ user: household.owner, ...options });
+  await screen.findByText('Ready');
+  return { stack, app, ...household };
+}
+
+describe('status updates', () => {
+  test('polling delivers a change while the event stream is down', async () => {
+    const { appliance } = await openHome({
+      services: { eventStream: eventStreamThatNeverOpens },
+    });
+
+    await appliance.startAtPanel('standard');
+
+    expect(await screen.findByText('Running · Standard')).toBeVisible();
+  });
+
+  test('the event stream is closed in the background', async () => {
+    const { app } = await openHome();
+    await waitFor(() => expect(app.getOpenStreamCount()).toBe(1));
+
+    app.moveToBackground();
+
+    await waitFor(() => expect(app.getOpenStreamCount()).toBe(0));
+  });
+
+  test('a change during the background appears in the foreground', async () => {
+    const { app, appliance } = await openHome();
+    app.moveToBackground();
+    await appliance.startAtPanel('standard');
+
+    app.moveToForeground();
+
+    expect(await screen.findByText('Running · Standard')).toBeVisible();
+  });
+
+  test('a status event does not re-render the rest of Home', async () => {
+    const renderLinks = jest.spyOn(homeLinks, 'HomeLinks');
+    const { appliance } = await openHome();
+    await appliance.setStatus({ doorClosed: false });
+    await screen.findByText('Open');
+    const renderCount = renderLinks.mock.calls.length;
+
+    await appliance.setStatus({ doorClosed: true });
+
+    await screen.findByText('Closed');
+    expect(renderCount).toBeGreaterThan(0);
+    expect(renderLinks).toHaveBeenCalledTimes(renderCount);
+  });
+
+  test('a rename on another phone appears without a refresh', async () => {
+    const { owner, appliance } = await openHome();
+
+    await owner.api.patch(`/appliances/${appliance.id}`, {
+      nickname: 'Upstairs',
+    });
+
+    expect(await screen.findByText('Upstairs')).toBeVisible();
+  });
+});
+
+describe('refused requests', () => {
+  test('a 401 returns to Sign-in and deletes the token and the cache', async () => {
+    const { owner, app } = await openHome();
+
+    await owner.api.post('/auth/sign-out', {});
+
+    expect(
+      await screen.findByRole('button', { name: 'Sign in' }),
+    ).toBeVisible();
+    expect(await app.services.tokenStore.load()).toBeNull();
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toBeNull(),
+    );
+  });
+
+  test('a 403 shows the role message', async () => {
+    const stack = await getStack();
+    const household = await stack.createHousehold({ timeZone: 'Asia/Tokyo' });
+    const app = await renderApp({ user: await stack.addMember(household) });
+    app.navigate('TimeZone', { applianceId: household.appliance.id });
+
+    fireEvent.press(await screen.findByRole('radio', { name: /this phone/ }));
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText('Only the washer’s owner can do this.'),
+    ).toBeVisible();
+  });
+});
+
+describe('deep links', () => {
+  test('a link opens a screen of an appliance, with Home behind it', async () => {
+    const { owner, appliance } = await (await getStack()).createHousehold();
+    const app = await renderApp({
+      user: owner,
+      url: `spinwell://appliances/${appliance.id}/settings`,
+    });
+    await screen.findByText('Washer settings');
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(app.getRouteName()).toBe('Home'));
+  });
+
+  test('a link to an unknown appliance opens Home', async () => {
+    const { app } = await openHome({
+      url: 'spinwell://appliances/unknown/settings',
+    });
+
+    expect(app.getRouteName()).toBe('Home');
+  });
+
+  test('an invitation link that is opened while signed out applies after sign-in', async () => {
+    const user = await (await getStack()).createUser();
+    await renderApp({ url: 'spinwell://join/ABCD-EFGH' });
+
+    await signIn(user);
+
+    expect(await screen.findByLabelText('Invitation code')).toHaveDisplayValue(
+      'ABCD-EFGH',
+    );
+  });
+});

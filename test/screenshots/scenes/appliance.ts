@@ -1,0 +1,62 @@
+import type { Scenes } from '../scene';
+
+export const scenes: Scenes = {
+  async settings({ stack, app, capture }) {
+    const household = await stack.createHousehold();
+    await stack.addMember(household);
+    await household.appliance.startAtPanel('standard');
+    await app.open({ user: household.owner });
+    await app.navigate('ApplianceSettings', {
+      applianceId: household.appliance.id,
+    });
+    await capture('owner');
+    await app.press('Nickname');
+    await capture('rename');
+    await app.press('Close');
+    await app.press('Change Wi-Fi');
+    await capture('changeWifi');
+    await app.press('Back');
+    await app.press('Unregister washer');
+  },
+
+  async sharedUser({ stack, app, capture }) {
+    const household = await stack.createHousehold({
+      modelCode: 'SW-T300',
+      nickname: 'Grandma’s old washer',
+    });
+    await app.open({ user: await stack.addMember(household) });
+    await app.navigate('ApplianceSettings', {
+      applianceId: household.appliance.id,
+    });
+    await capture('settings');
+    await app.press('Shared users');
+    await capture('members');
+    await app.goOffline();
+    await capture('offline');
+    await app.press('Leave household');
+  },
+
+  async members({ stack, app, capture }) {
+    const household = await stack.createHousehold();
+    await app.open({ user: household.owner });
+    await app.navigate('Members', { applianceId: household.appliance.id });
+    await capture('alone');
+    await stack.addMember(household);
+    await app.press('Invite someone');
+    await app.waitForText('Share invitation');
+    await capture('invitation');
+    await app.press('Done');
+    await capture('list');
+    await app.press('Remove Sam');
+  },
+
+  async timeZone({ stack, app, capture }) {
+    const { owner, appliance } = await stack.createHousehold({
+      timeZone: 'Asia/Tokyo',
+    });
+    await app.open({ user: owner });
+    await app.navigate('TimeZone', { applianceId: appliance.id });
+    await capture('list');
+    await app.fill('Search city or country', 'Atlantis');
+  },
+};
