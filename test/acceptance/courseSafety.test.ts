@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Course, Goal, Model, RunOptions } from '../../src/api/generated';
 import { GOAL_LABELS } from '../../src/screens/guide/searchLabels';
 import {

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, pressTab } from '../support/interactions';
 import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
 import { waitUntil } from '../support/waitUntil';
 
 async function selectCriterion(title: string, label: string) {
-  await pressControl('button', `${title}: Any`);
+  await pressButton(`${title}: Any`);
   await pressControl('radio', label);
 }
 
@@ -13,8 +14,8 @@ async function openCourseSearch(modelCode?: string) {
   const stack = await getStack();
   const { owner, appliance } = await stack.createHousehold({ modelCode });
   const app = await renderApp({ user: owner });
-  await pressControl('button', 'Guide');
-  await pressControl('button', 'Course search');
+  await pressTab('Guide');
+  await pressButton('Course search');
   await screen.findByRole('button', { name: /^Standard,/ });
   return { app, appliance };
 }
@@ -24,11 +25,8 @@ it('starts a result with the options that fit the criteria', async () => {
 
   await selectCriterion('Item', 'Towels');
   await selectCriterion('Goal', 'Dry it too');
-  await pressControl(
-    'button',
-    'Towels, Made for towels, comes out dry, 2 h 30 min',
-  );
-  await pressControl('button', 'Start now');
+  await pressButton('Towels, Made for towels, comes out dry, 2 h 30 min');
+  await pressButton('Start now');
 
   await waitUntil(
     async () => (await appliance.getStatus()).state === 'running',

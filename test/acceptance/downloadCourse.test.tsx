@@ -3,6 +3,7 @@ import {
   createFakeEntitlements,
   type FakeEntitlementsState,
 } from '../../dev/fakes/fakeEntitlements';
+import { pressButton } from '../support/interactions';
 import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
@@ -26,17 +27,17 @@ async function openHome({
 
 async function openDownloads(overrides?: Parameters<typeof openHome>[0]) {
   const result = await openHome(overrides);
-  await pressControl('button', /^Download Course/i);
+  await pressButton(/^Download Course/i);
   return result;
 }
 
 it('names the replaced course before it sends the download', async () => {
   const { appliance } = await openDownloads({ downloadedCourseId: 'cashmere' });
 
-  await pressControl('button', /^Down Jacket,/);
+  await pressButton(/^Down Jacket,/);
   expect(screen.getByText(/This replaces Cashmere/)).toBeOnTheScreen();
   expect(await appliance.listCommands()).toEqual([]);
-  await pressControl('button', 'Replace Cashmere');
+  await pressButton('Replace Cashmere');
 
   expect(
     await screen.findByRole('button', { name: /^Down Jacket, .*Ready$/ }),
@@ -47,8 +48,8 @@ it('shows the progress of a transfer', async () => {
   const { appliance } = await openDownloads();
   await appliance.setBehavior({ downloadMode: 'stall' });
 
-  await pressControl('button', /^Down Jacket,/);
-  await pressControl('button', 'Download');
+  await pressButton(/^Down Jacket,/);
+  await pressButton('Download');
 
   expect(
     await screen.findByRole('progressbar', { name: 'Downloading Down Jacket' }),
@@ -59,8 +60,8 @@ it('keeps the earlier course when the transfer fails', async () => {
   const { appliance } = await openDownloads({ downloadedCourseId: 'cashmere' });
   await appliance.setBehavior({ downloadMode: 'fail' });
 
-  await pressControl('button', /^Down Jacket,/);
-  await pressControl('button', 'Replace Cashmere');
+  await pressButton(/^Down Jacket,/);
+  await pressButton('Replace Cashmere');
 
   expect(
     await screen.findByText(/^Cashmere is still on your washer/),
@@ -72,11 +73,11 @@ it('keeps the earlier course when the transfer fails', async () => {
 
 it('continues to Run Settings after downloading a course that was not in the slot', async () => {
   await openHome();
-  await pressControl('button', /^Choose course/);
+  await pressButton(/^Choose course/);
   await pressControl('tab', 'Downloadable');
-  await pressControl('button', /^Down Jacket,/);
+  await pressButton(/^Down Jacket,/);
 
-  await pressControl('button', 'Download to washer');
+  await pressButton('Download to washer');
 
   expect(
     await screen.findByRole('button', { name: 'Start now' }),
@@ -87,7 +88,7 @@ describe('with the download entitlement locked', () => {
   it('disables the download', async () => {
     await openDownloads({ entitlements: { isLocked: true } });
 
-    await pressControl('button', /^Down Jacket,/);
+    await pressButton(/^Down Jacket,/);
 
     expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
   });
@@ -99,9 +100,9 @@ describe('with the download entitlement locked', () => {
         entitlements: { isLocked: true, hasEarlierPurchase: true },
       });
 
-      await pressControl('button', buttonName);
-      await pressControl('button', /^Down Jacket,/);
-      await pressControl('button', 'Download');
+      await pressButton(buttonName);
+      await pressButton(/^Down Jacket,/);
+      await pressButton('Download');
 
       expect(
         await screen.findByText('Down Jacket is on your washer'),
@@ -114,7 +115,7 @@ describe('with the download entitlement locked', () => {
       entitlements: { isLocked: true, refusesPurchase: true },
     });
 
-    await pressControl('button', 'Unlock');
+    await pressButton('Unlock');
 
     expect(
       await screen.findByText(/downloads are still locked/),

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressTab } from '../support/interactions';
 import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
@@ -8,13 +9,13 @@ async function openGuide({ hasAppliance = true } = {}) {
   const owner = await stack.createUser();
   if (hasAppliance) await stack.createHousehold({ owner });
   const app = await renderApp({ user: owner });
-  if (!hasAppliance) await pressControl('button', 'Not now');
-  await pressControl('button', 'Guide');
+  if (!hasAppliance) await pressButton('Not now');
+  await pressTab('Guide');
   return app;
 }
 
 async function selectSymbols(...meanings: string[]) {
-  await pressControl('button', /^Match my label/);
+  await pressButton(/^Match my label/);
   for (const meaning of meanings) await pressControl('checkbox', meaning);
 }
 
@@ -22,8 +23,8 @@ it('opens Run Settings with options within the label', async () => {
   await openGuide();
 
   await selectSymbols('Machine wash up to 30°C');
-  await pressControl('button', /^See all/);
-  await pressControl('button', /^Towels, 30°C/);
+  await pressButton(/^See all/);
+  await pressButton(/^Towels, 30°C/);
 
   expect(
     await screen.findByText('These settings stay within your label'),
@@ -34,7 +35,7 @@ it('opens Run Settings with options within the label', async () => {
 it('warns when an option is changed past the label', async () => {
   await openGuide();
   await selectSymbols('Machine wash up to 30°C, mild');
-  await pressControl('button', /^Easy Care,/);
+  await pressButton(/^Easy Care,/);
 
   await pressControl('radio', '40°C');
 
@@ -64,12 +65,12 @@ it('explains a care symbol without an appliance or a connection', async () => {
   const app = await openGuide({ hasAppliance: false });
   await app.setNetworkConnected(false);
 
-  await pressControl('button', /^Care symbols/);
+  await pressButton(/^Care symbols/);
   fireEvent.changeText(
     await screen.findByLabelText('Search symbols'),
     ' STEAM ',
   );
-  await pressControl('button', 'Iron up to 120°C, no steam');
+  await pressButton('Iron up to 120°C, no steam');
 
   expect(screen.getByText(/with the steam turned off/)).toBeOnTheScreen();
 });
