@@ -3,8 +3,9 @@ import {
   type Route,
   useNavigation,
 } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
+import { Screen, SkeletonList } from '../components/ui';
 import { useAppliances } from '../queries/appliances';
 
 type Props = { route: Route<string, object | undefined>; children: ReactNode };
@@ -21,9 +22,12 @@ export function ApplianceRouteGuard({ route, children }: Props) {
   const hasAppliance =
     appliances?.some(({ id }) => id === applianceId) ?? false;
 
+  const [hadApplianceOnOpen] = useState(hasAppliance);
+  // A link can name an appliance that only the pending response contains.
+  const isLoading = !hadApplianceOnOpen && isFetching;
+
   useEffect(() => {
-    // A link can name an appliance that only the pending response contains.
-    if (hasAppliance || isFetching) return;
+    if (hasAppliance || isLoading) return;
     navigation.dispatch(state => {
       const routes = state.routes.filter(
         other => getApplianceId(other) !== applianceId,
@@ -34,7 +38,8 @@ export function ApplianceRouteGuard({ route, children }: Props) {
         index: routes.length - 1,
       });
     });
-  }, [applianceId, hasAppliance, isFetching, navigation]);
+  }, [applianceId, hasAppliance, isLoading, navigation]);
 
-  return hasAppliance ? children : null;
+  if (hasAppliance) return children;
+  return <Screen>{isLoading && <SkeletonList />}</Screen>;
 }

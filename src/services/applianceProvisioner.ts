@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { isAxiosError } from 'axios';
 import { z } from 'zod';
 
 export type WifiCredentials = { ssid: string; password: string };
@@ -34,7 +34,7 @@ export function createApplianceProvisioner(
         return status === 204 ? 'accepted' : 'unreachable';
       } catch (error) {
         // The axios error holds the Wi-Fi password, so it must not propagate.
-        const body: unknown = axios.isAxiosError(error)
+        const body: unknown = isAxiosError(error)
           ? error.response?.data
           : undefined;
         return refusalSchema.safeParse(body).data?.code ?? 'unreachable';

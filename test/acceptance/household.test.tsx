@@ -113,7 +113,9 @@ describe('Appliance Settings', () => {
     await pressButton('Unregister washer');
 
     expect(await screen.findByText(/The current run will go on/)).toBeVisible();
-    expect(await screen.findByText('Also loses access: Sam')).toBeVisible();
+    expect(
+      await screen.findByText('This also removes access for Sam.'),
+    ).toBeVisible();
   });
 });
 

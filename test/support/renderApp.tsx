@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  render,
+  waitFor,
+} from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { App } from '../../App';
@@ -32,7 +37,7 @@ export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 const proxies: ApiProxy[] = [];
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   proxies.splice(0).forEach(proxy => proxy.close());
 });
 
@@ -71,7 +76,7 @@ export async function renderApp({
   }
 
   async function quit() {
-    cleanup();
+    await cleanupAsync();
     // Lets the last write of the query cache reach storage.
     await new Promise(resolve => setTimeout(resolve, 10));
   }

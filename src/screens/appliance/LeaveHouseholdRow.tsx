@@ -19,7 +19,7 @@ export function LeaveHouseholdRow({ appliance }: { appliance: Appliance }) {
       <ConfirmSheet
         {...sheetProps}
         title={`Leave ${appliance.nickname}?`}
-        message="You won’t see this washer or get its notices any more. To come back, you’ll need a new invitation."
+        message="You won’t see this washer or get its notices anymore. To come back, you’ll need a new invitation."
         confirmLabel="Leave"
       />
     </>

@@ -88,10 +88,11 @@ export function TimeZoneScreen({
             </Note>
           )
         }
+        ListHeaderComponentStyle={styles.listHeader}
         ListEmptyComponent={
           <EmptyState
             compact
-            illustration="noResults"
+            illustration="location"
             title="No time zone found"
             message="Try your country or the nearest large city."
           />
@@ -111,5 +112,6 @@ export function TimeZoneScreen({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  listHeader: { paddingBottom: spacing.sm },
   list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
 });

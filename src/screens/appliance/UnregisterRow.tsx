@@ -57,7 +57,7 @@ function Consequences({ applianceId }: { applianceId: string }) {
   return (
     <>
       {sharedNames.length > 0 && (
-        <Note icon="people-outline">{`Also loses access: ${sharedNames.join(', ')}`}</Note>
+        <Note icon="people-outline">{`This also removes access for ${sharedNames.join(', ')}.`}</Note>
       )}
       {warning && <Banner tone="warning" message={warning} />}
     </>

@@ -26,7 +26,7 @@ const OPTIONS: TimeZoneOption[] = rawTimeZones
   .sort((first, second) => (first.city < second.city ? -1 : 1));
 
 /** Describes any IANA id, including an alias that the bundled list lacks. */
-export function getTimeZoneOption(id: string): TimeZoneOption {
+function getTimeZoneOption(id: string): TimeZoneOption {
   const option = OPTIONS.find(candidate => candidate.id === id);
   return (
     option ?? { id, city: formatTimeZone(id), description: '', searchText: id }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Linking, Platform } from 'react-native';
 
 import type { IllustrationName } from '../../components/illustrations';
@@ -90,6 +91,7 @@ type Props = {
 };
 
 export function FailureStep({ position, failure, ssid, onRetry }: Props) {
+  const navigation = useNavigation();
   const { instructions, ...heading } = describeFailure(failure, ssid);
   useAnnouncement(heading.title, { onMount: true });
 
@@ -101,6 +103,13 @@ export function FailureStep({ position, failure, ssid, onRetry }: Props) {
     >
       <StepHeading {...heading} />
       <InstructionList instructions={instructions} />
+      {failure === 'otherHousehold' && (
+        <Button
+          label="Enter an invitation code"
+          variant="secondary"
+          onPress={() => navigation.navigate('JoinHousehold')}
+        />
+      )}
       {failure === 'unreachable' && Platform.OS === 'ios' && (
         <Button
           label="Open Settings"

@@ -21,7 +21,7 @@ import { StepHeading } from './StepHeading';
 import { type StepPosition, StepScreen } from './StepScreen';
 import { useStepBack } from './useStepBack';
 
-const SUGGESTED_NICKNAMES = ['Laundry room', 'Kitchen', 'Bathroom', 'Basement'];
+const SUGGESTED_NICKNAMES = ['Laundry room', 'Kitchen', 'Basement'];
 
 type Props = {
   position: StepPosition;
@@ -87,7 +87,7 @@ export function NicknameStep({
       <StepHeading
         illustration="done"
         title="Connected. Now name it"
-        message="Your household sees this name in the app and in notices."
+        message="Everyone at home will see this name."
       />
       {pairing.modelCode !== chosenModel.modelCode && (
         <Banner

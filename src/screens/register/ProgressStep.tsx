@@ -50,9 +50,9 @@ export function ProgressStep({
       footer={<Button label="Cancel" variant="text" onPress={onCancel} />}
     >
       <StepHeading
-        illustration="pairing"
+        illustration="wifi"
         title="Connecting your washer"
-        message="This can take up to 2 minutes. Stay close to the washer."
+        message="This can take up to 2 minutes."
       />
       <Card>
         <TaskRow

@@ -39,14 +39,14 @@ export function SetupNetworkStep({
       }
     >
       <StepHeading
-        illustration="wifi"
+        illustration="pairing"
         title="Join the washer’s Wi-Fi"
-        message="For a moment, your phone talks to the washer directly."
+        message="Your phone hands over the details directly."
       />
       <InstructionList
         instructions={[
           'Open your phone’s Wi-Fi settings.',
-          'Join the network whose name starts with “Spinwell”. It has no internet, and that’s fine.',
+          'Join the network that starts with “Spinwell”. It won’t have internet.',
           'Come back here and tap Connect washer.',
         ]}
       />

@@ -75,8 +75,7 @@ export function WifiStep({
         onSubmitEditing={() => submitForm()}
       />
       <Note icon="shield-checkmark-outline">
-        Your password goes straight to the washer. Spinwell never receives or
-        stores it.
+        Your password goes straight to the washer. It never reaches our servers.
       </Note>
     </StepScreen>
   );

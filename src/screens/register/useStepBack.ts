@@ -9,7 +9,7 @@ export function useStepBack(onBack: () => void): void {
   useFocusEffect(
     useCallback(() => {
       navigation.setOptions({ gestureEnabled: false });
-      return () => navigation.setOptions({ gestureEnabled: true });
+      return () => navigation.setOptions({ gestureEnabled: undefined });
     }, [navigation]),
   );
 
