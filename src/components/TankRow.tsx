@@ -1,24 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ApplianceStatus, Tank, TankLevel } from '../api/generated';
+import type { Tank, TankLevel } from '../api/generated';
 import { useTheme } from '../context/ThemeContext';
-import { formatDose, TANK_LEVEL_BADGES, TANK_NAMES } from '../utils/tanks';
+import { TANK_LEVEL_BADGES, TANK_NAMES } from '../utils/tanks';
 import { Badge, Icon, ListRow } from './ui';
 
 interface Props {
   tank: Tank;
-  status: ApplianceStatus;
+  level: TankLevel | null;
+  subtitle: string;
 }
 
-/** A tank's level and dose as the appliance last reported them. */
-export function TankRow({ tank, status }: Props) {
-  const level = status.tankLevels[tank];
-  const dose = status.doses[tank];
+export function TankRow({ tank, level, subtitle }: Props) {
   return (
     <ListRow
       leading={<TankGauge level={level} />}
       title={TANK_NAMES[tank]}
-      subtitle={dose ? formatDose(dose.mlPerLoad) : 'No dose set'}
+      subtitle={subtitle}
       trailing={
         level ? (
           <Badge {...TANK_LEVEL_BADGES[level]} />

@@ -1,3 +1,4 @@
+import { useCareEditSync } from '../queries/careEdits';
 import { useToast } from '../components/ui';
 import { useAccount } from '../queries/account';
 import { useApplianceListSync } from '../queries/useApplianceListSync';
@@ -12,5 +13,6 @@ export function ServerSync() {
   useApplianceListSync(({ nickname }) =>
     showToast(`${nickname} is no longer in your account`, 'primary'),
   );
+  useCareEditSync();
   return null;
 }

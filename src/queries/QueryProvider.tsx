@@ -6,7 +6,6 @@ import {
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useAuth } from '../context/AuthContext';
-import { resumeCareEdits } from './careEdits';
 import { createCachePersister, createPersistOptions } from './persistence';
 import { createQueryClient } from './queryClient';
 import { useDeviceStateListeners } from './useDeviceStateListeners';
@@ -51,8 +50,6 @@ function SignedInProvider({
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={createPersistOptions(persister, userId)}
-      // Not awaited: the app must render while the edits wait for a connection.
-      onSuccess={() => void resumeCareEdits(queryClient)}
     >
       <RestoreGate>{children}</RestoreGate>
     </PersistQueryClientProvider>

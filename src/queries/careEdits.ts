@@ -5,7 +5,9 @@ import {
   matchMutation,
   useMutation,
   useMutationState,
+  useQueryClient,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { getErrorCode } from '../api/errors';
 import {
@@ -35,6 +37,9 @@ const TRANSIENT_ERROR_CODES = [
   'rateLimited',
 ];
 
+/** A retry outlives its query client, and must not be sent with the next account's token. */
+const unmountedClients = new WeakSet<QueryClient>();
+
 /**
  * Care edits are the only mutations that wait for a connection and are persisted.
  * A restored mutation has no functions of its own, so it takes them from these defaults.
@@ -51,6 +56,8 @@ export function registerCareEditDefaults(queryClient: QueryClient): void {
         TRANSIENT_ERROR_CODES.includes(getErrorCode(error)),
       retryDelay: RETRY_DELAY_MS,
       async mutationFn({ applianceId, part, change, editedAt }) {
+        if (unmountedClients.has(queryClient))
+          throw new Error('The session of this care edit has ended');
         const path = { id: applianceId, part };
         return (
           await updateCareReminder({ path, body: { ...change, editedAt } })
@@ -73,13 +80,19 @@ export function isPendingCareEdit(mutation: Mutation): boolean {
   );
 }
 
-/** `resumePausedMutations` would skip an edit that was in flight when the app ended. */
-export function resumeCareEdits(queryClient: QueryClient): Promise<unknown> {
-  const mutations = queryClient
-    .getMutationCache()
-    .getAll()
-    .filter(isPendingCareEdit);
-  return Promise.allSettled(mutations.map(mutation => mutation.continue()));
+/** Sends the restored edits. Mount it once, after the cache has been restored. */
+export function useCareEditSync(): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    unmountedClients.delete(queryClient);
+    // `resumePausedMutations` would skip an edit that was in flight when the app ended.
+    const mutations = queryClient
+      .getMutationCache()
+      .getAll()
+      .filter(isPendingCareEdit);
+    void Promise.allSettled(mutations.map(mutation => mutation.continue()));
+    return () => void unmountedClients.add(queryClient);
+  }, [queryClient]);
 }
 
 /** This phone's edits for all appliances, oldest first. */

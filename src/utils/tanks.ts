@@ -17,6 +17,12 @@ export const TANK_LEVEL_BADGES: Record<
   empty: { label: 'Empty', tone: 'danger' },
 };
 
+export const TANK_LEVEL_HINTS: Record<TankLevel, string> = {
+  ok: 'Enough for now',
+  low: 'Refill soon',
+  empty: 'Refill now',
+};
+
 export function needsRefill(level: TankLevel | null): boolean {
   return level === 'low' || level === 'empty';
 }

@@ -2,20 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errors';
-import {
-  Banner,
-  Button,
-  ListGroup,
-  ListRow,
-  Note,
-  useToast,
-} from '../../components/ui';
+import { Banner, Button, ListGroup, ListRow, Note } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
 import { useEditCareReminder } from '../../queries/careEdits';
 import { spacing } from '../../theme';
 import { formatDayCount } from './careDates';
 import { CARE_PARTS } from './careParts';
 import { CareSummary } from './CareSummary';
+import { CleanedConfirmation } from './CleanedConfirmation';
 import { CleaningStepsSheet } from './CleaningStepsSheet';
 import { IntervalSheet } from './IntervalSheet';
 import type { CareReminderView } from './useCareReminders';
@@ -31,15 +25,13 @@ export function CareCard({ reminder, today }: Props) {
   const { name } = CARE_PARTS[part];
   const editReminder = useEditCareReminder(applianceId, part);
   const isConnected = useIsConnected();
-  const showToast = useToast();
   const [openSheet, setOpenSheet] = useState<'interval' | 'steps' | null>(null);
   const [undoDate, setUndoDate] = useState<string | null>(null);
-  const canUndo = undoDate !== null && lastCleanedAt === today;
+  const canUndo = undoDate !== null && lastCleanedAt === today && !editError;
 
   function markCleaned() {
     setUndoDate(lastCleanedAt);
     editReminder({ lastCleanedAt: today });
-    showToast(`${name} marked cleaned`);
   }
 
   function undoCleaning(previousDate: string) {
@@ -59,13 +51,7 @@ export function CareCard({ reminder, today }: Props) {
           <CareSummary reminder={reminder} today={today} />
           <View style={styles.actions}>
             {canUndo ? (
-              <Button
-                compact
-                variant="secondary"
-                icon="arrow-undo-outline"
-                label="Undo"
-                onPress={() => undoCleaning(undoDate)}
-              />
+              <CleanedConfirmation onUndo={() => undoCleaning(undoDate)} />
             ) : (
               <Button
                 compact

@@ -20,7 +20,6 @@ interface Props {
   onClose: () => void;
 }
 
-const SUGGESTED_INTERVALS = [7, 14, 30, 60];
 const RANGE_ERROR = 'Enter a whole number of days from 1 to 90.';
 
 const formSchema = z.object({
@@ -34,6 +33,7 @@ const formSchema = z.object({
 });
 
 export function IntervalSheet({ reminder, today, onSave, onClose }: Props) {
+  const { name, suggestedIntervals } = CARE_PARTS[reminder.part];
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { intervalDays: String(reminder.intervalDays) },
@@ -47,12 +47,12 @@ export function IntervalSheet({ reminder, today, onSave, onClose }: Props) {
   return (
     <Sheet
       visible
-      title={`${CARE_PARTS[reminder.part].name} reminder`}
+      title={`${name} reminder`}
       onClose={onClose}
       footer={<Button label="Save" onPress={submitInterval} />}
     >
       <ChipGroup label="Suggested intervals">
-        {SUGGESTED_INTERVALS.map(dayCount => (
+        {suggestedIntervals.map(dayCount => (
           <Chip
             key={dayCount}
             role="radio"

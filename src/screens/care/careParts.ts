@@ -5,6 +5,7 @@ interface CarePartDescription {
   name: string;
   icon: IconName;
   purpose: string;
+  suggestedIntervals: number[];
   steps: string[];
 }
 
@@ -13,6 +14,7 @@ export const CARE_PARTS: Record<CarePart, CarePartDescription> = {
     name: 'Drain filter',
     icon: 'funnel-outline',
     purpose: 'A clear filter keeps the washer draining quickly.',
+    suggestedIntervals: [7, 14, 30],
     steps: [
       'Turn the washer off and let any hot water cool.',
       'Put a towel and a shallow tray under the filter cover.',
@@ -25,6 +27,7 @@ export const CARE_PARTS: Record<CarePart, CarePartDescription> = {
     name: 'Tub',
     icon: 'sparkles-outline',
     purpose: 'A clean tub keeps mold and odors off your laundry.',
+    suggestedIntervals: [14, 30, 60],
     steps: [
       'Take all laundry out of the tub.',
       'Add washer cleaner as its label says. Never mix cleaners.',

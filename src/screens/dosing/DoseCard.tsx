@@ -3,9 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ApplianceStatus, Brand, Tank } from '../../api/generated';
 import { TankRow } from '../../components/TankRow';
-import { Badge, ListGroup, ListRow, TextField } from '../../components/ui';
+import {
+  AppText,
+  Badge,
+  ListGroup,
+  ListRow,
+  TextField,
+} from '../../components/ui';
 import { spacing } from '../../theme';
-import { formatDose, TANK_NAMES } from '../../utils/tanks';
+import { formatDose, TANK_LEVEL_HINTS, TANK_NAMES } from '../../utils/tanks';
 import { BrandSheet } from './BrandSheet';
 import { type DoseDraft, getBrandDose, toDoseDraft } from './doseForm';
 import { type DoseLimits, parseDose } from './parseDose';
@@ -34,6 +40,7 @@ export function DoseCard({
   onChange,
 }: Props) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const level = status.tankLevels[tank];
   const savedDose = status.doses[tank];
   const value =
     draft ?? (savedDose ? toDoseDraft(savedDose, brands) : undefined);
@@ -54,10 +61,21 @@ export function DoseCard({
   return (
     <>
       <ListGroup role="group" aria-label={TANK_NAMES[tank]}>
-        <TankRow tank={tank} status={status} />
+        <TankRow
+          tank={tank}
+          level={level}
+          subtitle={level ? TANK_LEVEL_HINTS[level] : 'Level not reported yet'}
+        />
         <ListRow
           title="Brand"
-          value={value ? brandName : 'Choose'}
+          value={value && brandName}
+          trailing={
+            !value && (
+              <AppText variant="bodyStrong" color="primary">
+                Choose
+              </AppText>
+            )
+          }
           disabled={disabled}
           onPress={() => setIsPickerOpen(true)}
         />

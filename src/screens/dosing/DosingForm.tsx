@@ -5,6 +5,7 @@ import { getErrorCodeMessage } from '../../api/errors';
 import type { ApplianceStatus, Brand } from '../../api/generated';
 import { CommandFeedback } from '../../components/CommandFeedback';
 import {
+  AppText,
   Banner,
   Button,
   Note,
@@ -83,6 +84,10 @@ export function DosingForm({ title, status, brands, limits }: Props) {
           }
         />
       )}
+      <AppText color="textSecondary">
+        Choose what’s in each tank, and your washer measures out the right
+        amount.
+      </AppText>
       {TANKS.map(tank => (
         <DoseCard
           key={tank}

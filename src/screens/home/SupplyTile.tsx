@@ -4,7 +4,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { Appliance, ApplianceStatus } from '../../api/generated';
 import { statusQueryOptions } from '../../queries/status';
 import { hasFeature } from '../../utils/hasFeature';
-import { TANK_LEVEL_BADGES, TANK_NAMES, TANKS } from '../../utils/tanks';
+import {
+  TANK_LEVEL_BADGES,
+  TANK_LEVEL_HINTS,
+  TANK_NAMES,
+  TANKS,
+} from '../../utils/tanks';
 import { UpkeepTile } from './UpkeepTile';
 
 function describeLevels(levels: ApplianceStatus['tankLevels'] | undefined) {
@@ -13,7 +18,7 @@ function describeLevels(levels: ApplianceStatus['tankLevels'] | undefined) {
     if (!tank) continue;
     return {
       title: otherTank ? 'Both tanks' : TANK_NAMES[tank],
-      subtitle: level === 'empty' ? 'Refill now' : 'Refill soon',
+      subtitle: TANK_LEVEL_HINTS[level],
       badge: TANK_LEVEL_BADGES[level],
     };
   }

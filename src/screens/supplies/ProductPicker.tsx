@@ -27,7 +27,7 @@ export function ProductPicker({ control, site, tank }: Props) {
 
   return (
     <>
-      <SectionTitle title="Product" />
+      {products.length > 0 && <SectionTitle title="Product" />}
       {products.length > 0 && (
         <ListGroup role="radiogroup" aria-label="Product">
           {products.map(({ productRef, name }) => (

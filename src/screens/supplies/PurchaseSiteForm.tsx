@@ -101,7 +101,7 @@ export function PurchaseSiteForm({
             title={site.name}
             subtitle={
               site.isAutoReorderRetailer
-                ? 'Order here or automatically'
+                ? 'Offers automatic reorder'
                 : 'Opens the shop’s page'
             }
             selected={site.id === siteId}

@@ -8,9 +8,9 @@ import type {
   Tank,
 } from '../../api/generated';
 import { TankRow } from '../../components/TankRow';
-import { Button, Card, Divider, ListRow } from '../../components/ui';
+import { AppText, Button, Card, Divider, ListRow } from '../../components/ui';
 import { spacing } from '../../theme';
-import { needsRefill, TANK_NAMES } from '../../utils/tanks';
+import { formatDose, needsRefill, TANK_NAMES } from '../../utils/tanks';
 import { AutoReorderRow } from './AutoReorderRow';
 import { OrderBanner } from './OrderBanner';
 import { OrderButton } from './OrderButton';
@@ -28,6 +28,7 @@ interface Props {
 export function TankCard({ tank, status, orders, setting, isOwner }: Props) {
   const navigation = useNavigation();
   const level = status.tankLevels[tank];
+  const dose = status.doses[tank];
   const currentOrder = orders.find(
     order => order.tank === tank && (order.active || !order.tankRefilled),
   );
@@ -43,13 +44,24 @@ export function TankCard({ tank, status, orders, setting, isOwner }: Props) {
 
   return (
     <Card role="group" aria-label={TANK_NAMES[tank]} style={styles.card}>
-      <TankRow tank={tank} status={status} />
+      <TankRow
+        tank={tank}
+        level={level}
+        subtitle={dose ? formatDose(dose.mlPerLoad) : 'No dose set'}
+      />
       {isOwner && (
         <>
           <Divider />
           <ListRow
             title="Purchase site"
-            value={setting?.siteName ?? 'Choose'}
+            value={setting?.siteName}
+            trailing={
+              !setting && (
+                <AppText variant="bodyStrong" color="primary">
+                  Choose
+                </AppText>
+              )
+            }
             onPress={openPurchaseSite}
           />
         </>
@@ -59,7 +71,7 @@ export function TankCard({ tank, status, orders, setting, isOwner }: Props) {
           <Divider />
           <ListRow
             title="Product"
-            value={getProductLabel(setting)}
+            subtitle={getProductLabel(setting)}
             onPress={openPurchaseSite}
           />
         </>

@@ -37,7 +37,7 @@ export const ORDER_FAILURES: Record<
   unconfirmed: {
     cause: 'the shop didn’t answer',
     advice:
-      'It may still have gone through. Trying again here never orders twice.',
+      'It may still have gone through, so check with the shop before you buy elsewhere.',
   },
   notConfigured: {
     cause: 'ordering unavailable',
@@ -49,5 +49,5 @@ export function getProductLabel({
   productName,
   productRef,
 }: Pick<Order, 'productName' | 'productRef'>): string {
-  return productName ?? `Product ${productRef}`;
+  return productName ?? `Code ${productRef}`;
 }

@@ -5,7 +5,7 @@ export const purchaseFormSchema = z.object({
   productRef: z
     .string()
     .trim()
-    .min(1, 'Enter the product code.')
+    .min(1, 'Enter the code from the product’s page.')
     .max(100, 'A product code has at most 100 characters.')
     .refine(
       text => !/^https?:\/\//i.test(text),
