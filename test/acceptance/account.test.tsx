@@ -2,20 +2,17 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { darkColors } from '../../src/theme';
 import { getSignInStatus, submitForm } from '../support/accountForms';
+import { fillField, pressButton, pressTab } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
 
 const NEW_PASSWORD = 'a new password';
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openAccountTab() {
   const stack = await getStack();
   const household = await stack.createHousehold();
   const app = await renderApp({ user: household.owner });
-  await pressButton('Account');
+  await pressTab('Account');
   await screen.findByText(household.owner.email);
   return { stack, app, household, owner: household.owner };
 }
@@ -53,7 +50,7 @@ describe('display name', () => {
   it('is discarded only after a confirmation', async () => {
     const { app, owner } = await openAccountTab();
     await pressButton(/Edit name/);
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Zoë');
+    await fillField('Name', 'Zoë');
     await screen.findByDisplayValue('Zoë');
 
     await pressButton('Back');
@@ -101,7 +98,7 @@ describe('appearance', () => {
     await screen.findByRole('radio', { name: 'Dark', checked: true });
 
     await app.restart();
-    await pressButton('Account');
+    await pressTab('Account');
 
     expect(await screen.findByText('Your washers')).toHaveStyle({
       color: darkColors.text,

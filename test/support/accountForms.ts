@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createHttpClient } from '../../dev/simulator/httpClient';
+import { fillField } from './interactions';
 import { getStack } from './stack/getStack';
 
 /** Types each value into the field with that label, then presses the button. */
@@ -10,7 +11,7 @@ export async function submitForm(
 ) {
   const button = await screen.findByRole('button', { name: buttonName });
   for (const [label, value] of Object.entries(valuesByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), value);
+    await fillField(label, value);
   }
   fireEvent.press(button);
 }

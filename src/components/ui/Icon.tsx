@@ -10,10 +10,6 @@ interface Props {
   color?: ColorName;
 }
 
-export function isIconName(name: string): name is IconName {
-  return name in Ionicons.glyphMap;
-}
-
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ name, size = 20, color = 'text' }: Props) {
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
-export { Button, type ButtonVariant } from './Button';
+export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Chip, ChipGroup } from './Chip';
@@ -14,7 +14,7 @@ export { ErrorState } from './ErrorState';
 export { FocusedStatusBar } from './FocusedStatusBar';
 export { FormTextField } from './FormTextField';
 export { HeaderGradient } from './HeaderGradient';
-export { Icon, isIconName, type IconName } from './Icon';
+export { Icon, type IconName } from './Icon';
 export { IconBox } from './IconBox';
 export { IconButton } from './IconButton';
 export { KeyboardFrame } from './KeyboardFrame';
