@@ -1,5 +1,6 @@
 import type { RunOptions } from '../api/generated';
 import { formatDuration } from './formatDuration';
+import { preventLineBreaks } from './preventLineBreaks';
 
 export type RunOptionKey = keyof RunOptions;
 
@@ -50,5 +51,5 @@ export function summarizeRunOptions(options: RunOptions | null): string {
     );
   }
   if (dryMinutes) parts.push(`${formatDuration(dryMinutes)} drying`);
-  return parts.join(' · ');
+  return parts.map(preventLineBreaks).join(' · ');
 }

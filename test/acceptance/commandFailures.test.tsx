@@ -13,6 +13,7 @@ async function openStandard() {
   const household = await createReadyHousehold();
   const app = await openRunSettings(household.owner, 'Standard');
   await screen.findByText('About 45 min');
+  await screen.findByRole('button', { name: 'Start now', disabled: false });
   return { ...household, app };
 }
 

@@ -4,7 +4,6 @@ import { pressButton } from '../support/interactions';
 import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 import {
-  chooseCourse,
   countCommandRequests,
   createReadyHousehold,
   findDial,
@@ -128,7 +127,10 @@ it('shows the doses that the appliance holds', async () => {
 it('sends one command for a double tap', async () => {
   const { owner } = await createReadyHousehold();
   const app = await openRunSettings(owner, 'Standard');
-  const button = await screen.findByRole('button', { name: 'Start now' });
+  const button = await screen.findByRole('button', {
+    name: 'Start now',
+    disabled: false,
+  });
 
   fireEvent.press(button);
   fireEvent.press(button);
@@ -139,10 +141,10 @@ it('sends one command for a double tap', async () => {
 
 it('disables Start now and gives the cause while another run is in progress', async () => {
   const { owner, appliance } = await createReadyHousehold();
-  await appliance.startAtPanel('towels');
-  await renderApp({ user: owner });
+  await openRunSettings(owner, 'Standard');
+  await screen.findByRole('button', { name: 'Start now', disabled: false });
 
-  await chooseCourse('Standard');
+  await appliance.startAtPanel('towels');
 
   expect(await screen.findByText('A wash is in progress')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start now' })).toBeDisabled();

@@ -23,13 +23,17 @@ it('shows the allowed window before the user picks a time', async () => {
 
   expect(
     await screen.findByText(
-      'Choose a finish from today at 11:15 to tomorrow at 10:00.',
+      'Any time from today at 11:15 to tomorrow at 10:00',
     ),
   ).toBeOnTheScreen();
 });
 
 it('refuses a finish before the run can end and names the earliest one', async () => {
   const { app } = await openReserveSheet();
+  await screen.findByRole('button', {
+    name: 'Reserve for 18:00',
+    disabled: false,
+  });
 
   await pickFinishTime('10:30');
 

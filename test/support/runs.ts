@@ -34,11 +34,6 @@ export async function createReservedHousehold() {
   return household;
 }
 
-export async function chooseCourse(courseName: string): Promise<void> {
-  await pressButton('Choose course');
-  await pressButton(new RegExp(`^${courseName},`));
-}
-
 /** Launches the app and goes from Home to the Run Settings of a course on the Machine tab. */
 export async function openRunSettings(
   user: { id: string; token: string },
@@ -46,7 +41,8 @@ export async function openRunSettings(
 ): Promise<TestApp> {
   const app = await renderApp({ user });
   await findDial('Washer is Ready');
-  await chooseCourse(courseName);
+  await pressButton('Choose course');
+  await pressButton(new RegExp(`^${courseName},`));
   return app;
 }
 

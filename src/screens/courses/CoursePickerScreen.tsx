@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import type {
   Course,
   CourseKind,
@@ -12,8 +11,6 @@ import {
   Note,
   QueryView,
   Screen,
-  screenContentStyle,
-  SkeletonList,
   Tabs,
 } from '../../components/ui';
 import { useAppliance } from '../../queries/appliances';
@@ -23,6 +20,7 @@ import { useApplianceStatus } from '../../queries/status';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { hasFeature } from '../../utils/hasFeature';
 import { summarizeRunOptions } from '../../utils/runOptionLabels';
+import { areDefaultOptions } from '../../utils/runOptions';
 import { CourseList } from './CourseList';
 import { listUsedCourses } from './usedCourses';
 
@@ -36,17 +34,11 @@ const TABS: { value: Tab; label: string; feature?: Feature }[] = [
 ];
 
 const TAB_NOTES: Partial<Record<Tab, string>> = {
-  appOnly: 'These aren’t on the washer’s panel. Start them from here.',
-  downloadable: 'Your washer holds one downloaded course at a time.',
+  appOnly: 'These start only from your phone.',
+  downloadable: 'Your washer holds one of these at a time.',
 };
 
 const DOWNLOADED_BADGE = { label: 'On washer', tone: 'success' } as const;
-
-const skeleton = (
-  <View style={screenContentStyle}>
-    <SkeletonList rowCount={6} />
-  </View>
-);
 
 export function CoursePickerScreen({
   navigation,
@@ -60,6 +52,9 @@ export function CoursePickerScreen({
     useApplianceStatus(applianceId).data?.downloadedCourseId;
   const [tab, setTab] = useState<Tab>('builtin');
   const isReserving = intent === 'reserve';
+  const hasList = Boolean(
+    coursesQuery.data && (tab !== 'history' || historyQuery.data),
+  );
 
   function openCourse(course: Course, options?: RunOptions) {
     navigation.navigate('RunSettings', {
@@ -72,13 +67,15 @@ export function CoursePickerScreen({
 
   function renderHistory(courses: Course[]) {
     return (
-      <QueryView query={historyQuery} skeleton={skeleton}>
+      <QueryView query={historyQuery}>
         {history => (
           <CourseList
             rows={listUsedCourses(history, courses).map(
               ({ course, options, count }) => ({
                 course,
-                subtitle: summarizeRunOptions(options) || course.summary,
+                subtitle: areDefaultOptions(course, options)
+                  ? course.summary
+                  : summarizeRunOptions(options),
                 badge: {
                   label: count === 1 ? '1 time' : `${count} times`,
                   tone: 'neutral',
@@ -149,10 +146,10 @@ export function CoursePickerScreen({
           onChange={setTab}
         />
       }
-      scroll={false}
-      padded={false}
+      scroll={!hasList}
+      padded={!hasList}
     >
-      <QueryView query={coursesQuery} skeleton={skeleton}>
+      <QueryView query={coursesQuery}>
         {allCourses => {
           const courses = allCourses.filter(
             course => course.reservable || !isReserving,

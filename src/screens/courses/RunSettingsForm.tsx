@@ -25,6 +25,7 @@ import { useApplianceStatus } from '../../queries/status';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { hasFeature } from '../../utils/hasFeature';
+import { useIsDoubleTapPossible } from '../../utils/useIsDoubleTapPossible';
 import { FinishTimeSheet } from '../reservation/FinishTimeSheet';
 import { LabelWarning } from './LabelWarning';
 import { RunOptionFields } from './RunOptionFields';
@@ -50,6 +51,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
   const { selectAppliance } = useSelectedAppliance();
   const { data: status } = useApplianceStatus(appliance.id);
   const command = useCommand(appliance.id);
+  const isDoubleTapPossible = useIsDoubleTapPossible();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { control, handleSubmit } = useForm<RunOptions>({
     values: resolveRunOptions(course, params.options),
@@ -57,14 +59,18 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
   });
   const options = useWatch({ control });
 
-  const blockReason = status?.commandAvailability.start.reason ?? null;
-  // With the door open the buttons stay enabled, so that a tap shows the door message.
-  const isBlocked =
-    !isConnected || (blockReason !== null && blockReason !== 'remoteNotReady');
-  const isDisabled = isBlocked || command.isPending;
   const plannedFinishAt = course.reservable ? params.finishAt : undefined;
   const prefersReserve =
     course.reservable && Boolean(params.intent ?? plannedFinishAt);
+
+  function isDisabled(type: 'start' | 'reserve') {
+    const blockReason = status?.commandAvailability[type].reason;
+    // With the door open the buttons stay enabled, so that a tap shows the door message.
+    const isBlocked = Boolean(blockReason) && blockReason !== 'remoteNotReady';
+    return (
+      isBlocked || !isConnected || command.isPending || isDoubleTapPossible
+    );
+  }
 
   async function sendRun(request: CommandRequest, confirmation: string) {
     if (!(await command.send(request))) return;
@@ -98,10 +104,10 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
     );
   }
 
-  const openSheet = handleSubmit(() => {
+  function showSheet(isOpen: boolean) {
     command.reset();
-    setIsSheetOpen(true);
-  });
+    setIsSheetOpen(isOpen);
+  }
 
   return (
     <Screen
@@ -115,8 +121,8 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
                 label="Reserve finish"
                 icon="time-outline"
                 variant={prefersReserve ? 'primary' : 'secondary'}
-                disabled={isDisabled}
-                onPress={() => void openSheet()}
+                disabled={isDisabled('reserve')}
+                onPress={() => void handleSubmit(() => showSheet(true))()}
               />
             )}
             {hasFeature(appliance, 'remoteStart') && (
@@ -125,7 +131,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
                 icon="play"
                 variant={prefersReserve ? 'secondary' : 'primary'}
                 loading={command.pendingType === 'start'}
-                disabled={isDisabled}
+                disabled={isDisabled('start')}
                 onPress={() => void startRun()}
               />
             )}
@@ -169,15 +175,14 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
       <Note>{course.description}</Note>
       {isSheetOpen && (
         <FinishTimeSheet
-          title="Reserve finish"
-          confirmPrefix="Reserve for"
+          purpose="reserve"
           appliance={appliance}
           courseId={course.id}
           options={options}
           initialFinishAt={plannedFinishAt}
           command={command}
           onConfirm={reserveRun}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => showSheet(false)}
         />
       )}
     </Screen>

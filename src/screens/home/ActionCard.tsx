@@ -55,7 +55,9 @@ function ActionButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        { backgroundColor: isDimmed ? colors.background : colors.onAccent },
+        isDimmed
+          ? { borderColor: colors.borderStrong }
+          : { backgroundColor: colors.onAccent, borderColor: colors.onAccent },
       ]}
     >
       {loading ? (
@@ -122,6 +124,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
+    borderWidth: 1,
     borderRadius: radii.pill,
   },
 });

@@ -24,11 +24,7 @@ export function ApplianceSwitcherSheet({ onClose }: { onClose: () => void }) {
             subtitle={
               role === 'shared' ? `${model.name} · Shared with you` : model.name
             }
-            leading={
-              <WasherIcon
-                loading={family.startsWith('drum') ? 'drum' : 'top'}
-              />
-            }
+            leading={<WasherIcon family={family} />}
             selected={id === selectedAppliance?.id}
             onPress={() => {
               onClose();

@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import type { Appliance, Feature } from '../../api/generated';
 import { type IconName, ListGroup, ListRow } from '../../components/ui';
+import { statusQueryOptions } from '../../queries/status';
 import { hasFeature } from '../../utils/hasFeature';
 
 type Link = {
   route:
-    'CoursePicker' | 'AutoDosing' | 'DownloadCourse' | 'NotificationSettings';
+    | 'CoursePicker'
+    | 'AutoDosing'
+    | 'Download a course'
+    | 'NotificationSettings';
   icon: IconName;
   title: string;
   subtitle: string;
@@ -29,25 +34,34 @@ const LINKS: Link[] = [
   {
     route: 'AutoDosing',
     icon: 'beaker-outline',
-    title: 'Auto-Dosing',
+    title: 'Automatic dosing',
     subtitle: 'The right amount for your brand',
     feature: 'autoDose',
   },
   {
     route: 'NotificationSettings',
     icon: 'notifications-outline',
-    title: 'Notices',
+    title: 'Notifications',
     subtitle: 'Pick what you hear about',
   },
 ];
 
 export function HomeLinks({ appliance }: { appliance: Appliance }) {
   const navigation = useNavigation();
+  const { data: isIdle } = useQuery({
+    ...statusQueryOptions(appliance.id),
+    select: status => status.state === 'idle',
+  });
+  const links = LINKS.filter(({ route, feature }) =>
+    // An idle appliance has Choose course among its shortcuts.
+    route === 'CoursePicker'
+      ? !isIdle
+      : !feature || hasFeature(appliance, feature),
+  );
+
   return (
     <ListGroup>
-      {LINKS.filter(
-        ({ feature }) => !feature || hasFeature(appliance, feature),
-      ).map(({ route, icon, title, subtitle }) => (
+      {links.map(({ route, icon, title, subtitle }) => (
         <ListRow
           key={route}
           icon={icon}

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Appliance } from '../../api/generated';
-import { Button, ButtonRow } from '../../components/ui';
 import { useCourses } from '../../queries/courses';
 import { useCourseHistory } from '../../queries/history';
 import { formatDuration } from '../../utils/formatDuration';
 import { hasFeature } from '../../utils/hasFeature';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { areDefaultOptions } from '../../utils/runOptions';
 import { listUsedCourses, type UsedCourse } from '../courses/usedCourses';
 import { MainActionCard, type OfflineCause } from './MainActionCard';
+import { Shortcut, ShortcutRow } from './Shortcuts';
 
 type Props = { appliance: Appliance; offlineCause: OfflineCause | null };
 
 function describeUsualCourse({ course, options }: UsedCourse): string {
   // The duration for other options would take a third request in sequence.
   const duration = areDefaultOptions(course, options)
-    ? `, ${formatDuration(course.defaultMinutes)}`
+    ? `, ${preventLineBreaks(formatDuration(course.defaultMinutes))}`
     : '';
   return `Your usual: ${course.name}${duration}`;
 }
@@ -69,23 +70,26 @@ export function IdleActions({ appliance, offlineCause }: Props) {
           message="Start it at the washer’s panel"
         />
       )}
-      <ButtonRow>
+      <ShortcutRow>
+        <Shortcut
+          label="Choose course"
+          icon="shirt-outline"
+          onPress={() => navigation.navigate('CoursePicker', { applianceId })}
+        />
         {hasFeature(appliance, 'reserve') && (
-          <Button
+          <Shortcut
             label="Reserve"
             icon="time-outline"
-            variant="secondary"
             disabled={offlineCause !== null}
             onPress={() => openCourse(usualReservableCourse, 'reserve')}
           />
         )}
-        <Button
+        <Shortcut
           label="Course Search"
           icon="search-outline"
-          variant="secondary"
           onPress={() => navigation.navigate('CourseSearch', { applianceId })}
         />
-      </ButtonRow>
+      </ShortcutRow>
     </>
   );
 }

@@ -7,7 +7,7 @@ const OFFLINE_TEXTS: Record<OfflineCause, { title: string; message: string }> =
   {
     noConnection: {
       title: 'No connection',
-      message: 'Controls return when you’re online',
+      message: 'Controls return once online',
     },
     applianceOffline: {
       title: 'Your washer is offline',

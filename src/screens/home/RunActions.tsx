@@ -25,14 +25,14 @@ function describeRun(
     return {
       title: 'Paused',
       message: hasRunControl
-        ? 'It picks up where it left off'
+        ? 'Resume when you’re ready'
         : 'Resume it at the washer’s panel',
     };
   }
   return {
     title: getPhaseActivity(phase),
     message: predictedFinishAt
-      ? 'Finish predicted from past washes'
+      ? 'Timed from earlier washes'
       : 'We’ll tell you when it’s done',
   };
 }
@@ -85,7 +85,10 @@ export function RunActions({ appliance, status, offlineCause }: Props) {
         destructive
         loading={command.isPending}
         onConfirm={() => void stopRun()}
-        onCancel={() => setIsConfirmingStop(false)}
+        onCancel={() => {
+          command.reset();
+          setIsConfirmingStop(false);
+        }}
       >
         <CommandFeedback command={command} />
       </ConfirmSheet>

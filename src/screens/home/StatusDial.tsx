@@ -14,6 +14,7 @@ const FACE_SIZE = 166;
 const REFLECTION_PATH = 'M35 76 A69 69 0 0 1 66 40';
 // The dial grows with the text until it fills a 320-point screen.
 const MAX_SCALE = 1.4;
+const MAX_SHORT_VALUE_LENGTH = 6;
 
 type Props = {
   content: DialContent;
@@ -81,8 +82,7 @@ export function StatusDial({
           variant="hero"
           color="onHeader"
           {...textProps}
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          style={value.length > MAX_SHORT_VALUE_LENGTH && styles.longValue}
         >
           {value}
         </AppText>
@@ -106,13 +106,15 @@ export function StatusDial({
           fill="none"
           stroke={colors.headerTileBorder}
         />
-        <Path
-          d={REFLECTION_PATH}
-          fill="none"
-          stroke={colors.headerTrack}
-          strokeWidth={4}
-          strokeLinecap="round"
-        />
+        {drumContent !== 'air' && (
+          <Path
+            d={REFLECTION_PATH}
+            fill="none"
+            stroke={colors.headerTrack}
+            strokeWidth={4}
+            strokeLinecap="round"
+          />
+        )}
         {progress > 0 && (
           <Circle
             {...ringProps}
@@ -135,5 +137,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: SIZE,
   },
+  longValue: { fontSize: 27 },
   ring: { position: 'absolute' },
 });

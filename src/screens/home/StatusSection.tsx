@@ -7,7 +7,6 @@ import { useCourses } from '../../queries/courses';
 import { useApplianceStatus } from '../../queries/status';
 import { spacing } from '../../theme';
 import { findCourse } from '../../utils/courseLabels';
-import { summarizeRunOptions } from '../../utils/runOptionLabels';
 import { useNow } from '../../utils/useNow';
 import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { ApplianceOfflineAdvice } from './ApplianceOfflineAdvice';
@@ -97,7 +96,7 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
             <ListRow
               icon="time-outline"
               title="Reservation"
-              subtitle={summarizeRunOptions(status.options)}
+              subtitle="Settings, timing and who set it"
               onPress={() =>
                 navigation.navigate('ReservationDetail', {
                   applianceId: appliance.id,

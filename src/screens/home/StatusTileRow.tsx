@@ -4,7 +4,8 @@ import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import type { StatusTile } from './statusTiles';
 
-const MIN_TILE_WIDTH = 84;
+const MIN_TILE_WIDTH = 80;
+const MAX_SHORT_VALUE_LENGTH = 10;
 
 export function StatusTileRow({ tiles }: { tiles: StatusTile[] }) {
   const { colors } = useTheme();
@@ -23,7 +24,11 @@ export function StatusTileRow({ tiles }: { tiles: StatusTile[] }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.tile, tileStyle]}
+          style={[
+            styles.tile,
+            tileStyle,
+            value.length > MAX_SHORT_VALUE_LENGTH && styles.wideTile,
+          ]}
         >
           <View style={styles.value}>
             {needsAttention && (
@@ -57,6 +62,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.tile,
   },
+  wideTile: { flexGrow: 4 },
   value: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,6 +8,7 @@ import type { IconName } from '../../components/ui';
 import type { ColorName } from '../../theme';
 import { formatDuration } from '../../utils/formatDuration';
 import {
+  capitalize,
   formatDay,
   formatTime,
   formatTimeWithPreposition,
@@ -88,7 +89,7 @@ function describeReservation(status: ApplianceStatus, now: Date): DialContent {
   const content = {
     caption: isSameDay(reservedFinishAt, now)
       ? 'Reserved for'
-      : `Due ${formatDay(reservedFinishAt, now)}`,
+      : `${capitalize(formatDay(reservedFinishAt, now))} at`,
     value: formatTime(reservedFinishAt),
   };
   if (!reservedStartAt) return content;

@@ -40,6 +40,7 @@ export function getStatusLine(
 ): StatusLine {
   if (state === 'error')
     return { text: 'Needs attention', dotColor: 'headerDanger' };
+  if (state === 'off') return { text: 'Turned off', dotColor: 'dialStale' };
   const label = state && RUN_STATE_LABELS[state];
   if (!label) return { text: 'Online', dotColor: 'headerOnline' };
   const text =

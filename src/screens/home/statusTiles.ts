@@ -67,7 +67,10 @@ export function listStatusTiles(
     downloadedCourseId,
   } = status;
   const optionTiles = listOptionTiles(options ?? {});
-  if (state === 'running' && optionTiles.length > 0) return optionTiles;
+  // A paused run keeps its tiles unless the door or the remote switch blocks Resume.
+  const showsOptions =
+    state === 'running' || (state === 'paused' && doorClosed && remoteEnabled);
+  if (showsOptions && optionTiles.length > 0) return optionTiles;
 
   const blocksStart = state === 'idle' || state === 'paused';
   const accessTiles = [

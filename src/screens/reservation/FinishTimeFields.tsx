@@ -1,24 +1,19 @@
-import { endOfDay, isEqual, startOfDay } from 'date-fns';
+import { endOfDay, startOfDay } from 'date-fns';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Card,
-  ListGroup,
-  ListRow,
-  useIsCompactLayout,
-} from '../../components/ui';
+import { AppText, Icon, Touchable } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import type { TimePickerProps } from '../../services/timePicker';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { capitalize, formatDay, formatTime } from '../../utils/formatTime';
-import { type QuickChoice, resolveFinishTime } from './finishTime';
+import { resolveFinishTime } from './finishTime';
+
+type PickerMode = TimePickerProps['mode'];
 
 type Props = {
   finishAt: Date;
   latestFinishAt: string;
-  quickChoices: QuickChoice[];
   now: Date;
   disabled: boolean;
   onChange: (finishAt: Date) => void;
@@ -27,65 +22,55 @@ type Props = {
 export function FinishTimeFields({
   finishAt,
   latestFinishAt,
-  quickChoices,
   now,
   disabled,
   onChange,
 }: Props) {
   const { timePicker } = useServices();
-  const { isDark } = useTheme();
-  const isCompact = useIsCompactLayout();
-  const [pickerMode, setPickerMode] = useState<TimePickerProps['mode'] | null>(
-    null,
-  );
+  const { colors, isDark } = useTheme();
+  const [pickerMode, setPickerMode] = useState<PickerMode | null>(null);
 
-  function togglePicker(mode: TimePickerProps['mode']) {
-    setPickerMode(pickerMode === mode ? null : mode);
+  function renderField(mode: PickerMode, label: string, value: string) {
+    const isOpen = pickerMode === mode;
+    return (
+      <Touchable
+        aria-label={`${label}, ${value}`}
+        aria-expanded={isOpen}
+        disabled={disabled}
+        onPress={() => setPickerMode(isOpen ? null : mode)}
+        style={[
+          styles.field,
+          {
+            backgroundColor: colors.background,
+            borderColor: isOpen ? colors.primary : colors.border,
+          },
+        ]}
+      >
+        <View style={styles.texts}>
+          <AppText variant="caption">{label}</AppText>
+          <AppText variant="headerTitle" tabular>
+            {value}
+          </AppText>
+        </View>
+        <Icon
+          name={isOpen ? 'chevron-up' : 'chevron-down'}
+          size={18}
+          color="primary"
+        />
+      </Touchable>
+    );
   }
 
   return (
     <>
-      {quickChoices.length > 0 && (
-        <View
-          role="radiogroup"
-          aria-label="Quick choices"
-          style={styles.choices}
-        >
-          {quickChoices.map(choice => (
-            <Card
-              key={choice.label}
-              role="radio"
-              aria-label={`${choice.label}, ${formatTime(choice.finishAt)}`}
-              selected={isEqual(choice.finishAt, finishAt)}
-              onPress={() => onChange(choice.finishAt)}
-              style={[styles.choice, isCompact && styles.compactChoice]}
-            >
-              <AppText variant="section" tabular>
-                {formatTime(choice.finishAt)}
-              </AppText>
-              <AppText variant="caption" align="center">
-                {choice.label}
-              </AppText>
-            </Card>
-          ))}
-        </View>
-      )}
-      <ListGroup>
-        <ListRow
-          title="Day"
-          value={capitalize(formatDay(finishAt, now))}
-          aria-label={`Finish day, ${formatDay(finishAt, now)}`}
-          disabled={disabled}
-          onPress={() => togglePicker('date')}
-        />
-        <ListRow
-          title="Time"
-          value={formatTime(finishAt)}
-          aria-label={`Finish time, ${formatTime(finishAt)}`}
-          disabled={disabled}
-          onPress={() => togglePicker('time')}
-        />
-      </ListGroup>
+      <View style={styles.fields}>
+        {renderField(
+          'date',
+          'Finish day',
+          capitalize(formatDay(finishAt, now)),
+        )}
+        {renderField('time', 'Finish time', formatTime(finishAt))}
+      </View>
       {pickerMode && !disabled && (
         // Whole days, so that a time outside the window gets a message instead of snapping silently.
         <timePicker.Picker
@@ -103,13 +88,16 @@ export function FinishTimeFields({
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  choice: {
-    flex: 1,
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  field: {
+    flexGrow: 1,
+    minWidth: '45%',
+    flexDirection: 'row',
     alignItems: 'center',
-    gap: 0,
-    paddingHorizontal: spacing.xxs,
-    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: radii.control,
   },
-  compactChoice: { flexBasis: '40%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

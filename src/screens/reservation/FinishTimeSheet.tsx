@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { isEqual, subMinutes } from 'date-fns';
 import { useState } from 'react';
 import type { Appliance, RunOptions } from '../../api/generated';
 import { CommandFeedback } from '../../components/CommandFeedback';
@@ -15,6 +15,7 @@ import type { CommandController } from '../../queries/commands';
 import { useCourseHistory } from '../../queries/history';
 import { useRunEstimate } from '../../queries/runEstimate';
 import { formatDayAndTime, formatTime } from '../../utils/formatTime';
+import { useIsDoubleTapPossible } from '../../utils/useIsDoubleTapPossible';
 import { useNow } from '../../utils/useNow';
 import {
   findLastFinishAt,
@@ -22,12 +23,16 @@ import {
   listQuickChoices,
 } from './finishTime';
 import { FinishTimeFields } from './FinishTimeFields';
+import { QuickChoices } from './QuickChoices';
 import { TimeZoneNote } from './TimeZoneNote';
 
+const PURPOSE_LABELS = {
+  reserve: { title: 'Reserve finish', confirmPrefix: 'Reserve for' },
+  change: { title: 'Change finish time', confirmPrefix: 'Change to' },
+};
+
 type Props = {
-  title: string;
-  /** The confirm button's label, before the time. */
-  confirmPrefix: string;
+  purpose: keyof typeof PURPOSE_LABELS;
   appliance: Appliance;
   courseId: string;
   options: RunOptions;
@@ -37,18 +42,18 @@ type Props = {
   onClose: () => void;
 };
 
-export function FinishTimeSheet(props: Props) {
-  const {
-    title,
-    confirmPrefix,
-    appliance,
-    courseId,
-    options,
-    initialFinishAt,
-    command,
-    onConfirm,
-    onClose,
-  } = props;
+export function FinishTimeSheet({
+  purpose,
+  appliance,
+  courseId,
+  options,
+  initialFinishAt,
+  command,
+  onConfirm,
+  onClose,
+}: Props) {
+  const { title, confirmPrefix } = PURPOSE_LABELS[purpose];
+  const isDoubleTapPossible = useIsDoubleTapPossible();
   const now = useNow();
   const estimateQuery = useRunEstimate(appliance.id, courseId, options);
   const { data: history = [] } = useCourseHistory(appliance.id);
@@ -87,6 +92,10 @@ export function FinishTimeSheet(props: Props) {
   }
 
   const error = getFinishTimeError(finishAt, window, now);
+  const isUnchanged =
+    purpose === 'change' &&
+    initialFinishAt !== undefined &&
+    isEqual(finishAt, initialFinishAt);
   const startAt = subMinutes(finishAt, estimate.durationMinutes);
 
   function changeFinishAt(nextFinishAt: Date) {
@@ -117,22 +126,26 @@ export function FinishTimeSheet(props: Props) {
           <Button
             label={`${confirmPrefix} ${formatTime(finishAt)}`}
             loading={command.isPending}
-            disabled={error !== null}
+            disabled={error !== null || isUnchanged || isDoubleTapPossible}
             onPress={() => onConfirm(finishAt)}
           />
         </>
       }
     >
-      <AppText color="textSecondary">
-        Choose a finish from {formatDayAndTime(window.earliestFinishAt, now)} to{' '}
-        {formatDayAndTime(window.latestFinishAt, now)}.
+      <AppText variant="secondary">
+        Any time from {formatDayAndTime(window.earliestFinishAt, now)} to{' '}
+        {formatDayAndTime(window.latestFinishAt, now)}
       </AppText>
       <FinishTimeFields
         finishAt={finishAt}
         latestFinishAt={window.latestFinishAt}
-        quickChoices={quickChoices}
         now={now}
         disabled={command.isPending}
+        onChange={changeFinishAt}
+      />
+      <QuickChoices
+        choices={quickChoices}
+        finishAt={finishAt}
         onChange={changeFinishAt}
       />
       <TimeZoneNote applianceTimeZone={appliance.timeZone} />

@@ -42,23 +42,22 @@ export function ReservationDetailScreen({
   const status = statusQuery.data;
 
   const goHome = () => navigation.popTo('Tabs', { screen: 'Home' });
-  const closeSheet = () => setSheetName(null);
 
-  function openSheet(name: SheetName) {
+  function showSheet(name: SheetName | null) {
     command.reset();
     setSheetName(name);
   }
 
   async function sendChange(request: CommandRequest, confirmation: string) {
     if (!(await command.send(request))) return;
-    closeSheet();
+    setSheetName(null);
     showToast(confirmation);
     if (request.type === 'cancelReserve') goHome();
   }
 
   if (status?.state !== 'reserved') {
     // A sheet for the ended reservation must not reopen for the next one.
-    if (sheetName) closeSheet();
+    if (sheetName) setSheetName(null);
     return (
       <Screen title="Reservation">
         <QueryView query={statusQuery}>
@@ -81,14 +80,14 @@ export function ReservationDetailScreen({
             <Button
               label="Change time"
               disabled={isDisabled}
-              onPress={() => openSheet('change')}
+              onPress={() => showSheet('change')}
             />
           )}
           <Button
             label="Cancel reservation"
             variant="dangerText"
             disabled={isDisabled}
-            onPress={() => openSheet('cancel')}
+            onPress={() => showSheet('cancel')}
           />
         </>
       }
@@ -109,8 +108,7 @@ export function ReservationDetailScreen({
       <TimeZoneNote applianceTimeZone={appliance.timeZone} />
       {sheetName === 'change' && course && (
         <FinishTimeSheet
-          title="Change finish time"
-          confirmPrefix="Change to"
+          purpose="change"
           appliance={appliance}
           courseId={course.id}
           options={status.options ?? {}}
@@ -125,7 +123,7 @@ export function ReservationDetailScreen({
               `Changed to ${formatDayAndTime(finishAt)}`,
             )
           }
-          onClose={closeSheet}
+          onClose={() => showSheet(null)}
         />
       )}
       <ConfirmSheet
@@ -139,7 +137,7 @@ export function ReservationDetailScreen({
         onConfirm={() =>
           void sendChange({ type: 'cancelReserve' }, 'Reservation canceled')
         }
-        onCancel={closeSheet}
+        onCancel={() => showSheet(null)}
       >
         <CommandFeedback command={command} />
       </ConfirmSheet>

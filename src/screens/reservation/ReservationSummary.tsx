@@ -1,3 +1,4 @@
+import { isBefore } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import type { ApplianceStatus, Course } from '../../api/generated';
 import { AppText, Badge, Card, ListGroup, ListRow } from '../../components/ui';
@@ -49,13 +50,15 @@ export function ReservationSummary({ status, course }: Props) {
             The washer’s panel shows the finish time.
           </AppText>
         )}
-        {reservedStartAt && reservedFinishAt && (
-          <ReservationTimeline
-            now={now}
-            startAt={reservedStartAt}
-            finishAt={reservedFinishAt}
-          />
-        )}
+        {reservedStartAt &&
+          reservedFinishAt &&
+          isBefore(now, reservedStartAt) && (
+            <ReservationTimeline
+              now={now}
+              startAt={reservedStartAt}
+              finishAt={reservedFinishAt}
+            />
+          )}
       </Card>
       <ListGroup>
         <ListRow

@@ -43,7 +43,8 @@ export const scenes: Scenes = {
     await capture('rinsing');
 
     await stack.advanceTime({ minutes: 60 });
-    await app.waitForText('Dry');
+    await app.open({ user: owner });
+    await app.waitForText('1 h 15 min left');
     await capture('drying');
 
     await app.press('Pause');
@@ -54,6 +55,7 @@ export const scenes: Scenes = {
     await capture('confirmStop');
 
     await appliance.setStatus({ state: 'finished' });
+    await app.open({ user: owner });
     await app.waitForText('Time to unload');
   },
 
@@ -70,6 +72,7 @@ export const scenes: Scenes = {
 
     await appliance.startAtPanel('standard');
     await appliance.setStatus({ state: 'error', errorCode: 'E01' });
+    await app.open({ user: owner });
     await app.waitForText('What to do');
   },
 
@@ -122,5 +125,6 @@ export const scenes: Scenes = {
     await capture('basicModel');
 
     await app.press(/switch washer/);
+    await app.waitForText('Add a washer');
   },
 };
