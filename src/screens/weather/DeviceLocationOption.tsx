@@ -17,6 +17,7 @@ export function DeviceLocationOption({
   if (permission === 'blocked') {
     return (
       <Banner
+        tone="neutral"
         icon="navigate-outline"
         title="Location access is off"
         message="Enter a city or postcode above, or allow location in your phone’s settings."
@@ -29,6 +30,7 @@ export function DeviceLocationOption({
     <>
       {permission === 'denied' && (
         <Banner
+          tone="neutral"
           icon="navigate-outline"
           title="Location access is off"
           message="Enter a city or postcode above instead."

@@ -5,7 +5,11 @@ import { useTheme } from '../../context/ThemeContext';
 import { fontFamilies, spacing } from '../../theme';
 import { FIRST_DRYING_HOUR, LAST_DRYING_HOUR } from './dryingVerdict';
 import type { DayHour } from './forecastDays';
-import { formatShortHour, formatTemperature } from './weatherLabels';
+import {
+  formatPercent,
+  formatShortHour,
+  formatTemperature,
+} from './weatherLabels';
 
 interface Props {
   hours: DayHour[];
@@ -17,11 +21,12 @@ const FIRST_HOUR = 6;
 const LAST_HOUR = 21;
 const LABELED_HOURS = [6, 9, 12, 15, 18, 21];
 const SIDE_PADDING = 8;
-const HEIGHT = 190;
-const BASELINE_Y = 166;
-const MAX_BAR_HEIGHT = 62;
+const HEIGHT = 196;
+const BASELINE_Y = 172;
+const MIN_BAR_HEIGHT = 1.5;
+const MAX_BAR_HEIGHT = 56;
 const LINE_TOP_Y = 50;
-const LINE_HEIGHT = 44;
+const LINE_HEIGHT = 42;
 /** Keeps a day of nearly constant temperature from looking steep. */
 const MIN_TEMPERATURE_RANGE = 6;
 
@@ -33,6 +38,17 @@ function createTemperatureScale(hours: DayHour[]) {
     MIN_TEMPERATURE_RANGE,
   );
   return (tempC: number) => LINE_TOP_Y + ((max - tempC) / range) * LINE_HEIGHT;
+}
+
+function findWettestHour(hours: DayHour[]): DayHour | undefined {
+  const maxPrecipProb = Math.max(
+    ...hours.flatMap(hour => hour.precipProb ?? []),
+  );
+  return hours.find(hour => hour.precipProb === maxPrecipProb);
+}
+
+function getBarHeight(precipProb: number): number {
+  return Math.max((precipProb / 100) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
 }
 
 export function ForecastChart({ hours: dayHours, currentHour }: Props) {
@@ -62,6 +78,15 @@ export function ForecastChart({ hours: dayHours, currentHour }: Props) {
   const currentPoint = points.find(
     point => point.localHour === currentHour?.localHour,
   );
+  const wettestHour = findWettestHour(hours);
+
+  /** Above the point and its neighbors, so that a slope does not cross the label. */
+  function getLabelY(localHour: number): number {
+    const nearbyPoints = points.filter(
+      point => Math.abs(point.localHour - localHour) <= 1,
+    );
+    return Math.min(...nearbyPoints.map(point => point.y)) - 9;
+  }
 
   return (
     <View
@@ -86,7 +111,7 @@ export function ForecastChart({ hours: dayHours, currentHour }: Props) {
         />
         {hours.map(({ time, localHour, precipProb }) => {
           if (precipProb === null) return null;
-          const barHeight = Math.max((precipProb / 100) * MAX_BAR_HEIGHT, 1.5);
+          const barHeight = getBarHeight(precipProb);
           return (
             <Rect
               key={time}
@@ -127,11 +152,26 @@ export function ForecastChart({ hours: dayHours, currentHour }: Props) {
           </Text>
           {points
             .filter(point => LABELED_HOURS.includes(point.localHour))
-            .map(({ localHour, tempC, x, y }) => (
-              <Text key={localHour} x={x} y={y - 11} fill={colors.text}>
+            .map(({ localHour, tempC, x }) => (
+              <Text
+                key={localHour}
+                x={x}
+                y={getLabelY(localHour)}
+                fill={colors.text}
+              >
                 {formatTemperature(tempC)}
               </Text>
             ))}
+          {wettestHour?.precipProb ? (
+            <Text
+              x={getX(wettestHour.localHour)}
+              y={BASELINE_Y - getBarHeight(wettestHour.precipProb) - 5}
+              fontSize={11}
+              fill={colors.primary}
+            >
+              {formatPercent(wettestHour.precipProb)}
+            </Text>
+          ) : null}
         </G>
         <G
           fontFamily={fontFamilies.regular}

@@ -26,6 +26,7 @@ import {
 } from './dryingVerdict';
 import { ForecastChart } from './ForecastChart';
 import { type DayName, splitForecastDays } from './forecastDays';
+import { ForecastSkeleton } from './ForecastSkeleton';
 import { HourlyList } from './HourlyList';
 import { VerdictCard } from './VerdictCard';
 import { formatHour } from './weatherLabels';
@@ -35,6 +36,7 @@ interface Props {
   locationName: string;
   /** Why the latest refresh failed, if it did. */
   error: Error | null;
+  isRefreshing: boolean;
   onRetry: () => void;
 }
 
@@ -51,6 +53,7 @@ export function ForecastView({
   forecast,
   locationName,
   error,
+  isRefreshing,
   onRetry,
 }: Props) {
   const now = useNow();
@@ -59,6 +62,7 @@ export function ForecastView({
   const fetchTime = formatTimestamp(forecast.fetchedAt, now);
 
   if (!days) {
+    if (isRefreshing) return <ForecastSkeleton />;
     return (
       <EmptyState
         illustration="offline"
@@ -82,7 +86,7 @@ export function ForecastView({
 
   return (
     <>
-      {isStale && (
+      {isStale && !isRefreshing && (
         <Banner
           tone="warning"
           icon="cloud-offline"

@@ -1,16 +1,15 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   AppText,
-  Button,
   Icon,
   type IconName,
   ListGroup,
-  useIsCompactLayout,
+  SectionTitle,
 } from '../../components/ui';
 import { spacing } from '../../theme';
-import { isDryingHour, MIN_INDOOR_RAIN_PERCENT } from './dryingVerdict';
+import { isDryingHour, isWetHour } from './dryingVerdict';
 import type { DayHour } from './forecastDays';
 import { formatHour, formatPercent, formatTemperature } from './weatherLabels';
 
@@ -19,6 +18,8 @@ interface Props {
   /** Earlier hours are collapsed. */
   firstHour: number;
 }
+
+const MIN_PAIR_WIDTH = 120;
 
 function describeHour({
   localHour,
@@ -34,6 +35,16 @@ function describeHour({
   ].join(', ');
 }
 
+/** With large text, a row's two pairs of columns wrap onto two lines. */
+function ColumnPair({ children }: PropsWithChildren) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={[styles.pair, { flexBasis: MIN_PAIR_WIDTH * fontScale }]}>
+      {children}
+    </View>
+  );
+}
+
 function PercentValue({
   icon,
   percent,
@@ -45,7 +56,7 @@ function PercentValue({
 }) {
   const color = isHigh ? 'primary' : 'textSecondary';
   return (
-    <View style={styles.percent}>
+    <View style={[styles.column, styles.percent]}>
       <Icon name={icon} size={15} color={color} />
       <AppText variant={isHigh ? 'bodyStrong' : 'body'} color={color} tabular>
         {formatPercent(percent)}
@@ -54,38 +65,59 @@ function PercentValue({
   );
 }
 
+function HeaderRow() {
+  return (
+    <View aria-hidden style={[styles.row, styles.headerRow]}>
+      <ColumnPair>
+        <AppText variant="caption" style={styles.timeColumn}>
+          Time
+        </AppText>
+        <AppText variant="caption" style={styles.column}>
+          Temp
+        </AppText>
+      </ColumnPair>
+      <ColumnPair>
+        <AppText variant="caption" style={styles.column}>
+          Rain
+        </AppText>
+        <AppText variant="caption" style={styles.column}>
+          Humidity
+        </AppText>
+      </ColumnPair>
+    </View>
+  );
+}
+
 function HourRow({ hour }: { hour: DayHour }) {
-  const isCompact = useIsCompactLayout();
-  const isWet =
-    hour.precipProb !== null && hour.precipProb >= MIN_INDOOR_RAIN_PERCENT;
-  const halfStyle = [styles.half, !isCompact && styles.inlineHalf];
+  const isWet = isWetHour(hour);
   return (
     <View
       accessible
       aria-label={describeHour(hour)}
       role="listitem"
-      style={[styles.row, !isCompact && styles.inlineRow]}
+      style={styles.row}
     >
-      <View style={halfStyle}>
+      <ColumnPair>
         <AppText
           variant="bodyStrong"
           color={isDryingHour(hour) ? 'text' : 'textSecondary'}
           tabular
+          style={styles.timeColumn}
         >
           {formatHour(hour.localHour)}
         </AppText>
-        <AppText variant="bodyMedium" tabular>
+        <AppText variant="bodyMedium" tabular style={styles.column}>
           {formatTemperature(hour.tempC)}
         </AppText>
-      </View>
-      <View style={halfStyle}>
+      </ColumnPair>
+      <ColumnPair>
         <PercentValue
           icon={isWet ? 'umbrella' : 'umbrella-outline'}
           percent={hour.precipProb}
           isHigh={isWet}
         />
         <PercentValue icon="water-outline" percent={hour.humidity} />
-      </View>
+      </ColumnPair>
     </View>
   );
 }
@@ -97,26 +129,33 @@ export function HourlyList({ hours, firstHour }: Props) {
     : hours.filter(hour => hour.localHour >= firstHour);
   return (
     <>
+      <SectionTitle
+        title="Hour by hour"
+        actionLabel={
+          shownHours.length < hours.length ? 'Show earlier' : undefined
+        }
+        onAction={() => setIsExpanded(true)}
+      />
       <ListGroup role="list" aria-label="Hourly forecast">
+        <HeaderRow />
         {shownHours.map(hour => (
           <HourRow key={hour.time} hour={hour} />
         ))}
       </ListGroup>
-      {shownHours.length < hours.length && (
-        <Button
-          label="Show earlier hours"
-          variant="text"
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md, gap: spacing.xs },
-  inlineRow: { flexDirection: 'row', gap: 40 },
-  half: { flexDirection: 'row', justifyContent: 'space-between' },
-  inlineHalf: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  headerRow: { paddingVertical: spacing.sm },
+  pair: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  timeColumn: { flex: 1.5 },
+  column: { flex: 1 },
   percent: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -57,7 +57,7 @@ export function LocationPicker({ onSelected }: { onSelected?: () => void }) {
           <EmptyState
             illustration="location"
             title="Where do you dry your laundry?"
-            message="We’ll tell you when it can go outside. Only the general area is used, never your exact position."
+            message="We’ll tell you when it can go outside. Only your general area is used."
           />
         </>
       )}

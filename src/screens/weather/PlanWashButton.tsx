@@ -3,7 +3,12 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { getErrorMessage } from '../../api/errors';
 import { type Appliance, estimateRun } from '../../api/generated';
-import { AppText, Button, useAnnouncement } from '../../components/ui';
+import {
+  AppText,
+  Button,
+  useAnnouncement,
+  useIsCompactLayout,
+} from '../../components/ui';
 import { coursesQueryOptions } from '../../queries/courses';
 import { formatDayAndTime } from '../../utils/formatTime';
 import type { DryingRating } from './dryingVerdict';
@@ -36,6 +41,7 @@ function describeRefusal(
 export function PlanWashButton({ appliance, rating, hours }: Props) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const isCompact = useIsCompactLayout();
   const applianceId = appliance.id;
 
   const plan = useMutation({
@@ -87,7 +93,7 @@ export function PlanWashButton({ appliance, rating, hours }: Props) {
     <>
       <Button
         label="Plan a wash for this weather"
-        icon="time-outline"
+        icon={isCompact ? undefined : 'time-outline'}
         variant={rating === 'good' ? 'success' : 'primary'}
         loading={plan.isPending}
         onPress={planWash}

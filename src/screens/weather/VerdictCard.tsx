@@ -13,7 +13,11 @@ import { hasFeature } from '../../utils/hasFeature';
 import { getDryingVerdict, getNextDryingDay } from './dryingVerdict';
 import type { DayName, ForecastDays } from './forecastDays';
 import { PlanWashButton } from './PlanWashButton';
-import { describeVerdict, RATING_STYLES } from './weatherLabels';
+import {
+  formatVerdictReason,
+  getDryingAdvice,
+  RATING_STYLES,
+} from './weatherLabels';
 
 interface Props {
   days: ForecastDays;
@@ -26,6 +30,7 @@ export function VerdictCard({ days, dayName, onShowTomorrow }: Props) {
   const isCompact = useIsCompactLayout();
   const hours = days[dayName];
   const verdict = getDryingVerdict(hours);
+  const reason = formatVerdictReason(verdict);
   const { label, icon, tone } = RATING_STYLES[verdict.rating];
   const color = toneColorNames[tone].foreground;
 
@@ -40,17 +45,25 @@ export function VerdictCard({ days, dayName, onShowTomorrow }: Props) {
 
   return (
     <Card tone={tone}>
-      <View accessible style={[styles.summary, isCompact && styles.stacked]}>
-        <Icon name={icon} size={44} color={color} />
-        <View style={!isCompact && styles.texts}>
-          <AppText variant="title" color={color}>
-            {label}
-          </AppText>
-          <AppText color={color}>
+      <View accessible style={styles.summary}>
+        {!isCompact && <Icon name={icon} size={44} color={color} />}
+        <View style={styles.texts}>
+          <View style={styles.heading}>
+            {isCompact && <Icon name={icon} size={26} color={color} />}
+            <AppText variant="title" color={color} style={styles.texts}>
+              {label}
+            </AppText>
+          </View>
+          <AppText variant="bodyMedium" color={color}>
             {isTooLate
               ? 'Today’s drying hours are over.'
-              : describeVerdict(verdict, hours)}
+              : getDryingAdvice(verdict, hours)}
           </AppText>
+          {reason && (
+            <AppText variant="secondary" color={color}>
+              {reason}
+            </AppText>
+          )}
         </View>
       </View>
       {isTooLate && (
@@ -74,6 +87,6 @@ export function VerdictCard({ days, dayName, onShowTomorrow }: Props) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
 });

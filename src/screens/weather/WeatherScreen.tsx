@@ -1,36 +1,18 @@
-import { StyleSheet, View } from 'react-native';
-
-import { IconButton, QueryView, Screen, Skeleton } from '../../components/ui';
+import { IconButton, QueryView, Screen } from '../../components/ui';
 import { useForecast } from '../../queries/weather';
 import {
   useDeviceLocationRefresh,
   useWeatherLocation,
   type WeatherLocation,
 } from '../../queries/weatherLocation';
-import { radii, spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
+import { ForecastSkeleton } from './ForecastSkeleton';
 import { ForecastView } from './ForecastView';
 import { LocationPicker } from './LocationPicker';
 
 interface LocationForecastProps {
   location: WeatherLocation;
   onChangeLocation: () => void;
-}
-
-function ForecastSkeleton() {
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={styles.skeleton}
-    >
-      <Skeleton height={50} radius={radii.control} />
-      <Skeleton height={160} radius={radii.card} />
-      <Skeleton height={254} radius={radii.card} />
-      <Skeleton height={190} radius={radii.card} />
-    </View>
-  );
 }
 
 function LocationForecast({
@@ -56,6 +38,7 @@ function LocationForecast({
             forecast={forecast}
             locationName={location.name ?? 'Near you'}
             error={query.error}
+            isRefreshing={query.isFetching}
             onRetry={() => void query.refetch()}
           />
         )}
@@ -82,7 +65,3 @@ export function WeatherScreen({ navigation }: RootStackScreenProps<'Weather'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
-});

@@ -4,7 +4,7 @@ export const FIRST_DRYING_HOUR = 9;
 export const LAST_DRYING_HOUR = 15;
 
 export const MAX_GOOD_RAIN_PERCENT = 20;
-export const MIN_INDOOR_RAIN_PERCENT = 50;
+const MIN_INDOOR_RAIN_PERCENT = 50;
 const GOOD_HUMIDITY_LIMIT_PERCENT = 70;
 const DRYING_HOUR_COUNT = LAST_DRYING_HOUR - FIRST_DRYING_HOUR + 1;
 
@@ -17,6 +17,10 @@ export type DryingRating = DryingVerdict['rating'];
 
 export function isDryingHour({ localHour }: DayHour): boolean {
   return localHour >= FIRST_DRYING_HOUR && localHour <= LAST_DRYING_HOUR;
+}
+
+export function isWetHour({ precipProb }: DayHour): boolean {
+  return precipProb !== null && precipProb >= MIN_INDOOR_RAIN_PERCENT;
 }
 
 /** The day whose drying hours are under way or still to come. */
@@ -32,8 +36,7 @@ export function getDryingVerdict(hours: DayHour[]): DryingVerdict {
   const humidities = dryingHours.flatMap(hour => hour.humidity ?? []);
 
   const maxPrecipProb = Math.max(...precipProbs);
-  if (maxPrecipProb >= MIN_INDOOR_RAIN_PERCENT)
-    return { rating: 'indoor', maxPrecipProb };
+  if (dryingHours.some(isWetHour)) return { rating: 'indoor', maxPrecipProb };
   if (
     [temperatures, precipProbs, humidities].some(
       values => values.length < DRYING_HOUR_COUNT,

@@ -2,7 +2,11 @@ import { getLocales, type Locale } from 'expo-localization';
 
 import { buildForecastHours } from '../../../test/support/forecastFactory';
 import { getDryingVerdict } from './dryingVerdict';
-import { describeVerdict, formatTemperature } from './weatherLabels';
+import {
+  getDryingAdvice,
+  formatTemperature,
+  formatVerdictReason,
+} from './weatherLabels';
 
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(),
@@ -26,11 +30,11 @@ describe('formatTemperature', () => {
   );
 });
 
-describe('describeVerdict', () => {
+describe('getDryingAdvice', () => {
   it('warns of rain after the drying hours of a good day', () => {
     const hours = buildForecastHours(24, { 18: { precipProb: 60 } });
 
-    expect(describeVerdict(getDryingVerdict(hours), hours)).toMatch(
+    expect(getDryingAdvice(getDryingVerdict(hours), hours)).toMatch(
       /Rain is likely by 18:00/,
     );
   });
@@ -38,9 +42,7 @@ describe('describeVerdict', () => {
   it('names rain as the reason for a fair day', () => {
     const hours = buildForecastHours(24, { 12: { precipProb: 35 } });
 
-    expect(describeVerdict(getDryingVerdict(hours), hours)).toMatch(
-      /chance of rain reaches 35%/,
-    );
+    expect(getDryingAdvice(getDryingVerdict(hours), hours)).toMatch(/showers/);
   });
 
   it('names humidity as the reason for a fair day without rain', () => {
@@ -49,8 +51,18 @@ describe('describeVerdict', () => {
       humidity: 80,
     }));
 
-    expect(describeVerdict(getDryingVerdict(hours), hours)).toMatch(
-      /Humidity is about 80%/,
-    );
+    expect(getDryingAdvice(getDryingVerdict(hours), hours)).toMatch(/humid/);
+  });
+});
+
+describe('formatVerdictReason', () => {
+  it('keeps the humidity of a good day below 70%', () => {
+    expect(
+      formatVerdictReason({
+        rating: 'good',
+        maxPrecipProb: 20,
+        meanHumidity: 69.9,
+      }),
+    ).toBe('Until 15:00: 20% rain · 69% humidity');
   });
 });

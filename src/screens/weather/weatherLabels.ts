@@ -7,9 +7,9 @@ import { formatTime, is24HourClock } from '../../utils/formatTime';
 import {
   type DryingRating,
   type DryingVerdict,
+  isWetHour,
   LAST_DRYING_HOUR,
   MAX_GOOD_RAIN_PERCENT,
-  MIN_INDOOR_RAIN_PERCENT,
 } from './dryingVerdict';
 import type { DayHour } from './forecastDays';
 
@@ -52,34 +52,39 @@ export function formatShortHour(localHour: number): string {
   return format(createClockTime(localHour), is24HourClock() ? 'HH' : 'h a');
 }
 
-function describeLaterRain(hours: DayHour[]): string | null {
-  const wetHour = hours.find(
-    hour =>
-      hour.localHour > LAST_DRYING_HOUR &&
-      hour.precipProb !== null &&
-      hour.precipProb >= MIN_INDOOR_RAIN_PERCENT,
+function findLaterWetHour(hours: DayHour[]): DayHour | undefined {
+  return hours.find(
+    hour => hour.localHour > LAST_DRYING_HOUR && isWetHour(hour),
   );
-  return wetHour ? `Rain is likely by ${formatHour(wetHour.localHour)}.` : null;
 }
 
-/** Advice, then the figures that decided the verdict. */
-export function describeVerdict(
+export function getDryingAdvice(
   verdict: DryingVerdict,
   hours: DayHour[],
 ): string {
   if (verdict.rating === 'unknown')
     return 'Part of the forecast for the drying hours is missing.';
-  if (verdict.rating === 'indoor')
-    return `Dry it inside. The chance of rain reaches ${verdict.maxPrecipProb}%.`;
+  if (verdict.rating === 'indoor') return 'Rain is likely, so dry it inside.';
 
-  const humidity = Math.floor(verdict.meanHumidity);
-  let reason = `Hang it out. Humidity is about ${humidity}%, with little chance of rain.`;
+  let advice = 'Hang it out.';
   if (verdict.rating === 'fair') {
-    reason =
+    advice =
       verdict.maxPrecipProb > MAX_GOOD_RAIN_PERCENT
-        ? `Hang it out if you’re nearby. The chance of rain reaches ${verdict.maxPrecipProb}%.`
-        : `It will dry slowly outside. Humidity is about ${humidity}%.`;
+        ? 'Hang it out, but watch for showers.'
+        : 'The air is humid, so it will dry slowly.';
   }
-  const laterRain = describeLaterRain(hours);
-  return laterRain ? `${reason} ${laterRain}` : reason;
+  const wetHour = findLaterWetHour(hours);
+  return wetHour
+    ? `${advice} Rain is likely by ${formatHour(wetHour.localHour)}.`
+    : advice;
+}
+
+/** The figures that decided the verdict. */
+export function formatVerdictReason(verdict: DryingVerdict): string | null {
+  if (verdict.rating === 'unknown') return null;
+  const rain = `Until ${formatHour(LAST_DRYING_HOUR)}: ${verdict.maxPrecipProb}% rain`;
+  // Rounding 69.9 up would show a good day at the 70% limit.
+  return verdict.rating === 'indoor'
+    ? rain
+    : `${rain} · ${Math.floor(verdict.meanHumidity)}% humidity`;
 }

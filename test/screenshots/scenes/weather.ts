@@ -48,6 +48,9 @@ export const scenes: Scenes = {
     const { app, capture } = context;
     await openForecast(context, 'Osaka');
     await capture('good');
+    await app.press('Change location');
+    await capture('changeLocation');
+    await app.press('Back');
     await app.press('Tomorrow');
     await capture('indoor');
     await app.press('Today');
@@ -80,7 +83,7 @@ export const scenes: Scenes = {
 
   async loading(context) {
     await openHome(context);
-    await context.app.holdRequests('GET /weather*');
+    await context.app.holdRequests('GET /weather');
     await context.app.navigate('Weather');
     await chooseCity(context, 'Osaka');
   },
