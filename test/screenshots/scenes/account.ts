@@ -32,8 +32,8 @@ export const scenes: Scenes = {
       modelCode: 'SW-T300',
       nickname: 'Basement by the door',
     });
-    await app.open({ user: owner });
     await app.failRequests('GET /account');
+    await app.open({ user: owner });
     await app.navigate('Tabs', { screen: 'Account' });
     await capture('error');
     await app.restoreRequests();
