@@ -7,10 +7,7 @@ import { hasFeature } from '../../utils/hasFeature';
 
 type Link = {
   route:
-    | 'CoursePicker'
-    | 'AutoDosing'
-    | 'Download a course'
-    | 'NotificationSettings';
+    'CoursePicker' | 'AutoDosing' | 'DownloadCourse' | 'NotificationSettings';
   icon: IconName;
   title: string;
   subtitle: string;
@@ -27,14 +24,14 @@ const LINKS: Link[] = [
   {
     route: 'DownloadCourse',
     icon: 'download-outline',
-    title: 'Download Course',
+    title: 'Download course',
     subtitle: 'Add one for special fabrics',
     feature: 'download',
   },
   {
     route: 'AutoDosing',
     icon: 'beaker-outline',
-    title: 'Automatic dosing',
+    title: 'Auto-dosing',
     subtitle: 'The right amount for your brand',
     feature: 'autoDose',
   },
