@@ -94,6 +94,17 @@ test('an import that replaces the auto-reorder retailer ends automatic orders at
   expect(await listOrders()).toEqual([]);
 });
 
+test('an import with a second auto-reorder retailer fails and names both sites', async () => {
+  const { server } = await startOrderingHousehold();
+  const sites = [
+    createSite({ retailerAccountUrl: 'https://shop.example/account' }),
+  ];
+
+  await expect(savePurchaseSites(server.database, sites)).rejects.toThrow(
+    '"home-supply" and "shop"',
+  );
+});
+
 test('removing a site keeps its orders in the history', async () => {
   const { server, reportLevels, listOrders } = await startOrderingHousehold();
   await reportLevels('empty');

@@ -42,12 +42,12 @@ export function DosingForm({ title, status, brands, limits }: Props) {
   const { discardSheet } = useDiscardGuard(
     unsavedTanks.length > 0 && !command.isPending,
   );
+  const invalidTank = TANKS.find(tank => errors[tank]);
   const blockReason = status.commandAvailability.doseSettings.reason;
 
   async function saveDoses() {
-    const hasErrors = Object.keys(errors).length > 0;
-    setAreErrorsVisible(hasErrors);
-    if (hasErrors) return;
+    setAreErrorsVisible(invalidTank !== undefined);
+    if (invalidTank) return;
     Keyboard.dismiss();
     if (await command.send({ type: 'doseSettings', payload })) {
       setDrafts({});
@@ -61,6 +61,9 @@ export function DosingForm({ title, status, brands, limits }: Props) {
       footer={
         <>
           <CommandFeedback command={command} />
+          {areErrorsVisible && invalidTank && (
+            <Banner tone="danger" message={`Check the ${invalidTank} dose.`} />
+          )}
           <Button
             label="Save to washer"
             loading={command.isPending}

@@ -3,7 +3,6 @@ import { type Control, useController } from 'react-hook-form';
 
 import type { PurchaseSite, Tank } from '../../api/generated';
 import {
-  AppText,
   FormTextField,
   ListGroup,
   RadioRow,
@@ -18,7 +17,7 @@ interface Props {
 }
 
 export function ProductPicker({ control, site, tank }: Props) {
-  const { field, fieldState } = useController({ control, name: 'productRef' });
+  const { field } = useController({ control, name: 'productRef' });
   const products = site.products.filter(product => product.tank === tank);
   const isListed = products.some(product => product.productRef === field.value);
   const [isCodeEntry, setIsCodeEntry] = useState(
@@ -61,11 +60,6 @@ export function ProductPicker({ control, site, tank }: Props) {
           autoCorrect={false}
           returnKeyType="done"
         />
-      )}
-      {!isCodeEntry && fieldState.invalid && (
-        <AppText role="alert" variant="secondary" color="danger">
-          Choose a product.
-        </AppText>
       )}
     </>
   );

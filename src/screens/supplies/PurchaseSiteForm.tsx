@@ -76,6 +76,12 @@ export function PurchaseSiteForm({
       title={title}
       footer={
         <>
+          {formState.errors.productRef && (
+            <Banner
+              tone="danger"
+              message="Choose a product or check its code."
+            />
+          )}
           {updateSetting.error && (
             <Banner
               tone="danger"

@@ -4,7 +4,11 @@ export const scenes: Scenes = {
   async careDue({ stack, app, capture }) {
     const { owner, appliance } = await stack.createHousehold();
     await stack.advanceTime({ days: 9 });
+    await appliance.setStatus({ tankLevels: { detergent: 'low' } });
     await app.open({ user: owner });
+    await app.waitForText('Time to clean');
+    await app.scrollToEnd();
+    await capture('homeTiles');
     await app.navigate('CareReminders', { applianceId: appliance.id });
     await app.waitForText('2 days overdue');
     await capture('overdue');

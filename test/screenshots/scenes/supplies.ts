@@ -79,6 +79,17 @@ export const scenes: Scenes = {
     await app.waitForText('No orders yet');
   },
 
+  async purchaseSiteEmpty({ stack, app, page }) {
+    const { owner, appliance } = await stack.createHousehold();
+    await app.open({ user: owner });
+    await page.route('**/purchase-sites', route => route.fulfill({ json: [] }));
+    await app.navigate('PurchaseSite', {
+      applianceId: appliance.id,
+      tank: 'softener',
+    });
+    await app.waitForText('No shops yet');
+  },
+
   async purchaseSite({ stack, app, capture }) {
     const { owner, appliance } = await createLowHousehold(stack, {
       autoReorder: true,

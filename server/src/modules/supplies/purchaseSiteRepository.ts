@@ -17,6 +17,20 @@ export async function listPurchaseSites(database: Database) {
   }));
 }
 
+async function assertNoOtherRetailer(
+  database: Database,
+  siteId: string,
+): Promise<void> {
+  const retailer = (await listPurchaseSites(database)).find(
+    site => site.isAutoReorderRetailer,
+  );
+  if (retailer && retailer.id !== siteId) {
+    throw new Error(
+      `Only one site may have a retailerAccountUrl; "${retailer.id}" and "${siteId}" both do`,
+    );
+  }
+}
+
 /**
  * Inserts or replaces `sites` by id and keeps all others. A site that is no
  * longer the auto-reorder retailer loses its automatic reorders.
@@ -32,6 +46,8 @@ export async function savePurchaseSites(
   ];
   await database.transaction().execute(async transaction => {
     for (const site of orderedSites) {
+      if (site.retailerAccountUrl)
+        await assertNoOtherRetailer(transaction, site.id);
       const row = {
         ...site,
         retailerAccountUrl: site.retailerAccountUrl ?? null,
