@@ -17,7 +17,7 @@ import { Simulator } from './simulator.ts';
 import { waitUntil } from './waitUntil.ts';
 
 /** Connects an appliance to a WebSocket server that welcomes it and records its messages. */
-async function connectAppliance(context: TestContext) {
+async function connectAppliance(context: TestContext, overrides = {}) {
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
   await once(server, 'listening');
   const messages: Record<string, unknown>[] = [];
@@ -44,7 +44,7 @@ async function connectAppliance(context: TestContext) {
   const serverUrls = [
     `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
   ];
-  const simulator = new Simulator({ catalog, clock, serverUrls });
+  const simulator = new Simulator({ catalog, clock, serverUrls, ...overrides });
   context.after(() => {
     simulator.close();
     server.close();
@@ -155,6 +155,16 @@ test('a factory reset is announced in one hello, after the next set-up', async c
     listMessages('hello').map(hello => hello.factoryReset),
     [undefined, true, undefined],
   );
+});
+
+test('transformReports decides which reports reach the server', async context => {
+  const { listMessages } = await connectAppliance(context, {
+    transformReports: (reports: unknown[]) => [...reports, ...reports],
+  });
+
+  await waitUntil(() => listMessages('report').length === 2);
+
+  assert.deepEqual(listMessages('report')[0], listMessages('report')[1]);
 });
 
 test('the reconnect delay doubles up to its limit and is scaled by the jitter', () => {

@@ -85,6 +85,7 @@ export class SimulatedAppliance {
     for (const machine of advanceMachine(this.memory.machine, time)) {
       this.setMachine(machine);
     }
+    if (!this.memory.machine.hasPower) return;
     for (const entry of listDueEntries(this.memory.commandLog, time)) {
       this.handleCommand(entry);
     }
