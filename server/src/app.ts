@@ -32,6 +32,7 @@ import { requestLogPlugin } from './plugins/requestLog.ts';
 export const MAX_BODY_BYTES = 16 * 1_024;
 const REQUEST_TIMEOUT_MS = 30_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
+const DRAIN_TIMEOUT_MS = 5_000;
 const SOCKET_CLOSE_TIMEOUT_MS = 2_000;
 const CORS_MAX_AGE_SECONDS = 600;
 
@@ -86,6 +87,11 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.addHook('preClose', async () => {
     hubs.streamHub.close();
     await hubs.deviceHub.close();
+    // A connection that never sent a request does not count as idle, and would block the close.
+    setTimeout(
+      () => app.server.closeAllConnections(),
+      DRAIN_TIMEOUT_MS,
+    ).unref();
   });
   app.addHook('onClose', async () => {
     await context.jobQueue.stop();
@@ -94,7 +100,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   });
 
   await app.register(errorHandlerPlugin);
-  await app.register(helmet);
+  // The API serves no documents, and the plugin rebuilds this policy for every request.
+  await app.register(helmet, { contentSecurityPolicy: false });
   await app.register(cors, {
     origin: config.corsOrigins.length > 0 && config.corsOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -1,13 +1,12 @@
 import { once } from 'node:events';
-import { request as createRequest } from 'node:http';
+import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
-import {
-  createSampleHousehold,
-  createSampleRequest,
-  formatRequestUrl,
-  OPERATIONS,
-} from './support/sampleRequests.ts';
+import { hashPassword } from '../src/modules/auth/passwords.ts';
+import { buildRequest, listOperations } from '../tools/samples/operations.ts';
+import { SAMPLE_REQUESTS } from '../tools/samples/sampleRequests.ts';
+import { SEED_PASSWORD, seedHouseholds } from '../tools/samples/seed.ts';
+import { addSharedUser, createUser } from './support/factories.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const ROLES = ['anonymous', 'nonMember', 'shared', 'owner'];
@@ -91,30 +90,45 @@ const ACCESS_BY_OPERATION = {
   createOrder: 'owner',
 };
 
-/** Resolves with "success" or the error code. Uses a socket, because the event stream never ends. */
-async function requestOutcome(server, operation, role) {
-  const household = await createSampleHousehold(server);
-  const sample = await createSampleRequest(server, household, operation);
-  const user = household.users[role];
-  const request = createRequest(
-    server.url + formatRequestUrl(operation, sample),
-    {
-      method: operation.method,
-      agent: false,
-      headers: {
-        ...sample.headers,
-        ...(user && { authorization: `Bearer ${user.token}` }),
-        ...(sample.body && { 'content-type': 'application/json' }),
-      },
-    },
+const OPERATIONS = listOperations();
+const passwordHash = await hashPassword(SEED_PASSWORD);
+
+const TOKEN_FACTORIES = {
+  anonymous: async () => '',
+  nonMember: async server => (await createUser(server, { passwordHash })).token,
+  shared: async (server, household) =>
+    (await addSharedUser(server, household, { passwordHash })).token,
+  owner: async (_server, household) => household.token,
+};
+
+/** Sends the owner's valid request with the token of `role`. Returns "success" or the error code. */
+async function requestOutcome(server, operation, household, role) {
+  const parts = await SAMPLE_REQUESTS[operation.operationId]?.(
+    household,
+    server.context.pool,
   );
+  const token = await TOKEN_FACTORIES[role](server, household);
+  const { method, path, headers, body } = buildRequest(
+    operation,
+    { ...household, token },
+    parts,
+  );
+  const options = {
+    method,
+    agent: false,
+    headers: {
+      ...headers,
+      ...(body && { 'content-type': 'application/json' }),
+    },
+  };
   const [response] = await once(
-    request.end(JSON.stringify(sample.body)),
+    request(server.url + path, options).end(JSON.stringify(body)),
     'response',
   );
   if (response.statusCode >= 300) {
     return (await json(response)).code;
   }
+  // The event stream's body never ends.
   response.destroy();
   return 'success';
 }
@@ -131,13 +145,18 @@ describe('route authorization', () => {
   it.each(OPERATIONS)(
     '$operationId admits and refuses the expected roles',
     async operation => {
-      const server = await startTestServer();
+      const server = await startTestServer({ time: new Date().toISOString() });
+      const households = await seedHouseholds(server.context.pool, {
+        householdCount: ROLES.length,
+        historyLength: 1,
+      });
       const refusals = REFUSALS[ACCESS_BY_OPERATION[operation.operationId]];
 
-      for (const role of ROLES) {
-        expect(await requestOutcome(server, operation, role), role).toBe(
-          refusals[role] ?? 'success',
-        );
+      for (const [index, role] of ROLES.entries()) {
+        expect(
+          await requestOutcome(server, operation, households[index], role),
+          role,
+        ).toBe(refusals[role] ?? 'success');
       }
     },
   );

@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
-import {
-  buildRequest,
-  listOperations,
-} from '../bench/server/support/operations.ts';
-import { SAMPLE_REQUESTS } from '../bench/server/support/sampleRequests.ts';
-import { seedHouseholds } from '../bench/server/support/seed.ts';
+import { buildRequest, listOperations } from '../tools/samples/operations.ts';
+import { SAMPLE_REQUESTS } from '../tools/samples/sampleRequests.ts';
+import { seedHouseholds } from '../tools/samples/seed.ts';
 import { createMutations } from './support/oddValues.ts';
 import { listTableNames } from './support/testDatabase.ts';
 import { startTestServer } from './support/testServer.ts';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { applianceStatusSchema } from '../src/modules/status/schemas.ts';
 import { createHousehold, getStatus } from './support/factories.ts';
 import { IDLE_REPORT } from './support/testDevice.ts';
 import { startTestServer } from './support/testServer.ts';
@@ -200,4 +201,12 @@ describe('finish time', () => {
       lastRun: null,
     });
   });
+});
+
+it('matches the response schema, which the route does not enforce', async () => {
+  await device.startRun();
+
+  const status = await readStatus();
+
+  expect(applianceStatusSchema.parse(status)).toEqual(status);
 });

@@ -7,6 +7,8 @@ export const statusRoutes: FastifyPluginAsyncZod = async app => {
     '/appliances/:id/status',
     {
       config: { access: 'member' },
+      // The hottest route skips response validation: each field was validated when it was reported.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         operationId: 'getApplianceStatus',
         summary: 'Read the status and which commands are available',

@@ -1,9 +1,9 @@
 import type { Pool } from 'pg';
-import { hashPassword } from '../../../src/modules/auth/passwords.ts';
+import { hashPassword } from '../../src/modules/auth/passwords.ts';
 import {
   INITIAL_SNAPSHOT,
   INITIAL_TRACKING,
-} from '../../../src/modules/status/record.ts';
+} from '../../src/modules/status/record.ts';
 
 export const SEED_PASSWORD = 'seeded password';
 export const SEED_SITE_ID = 'seeded-retailer';
@@ -79,6 +79,7 @@ export async function seedHouseholds(
       select ${SEED_COORDINATES.lat * 10}, ${SEED_COORDINATES.lon * 10}, 'Asia/Tokyo',
         jsonb_agg(jsonb_build_object(
           'time', to_char(date_trunc('hour', now()) + n * interval '1 hour', 'YYYY-MM-DD"T"HH24:MI:SS".000Z"'),
+          'localTime', to_char(now() at time zone 'Asia/Tokyo' + n * interval '1 hour', 'YYYY-MM-DD"T"HH24:00'),
           'tempC', 17, 'humidity', 58, 'precipProb', 5)),
         now(), false, now() + interval '1 hour'
       from generate_series(0, 71) n`);

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
-import { hashToken } from '../../../src/utils/tokens.ts';
+import { hashToken } from '../../src/utils/tokens.ts';
 import type { RequestParts } from './operations.ts';
 import {
   SEED_COORDINATES,

@@ -24,7 +24,7 @@ export interface ApiRequest {
 
 export function listOperations(): Operation[] {
   const text = readFileSync(
-    new URL('../../../openapi.json', import.meta.url),
+    new URL('../../openapi.json', import.meta.url),
     'utf8',
   );
   const { paths } = JSON.parse(text) as {
