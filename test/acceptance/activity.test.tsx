@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
 
+import { pressButton, pressTab } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
   getStack,
@@ -34,7 +35,7 @@ async function openActivity(
   tabName: 'Notices' | 'Runs' = 'Notices',
 ) {
   const app = await renderApp({ user });
-  fireEvent.press(await screen.findByRole('button', { name: /^Activity/ }));
+  await pressTab('Activity');
   fireEvent.press(await screen.findByRole('tab', { name: tabName }));
   return app;
 }
@@ -69,14 +70,14 @@ describe('the notification list', () => {
     const household = await createHousehold();
     await completeRun(household);
     await openActivity(household.owner);
-    await screen.findByRole('button', { name: 'Activity, 1 unread' });
+    await screen.findByLabelText('Activity, 1 unread');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Mark all read' }));
+    fireEvent.press(
+      await screen.findByRole('button', { name: 'Mark all read' }),
+    );
 
     await waitFor(() =>
-      expect(screen.queryAllByRole('button', { name: /unread/i })).toHaveLength(
-        0,
-      ),
+      expect(screen.queryAllByLabelText(/unread/i)).toHaveLength(0),
     );
   });
 
@@ -135,7 +136,7 @@ describe('the notification list', () => {
     app.setNetworkConnected(false);
 
     await app.restart();
-    fireEvent.press(await screen.findByRole('button', { name: /^Activity/ }));
+    await pressTab('Activity');
 
     expect(
       await screen.findByText('Laundry room has finished'),
@@ -184,11 +185,8 @@ describe('the run list', () => {
     await openActivity(household.owner, 'Runs');
     fireEvent.press(await screen.findByRole('button', { name: /^Standard/ }));
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Run again' }));
-    await waitFor(() =>
-      expect(screen.getByRole('button', { name: 'Start now' })).toBeEnabled(),
-    );
-    fireEvent.press(screen.getByRole('button', { name: 'Start now' }));
+    await pressButton('Run again');
+    await pressButton('Start now');
 
     await waitFor(async () =>
       expect(await household.appliance.getStatus()).toMatchObject({

@@ -31,8 +31,6 @@ test('with the error toggle off, a finish followed by an error sends one push, f
   );
   expect(await stack.listPushes()).toHaveLength(1);
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  expect(
-    await screen.findByRole('button', { name: 'Activity, 2 unread' }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Activity, 2 unread')).toBeOnTheScreen();
   expect(screen.queryByText('Laundry room needs attention')).toBeNull();
 });

@@ -42,12 +42,10 @@ function toRun({
   displayName,
   startedAt,
   endedAt,
-  options,
   ...row
 }: RunRow): Run {
   return {
     ...row,
-    options: options as Run['options'],
     startedBy: userId && displayName ? { userId, displayName } : null,
     startedAt: startedAt?.toISOString() ?? null,
     endedAt: endedAt.toISOString(),
