@@ -52,22 +52,23 @@ export function createCommandSender(applianceId: string) {
     signal: AbortSignal,
   ): Promise<string | null> {
     const deadline = Date.now() + RESULT_TIMEOUT_MS;
-    let isLastPoll = false;
-    while (!isLastPoll && !signal.aborted) {
-      isLastPoll = Date.now() >= deadline;
+    signal.addEventListener('abort', () => endPollDelay());
+    for (;;) {
+      const isLastPoll = signal.aborted || Date.now() >= deadline;
       // Started before the request, so that an event during the request is not missed.
       const pollDelay = startPollDelay();
       // A failed poll is repeated: the command stays valid until it expires.
       const response = await getCommand({
         path: { id: applianceId, commandId },
       }).catch(() => null);
-      if (response && response.data.status !== 'pending') {
+      const result =
+        response?.data.status === 'pending' ? undefined : response?.data;
+      if (result || isLastPoll) {
         endPollDelay();
-        return getFailureReason(response.data);
+        return result ? getFailureReason(result) : 'unconfirmed';
       }
       await pollDelay;
     }
-    return 'unconfirmed';
   }
 
   /** Resolves to the failure reason, or null if accepted. `signal` ends the wait, not the command. */

@@ -74,11 +74,13 @@ export function useCommand(applianceId: string) {
     setPendingType(type);
     const reason = await sender.sendCommand(request, controller.signal);
     inFlightController.current = null;
-    if (controller.signal.aborted) return false;
+    const isMounted = !controller.signal.aborted;
+    // A success is still reported, because it can be what unmounted the component, as with stop.
+    if (!isMounted && reason !== null) return false;
 
     setPendingType(null);
     reportResult(reason === null ? null : { type, reason, wasSent: true });
-    return reason === null;
+    return isMounted && reason === null;
   }
 
   return {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
@@ -7,6 +8,11 @@ import {
   DOOR_MESSAGE,
   findDial,
 } from '../support/runs';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+}));
 
 async function renderRunningHome() {
   const { stack, owner, appliance } = await createReadyHousehold();
@@ -46,6 +52,18 @@ it('stops a run after a confirmation', async () => {
   expect((await appliance.getStatus()).lastRun).toMatchObject({
     outcome: 'stopped',
   });
+});
+
+it('gives success haptics for a stop, although its controls are gone by then', async () => {
+  await renderRunningHome();
+  jest.mocked(notificationAsync).mockClear();
+
+  await pressButton('Stop');
+  await pressButton('Stop wash');
+
+  await waitFor(() =>
+    expect(notificationAsync).toHaveBeenCalledWith('success'),
+  );
 });
 
 it('sends nothing when the confirmation is declined', async () => {

@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1, alignItems: 'flex-start' },
   switcher: {
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: 7,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
