@@ -5,6 +5,9 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { connectionState } from '../api/connectionState';
 
+// The default polls a third-party address; the API's own replies show whether it is reachable.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 function handleAppStateChange(appState: AppStateStatus) {
   // iOS reports `inactive` under system dialogs, while the app is still visible.
   focusManager.setFocused(appState !== 'background');

@@ -20,7 +20,8 @@ test('signing in to an account with an appliance opens Home', async () => {
 
   await signIn(owner);
 
-  expect(await screen.findByText('Laundry room')).toBeVisible();
+  await screen.findByText('Ready');
+  expect(screen.getByText('Laundry room')).toBeVisible();
   expect(app.getRouteName()).toBe('Home');
 });
 

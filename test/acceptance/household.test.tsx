@@ -155,7 +155,8 @@ describe('invitations', () => {
     await fillField('Invitation code', ` ${code.toLowerCase()} `);
     await pressButton('Join');
 
-    expect(await screen.findByText('Laundry room')).toBeVisible();
+    await screen.findByText('Ready');
+    expect(screen.getByText('Laundry room')).toBeVisible();
   });
 
   test('an invitation link fills in the code', async () => {

@@ -44,7 +44,8 @@ test('the four steps register the appliance with its nickname and the time zone 
   await fillField('Nickname', '  Basement 🧺 ');
   await pressButton('Finish');
 
-  expect(await screen.findByText('Basement 🧺')).toBeVisible();
+  await screen.findByText('Online');
+  expect(screen.getByText('Basement 🧺')).toBeVisible();
   expect(app.getRouteName()).toBe('Home');
   expect((await user.api.get('/appliances')).data).toMatchObject([
     { nickname: 'Basement 🧺', timeZone: 'Europe/London' },

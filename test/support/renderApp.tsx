@@ -19,7 +19,7 @@ import { createFakeLocationProvider } from '../fakes/locationProvider';
 import { createFakePushGateway } from '../fakes/pushGateway';
 import { createFakeTimePicker } from '../fakes/timePicker';
 import { createFakeTokenStore } from '../fakes/tokenStore';
-import { type ApiProxy, type ProxyMode, startApiProxy } from './apiProxy';
+import { type ApiProxy, startApiProxy } from './apiProxy';
 import { createPhone } from './phone';
 import { getStack } from './stack/getStack';
 
@@ -101,7 +101,7 @@ export async function renderApp({
       act(() => phone.setNetworkConnected(isConnected));
     },
     /** Makes the server unreachable while the phone still has a network. */
-    setServerMode: (mode: ProxyMode) => proxy.setMode(mode),
+    setServerMode: proxy.setMode,
     moveToBackground: () => act(() => phone.setAppState('background')),
     moveToForeground: () => act(() => phone.setAppState('active')),
     pressHardwareBack: () => act(() => phone.pressHardwareBack()),

@@ -92,9 +92,7 @@ export function ApplianceSettingsScreen({
           onPress={() => navigation.navigate('ChangeWifi', { applianceId })}
         />
       </ListGroup>
-      {!isOwner && (
-        <Note>Only the owner can change the nickname and time zone.</Note>
-      )}
+      {!isOwner && <Note>The owner sets the nickname and time zone.</Note>}
 
       <SectionTitle title="Features" />
       <ListGroup>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { Invitation } from '../../api/generated';
 import {
   Button,
@@ -81,7 +83,7 @@ function InvitationRow({ applianceId, invitation }: RowProps) {
             label="Revoke"
             aria-label={`Revoke code ${codeLabel}`}
             variant="dangerText"
-            compact
+            style={styles.action}
             onPress={openSheet}
           />
         }
@@ -95,3 +97,7 @@ function InvitationRow({ applianceId, invitation }: RowProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: 0 },
+});

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { Appliance, Member } from '../../api/generated';
 import { Badge, Button, ConfirmSheet, ListRow } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
@@ -22,7 +24,7 @@ export function MemberRow({ appliance, member }: Props) {
       label="Remove"
       aria-label={`Remove ${displayName}`}
       variant="dangerText"
-      compact
+      style={styles.action}
       onPress={openSheet}
     />
   );
@@ -46,3 +48,7 @@ export function MemberRow({ appliance, member }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: 0 },
+});

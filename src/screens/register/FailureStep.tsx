@@ -43,7 +43,7 @@ function describeFailure(failure: FlowFailure, ssid: string): FailureText {
         title: 'Can’t reach the washer',
         message: 'Your phone got no answer from the washer.',
         instructions: [
-          'Check that the Wi-Fi light blinks. If not, hold the network button again.',
+          'Check that the network light blinks. If not, hold the network button again.',
           'Check that your phone is on the Wi-Fi that starts with “Spinwell”.',
           Platform.OS === 'android'
             ? 'Turn off mobile data and any VPN until the washer is connected.'
@@ -54,7 +54,7 @@ function describeFailure(failure: FlowFailure, ssid: string): FailureText {
       return {
         illustration: 'offline',
         title: 'The washer didn’t connect',
-        message: 'We waited 2 minutes and didn’t hear from it.',
+        message: 'We didn’t hear from it in 2 minutes.',
         instructions: [
           `Check that “${ssid}” has internet.`,
           'Check that your phone is back on your usual network.',

@@ -49,7 +49,7 @@ export function WifiStep({
       <StepHeading
         illustration="networkButton"
         title="Press the network button"
-        message="Hold it on the washer’s panel until the Wi-Fi light blinks, then enter your home Wi-Fi."
+        message="Hold it until the washer’s network light blinks, then enter your home Wi-Fi."
       />
       <FormTextField
         control={control}

@@ -50,6 +50,19 @@ export const scenes: Scenes = {
     await app.press('Remove Sam');
   },
 
+  async unreadableResponse({ stack, app, page }) {
+    const { owner } = await stack.createHousehold();
+    await app.open({ user: owner });
+    await page.route(`${stack.apiUrl}/appliances`, async route =>
+      route.fulfill({
+        response: await route.fetch(),
+        json: [{ id: 'incomplete' }],
+      }),
+    );
+    await page.reload();
+    await app.waitForText('Restart Spinwell');
+  },
+
   async timeZone({ stack, app, capture }) {
     const { owner, appliance } = await stack.createHousehold({
       timeZone: 'Asia/Tokyo',
