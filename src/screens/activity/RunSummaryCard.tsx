@@ -84,7 +84,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,
   },
 });
