@@ -9,7 +9,7 @@ async function openBrandPicker() {
   const stack = await getStack();
   const { owner, appliance } = await stack.createHousehold();
   const app = await renderApp({ user: owner });
-  fireEvent.press(await screen.findByRole('button', { name: /^Auto-Dosing/ }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Auto-dosing/ }));
   await screen.findByRole('button', { name: 'Save to washer' });
   fireEvent.press(getDetergentCard().getByRole('button', { name: /^Brand/ }));
   return { app, appliance };

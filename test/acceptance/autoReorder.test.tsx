@@ -233,8 +233,8 @@ test('a model without dosing and ordering has no Supplies tile', async () => {
 
   await renderApp({ user: owner });
 
-  await screen.findByRole('button', { name: /^Care Reminders/ });
+  await screen.findByRole('button', { name: /^Care reminders/ });
   expect(
-    screen.queryByRole('button', { name: /^Supplies|Auto-Dosing/ }),
+    screen.queryByRole('button', { name: /^Supplies|Auto-dosing/ }),
   ).toBeNull();
 });

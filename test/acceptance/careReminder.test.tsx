@@ -25,7 +25,7 @@ async function createDueHousehold() {
 }
 
 async function openCareReminders() {
-  await pressButton(/^Care Reminders/);
+  await pressButton(/^Care reminders/);
   await screen.findAllByRole('button', { name: 'Mark cleaned' });
 }
 
@@ -45,7 +45,7 @@ test('a filter cleaned 7 days ago is due on Home, and Mark cleaned sets next due
   const { owner, getStoredFilter } = await createDueHousehold();
   const app = await renderApp({ user: owner });
   const tile = await screen.findByRole('button', {
-    name: 'Care Reminders: Drain filter, Due',
+    name: 'Care reminders: Drain filter, Due',
   });
   expect(within(tile).getByText('Due')).toBeOnTheScreen();
 

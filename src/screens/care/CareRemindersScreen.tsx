@@ -13,7 +13,7 @@ export function CareRemindersScreen({
   const remindersQuery = useCareReminders(appliance);
 
   return (
-    <Screen title="Care Reminders" onRefresh={remindersQuery.refetch}>
+    <Screen title="Care reminders" onRefresh={remindersQuery.refetch}>
       <QueryView query={remindersQuery}>
         {reminders => (
           <>

@@ -6,7 +6,7 @@ import { useApplianceStatus } from '../../queries/status';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { DosingForm } from './DosingForm';
 
-const TITLE = 'Auto-Dosing';
+const TITLE = 'Auto-dosing';
 
 export function AutoDosingScreen({
   route,

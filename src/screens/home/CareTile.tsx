@@ -41,7 +41,7 @@ export function CareTile({ appliance }: { appliance: Appliance }) {
   const { data: reminders } = useCareReminders(appliance);
   return (
     <UpkeepTile
-      destination="Care Reminders"
+      destination="Care reminders"
       {...describeReminders(reminders)}
       onPress={() =>
         navigation.navigate('CareReminders', { applianceId: appliance.id })

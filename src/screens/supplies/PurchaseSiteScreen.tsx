@@ -8,7 +8,7 @@ import {
 import type { RootStackScreenProps } from '../../types/navigation';
 import { PurchaseSiteForm } from './PurchaseSiteForm';
 
-const TITLE = 'Purchase Site';
+const TITLE = 'Purchase site';
 
 export function PurchaseSiteScreen({
   route,
