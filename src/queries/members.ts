@@ -1,9 +1,4 @@
-import {
-  queryOptions,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   acceptInvitation,
@@ -22,16 +17,12 @@ import {
 
 const getMembersKey = (applianceId: string) => ['members', applianceId];
 
-export function membersQueryOptions(applianceId: string) {
-  return queryOptions({
+export function useMembers(applianceId: string) {
+  return useQuery({
     queryKey: getMembersKey(applianceId),
     queryFn: async () =>
       (await listMembers({ path: { id: applianceId } })).data,
   });
-}
-
-export function useMembers(applianceId: string) {
-  return useQuery(membersQueryOptions(applianceId));
 }
 
 export function useInvitations(applianceId: string) {
