@@ -53,6 +53,7 @@ export function registerCareEditDefaults(queryClient: QueryClient): void {
       scope: { id: 'careEdits' },
       gcTime: Infinity,
       retry: (_failureCount, error) =>
+        !unmountedClients.has(queryClient) &&
         TRANSIENT_ERROR_CODES.includes(getErrorCode(error)),
       retryDelay: RETRY_DELAY_MS,
       async mutationFn({ applianceId, part, change, editedAt }) {
