@@ -1,0 +1,67 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { CommandLogEntry } from '../../../dev/simulator/commandLog.ts';
+import type { SimulatedAppliance } from '../../../dev/simulator/simulatedAppliance.ts';
+import type { Household } from '../environment/household.ts';
+import { drawItem, sleepBetween } from '../random.ts';
+import type { Fault } from './infrastructureFaults.ts';
+import { waitForOutcome } from './waitForOutcome.ts';
+
+const COMMAND_TIMEOUT_MS = 30_000;
+const REDELIVERY_DELAY_MS = 2000;
+
+/** Makes the appliance delay commands, and returns the next one that it receives. */
+async function delayNextCommand(
+  appliance: SimulatedAppliance,
+  delayMs: number,
+): Promise<CommandLogEntry> {
+  const { memory } = appliance;
+  const knownIds = new Set(memory.commandLog.map(entry => entry.commandId));
+  const findNewEntry = () =>
+    memory.commandLog.find(entry => !knownIds.has(entry.commandId));
+  appliance.setBehavior({ commandMode: 'delay', delayMs });
+  await waitForOutcome(
+    `a command to ${memory.serialNumber}`,
+    () => findNewEntry() !== undefined,
+  );
+  return findNewEntry()!;
+}
+
+export function createDisconnectFault(households: Household[]): Fault {
+  return {
+    name: 'appliance.disconnect',
+    async inject(random) {
+      const appliances = households
+        .filter(() => random.drawBoolean(0.25))
+        .concat(drawItem(random, households))
+        .map(household => household.appliance);
+      appliances.forEach(appliance => appliance.setNetworkAvailable(false));
+      await sleepBetween(random, 500, 8000);
+      appliances.forEach(appliance => appliance.setNetworkAvailable(true));
+    },
+  };
+}
+
+/** Reconnecting with a pending command makes the server deliver it again. */
+export function createRedeliveryFault(households: Household[]): Fault {
+  return {
+    name: 'appliance.reconnectDuringCommand',
+    async inject(random) {
+      const { appliance } = drawItem(random, households);
+      await delayNextCommand(appliance, REDELIVERY_DELAY_MS);
+      appliance.setBehavior({ commandMode: 'accept' });
+      appliance.reconnect();
+    },
+  };
+}
+
+export function createExpiryFault({ appliance }: Household): Fault {
+  return {
+    name: 'appliance.stallPastExpiry',
+    async inject() {
+      const entry = await delayNextCommand(appliance, COMMAND_TIMEOUT_MS);
+      await sleep(Math.max(0, entry.expiresAt - Date.now()));
+      appliance.setBehavior({ commandMode: 'accept' });
+    },
+  };
+}
