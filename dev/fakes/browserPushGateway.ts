@@ -33,6 +33,7 @@ export function createBrowserPushGateway(): PushGateway {
       return 'granted';
     },
     registerToken: () => Promise.resolve({ platform: 'android', token }),
+    unregisterToken: () => Promise.resolve(),
     onTokenChange: ignoreEvents,
     onNotification: ignoreEvents,
     onNotificationOpen: ignoreEvents,

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { usePushTokenRemoval } from '../queries/push';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -11,6 +12,7 @@ import { Stack, useStackOptions } from './Stack';
 export function SignedOutStack() {
   const [initialRoute, setInitialRoute] = useState<'Onboarding' | 'SignIn'>();
   const screenOptions = useStackOptions();
+  usePushTokenRemoval();
 
   useEffect(() => {
     hasSeenOnboarding().then(

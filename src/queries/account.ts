@@ -25,6 +25,8 @@ import {
 } from '../api/generated';
 import { useAuth } from '../context/AuthContext';
 
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
 const accountQueryOptions = queryOptions({
   queryKey: ['account'],
   queryFn: async () => (await getAccount()).data,
@@ -87,7 +89,7 @@ export function useChangePassword() {
 export function useSignOut() {
   const { endSession } = useAuth();
   return useMutation({
-    mutationFn: () => signOut(),
+    mutationFn: () => signOut({ timeout: SIGN_OUT_TIMEOUT_MS }),
     onSettled: () => endSession(),
   });
 }

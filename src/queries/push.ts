@@ -68,3 +68,16 @@ export function usePushTokenRegistration(): void {
     meta: DEVICE_STATE_META,
   });
 }
+
+/**
+ * For the signed-out app. After a sign-out that did not reach the server, the session there still
+ * has this phone's token. As a query, a failed attempt runs again on reconnect and on foreground.
+ */
+export function usePushTokenRemoval(): void {
+  const { pushGateway } = useServices();
+  useQuery({
+    queryKey: ['pushTokenRemoval'],
+    queryFn: () => pushGateway.unregisterToken().then(() => null),
+    staleTime: Infinity,
+  });
+}

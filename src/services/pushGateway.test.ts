@@ -7,6 +7,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -58,6 +60,18 @@ test('registerToken creates the Android channels and returns the native token', 
       ([channelId]) => channelId,
     ),
   ).toEqual(['runs', 'problems', 'care', 'supplies']);
+});
+
+test('unregisterToken removes the delivered pushes even if the token cannot be deleted', async () => {
+  native.unregisterForNotificationsAsync.mockRejectedValue(
+    new Error('SERVICE_NOT_AVAILABLE'),
+  );
+
+  await expect(createPushGateway().unregisterToken()).rejects.toThrow(
+    'SERVICE_NOT_AVAILABLE',
+  );
+
+  expect(native.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('onNotification delivers a push from the server and ignores one without its data', () => {

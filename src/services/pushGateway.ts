@@ -21,11 +21,7 @@ const pushDataSchema = z.object({
   kind: z.string(),
 });
 
-export interface PushReference {
-  notificationId: string;
-  applianceId: string | null;
-  kind: string;
-}
+export type PushReference = z.infer<typeof pushDataSchema>;
 
 export interface PushNotification extends PushReference {
   title: string;
@@ -39,6 +35,8 @@ export interface PushGateway {
   requestPermission(): Promise<PushPermission>;
   /** Returns the native APNs or FCM token. Needs a network connection, but no permission. */
   registerToken(): Promise<PushToken>;
+  /** Stops pushes to this phone and removes the delivered ones. Android needs a network connection. */
+  unregisterToken(): Promise<void>;
   onTokenChange(handler: (token: PushToken) => void): Unsubscribe;
   /** Calls `handler` for a push that arrives in the foreground, which the system does not display. */
   onNotification(
@@ -110,6 +108,11 @@ export function createPushGateway(): PushGateway {
     async registerToken() {
       await createAndroidChannels();
       return toPushToken(await Notifications.getDevicePushTokenAsync());
+    },
+
+    async unregisterToken() {
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
     },
 
     onTokenChange(handler) {

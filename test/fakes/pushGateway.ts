@@ -56,6 +56,9 @@ export function createFakePushGateway(
       return gateway.permission;
     },
     registerToken: async () => gateway.token,
+    async unregisterToken() {
+      gateway.token = createToken();
+    },
     onTokenChange: handler => subscribe(tokenHandlers, handler),
     onNotification: handler => subscribe(notificationHandlers, handler),
     onNotificationOpen(handler) {

@@ -25,7 +25,7 @@ export function SignOutSheet({
       {!isConnected && (
         <Banner
           tone="warning"
-          message="With no connection, this phone may keep getting notices after you sign out."
+          message="You have no connection, so notifications may go on until you next open Spinwell online."
         />
       )}
     </ConfirmSheet>
