@@ -46,3 +46,16 @@ export function getNextKeyProps(focusNextField: () => void) {
     onSubmitEditing: focusNextField,
   } as const;
 }
+
+/** Return submits the form, except while its request is pending. */
+export function getSubmitKeyProps(
+  submitForm: () => void,
+  { isPending }: { isPending: boolean },
+) {
+  return {
+    returnKeyType: 'go',
+    onSubmitEditing() {
+      if (!isPending) submitForm();
+    },
+  } as const;
+}

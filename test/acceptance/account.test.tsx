@@ -76,6 +76,26 @@ describe('password change', () => {
     expect(app.getRouteName()).toBe('Account');
   });
 
+  it('ignores the return key while a request is pending', async () => {
+    const { app, owner } = await openAccountTab();
+    await pressButton('Change password');
+    await submitForm('Save new password', {
+      'Current password': owner.password,
+      'New password': NEW_PASSWORD,
+    });
+    await screen.findByRole('button', {
+      name: 'Save new password',
+      busy: true,
+    });
+
+    fireEvent(screen.getByLabelText('New password'), 'submitEditing');
+
+    await screen.findByText('Password changed');
+    expect(
+      app.requests.filter(({ path }) => path === '/account/password'),
+    ).toHaveLength(1);
+  });
+
   it('reports an incorrect current password', async () => {
     await openAccountTab();
     await pressButton('Change password');
@@ -138,6 +158,29 @@ describe('sign-out', () => {
     await confirmSignOut();
 
     expect(await app.services.tokenStore.load()).toBeNull();
+  });
+
+  it('clears the local session when the server does not reply', async () => {
+    const { app } = await openAccountTab();
+    app.setServerMode('hang');
+
+    await confirmSignOut();
+
+    expect(await app.services.tokenStore.load()).toBeNull();
+  });
+
+  it('unregisters the push token again on reconnect after a failure', async () => {
+    const { app } = await openAccountTab();
+    const unregisterToken = jest
+      .spyOn(app.services.pushGateway, 'unregisterToken')
+      .mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+    app.setNetworkConnected(false);
+    await confirmSignOut();
+    expect(unregisterToken).toHaveBeenCalledTimes(1);
+
+    app.setNetworkConnected(true);
+
+    await waitFor(() => expect(unregisterToken).toHaveBeenCalledTimes(2));
   });
 });
 

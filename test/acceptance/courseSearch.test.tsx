@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { pressButton, pressTab } from '../support/interactions';
-import { pressControl } from '../support/pressControl';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { clearPersistedCache } from '../../src/queries/persistence';
+import { pressButton, pressControl, pressTab } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
 import { waitUntil } from '../support/waitUntil';
@@ -68,4 +68,21 @@ it('searches the cached courses without a connection', async () => {
   expect(
     screen.getByRole('button', { name: /^Denim, Made for denim/ }),
   ).toBeOnTheScreen();
+});
+
+it('becomes available on Retry after the appliance list failed to load', async () => {
+  const { owner } = await (await getStack()).createHousehold();
+  const app = await renderApp({ user: owner });
+  await app.quit();
+  await clearPersistedCache();
+  app.setServerMode('refuse');
+  await app.launch();
+  await pressTab('Guide');
+  await screen.findByText(/^Your washers didn’t load/);
+  app.setServerMode('forward');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Course search');
+
+  expect(await screen.findByText('Soil level')).toBeOnTheScreen();
 });

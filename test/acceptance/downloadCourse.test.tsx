@@ -3,8 +3,7 @@ import {
   createFakeEntitlements,
   type FakeEntitlementsState,
 } from '../../dev/fakes/fakeEntitlements';
-import { pressButton } from '../support/interactions';
-import { pressControl } from '../support/pressControl';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
 
@@ -82,6 +81,16 @@ it('continues to Run Settings after downloading a course that was not in the slo
   expect(
     await screen.findByRole('button', { name: 'Start now' }),
   ).toBeOnTheScreen();
+});
+
+it('disables the download during a run and says when it is possible', async () => {
+  const { appliance } = await openDownloads();
+  await appliance.startAtPanel('standard');
+  await screen.findByText('Wait until this wash has finished.');
+
+  await pressButton(/^Down Jacket,/);
+
+  expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
 });
 
 describe('with the download entitlement locked', () => {

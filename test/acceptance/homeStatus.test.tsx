@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as homeLinks from '../../src/screens/home/HomeLinks';
-import { pressButton } from '../support/interactions';
-import { pressControl } from '../support/pressControl';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createReadyHousehold, findDial } from '../support/runs';
 import { advanceTime } from '../support/time';

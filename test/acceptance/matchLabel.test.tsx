@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, pressTab } from '../support/interactions';
-import { pressControl } from '../support/pressControl';
+import { pressButton, pressControl, pressTab } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
 
@@ -40,8 +39,21 @@ it('warns when an option is changed past the label', async () => {
   await pressControl('radio', '40°C');
 
   expect(
-    await screen.findByText('The label allows up to 30°C.'),
+    await screen.findByText('Your label allows up to 30°C.'),
   ).toBeOnTheScreen();
+});
+
+it('warns when drying is turned on and the label has no drying symbol', async () => {
+  await openGuide();
+  await selectSymbols('Machine wash up to 30°C, mild');
+  await pressButton(/^Easy Care,/);
+
+  await pressButton('Increase Drying');
+
+  expect(
+    await screen.findByText('Check that your label allows tumble drying.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/stay within your label/)).toBeNull();
 });
 
 it('gives a reason and no course for a label that forbids washing', async () => {

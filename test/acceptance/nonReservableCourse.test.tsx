@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../support/interactions';
-import { pressControl } from '../support/pressControl';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createReadyHousehold, openRunSettings } from '../support/runs';
 

@@ -4,6 +4,7 @@ import {
   createFakePushGateway,
   type FakePushGateway,
 } from '../fakes/pushGateway';
+import { pressButton, pressTab } from '../support/interactions';
 import { renderAppWithPush } from '../support/notifications';
 import { renderApp } from '../support/renderApp';
 import {
@@ -89,6 +90,22 @@ describe('a tapped push', () => {
 
     expect(await screen.findByText('Cabin')).toBeOnTheScreen();
     expect(app.getRouteName()).toBe('Home');
+  });
+
+  test('hides a sheet that was open on another screen', async () => {
+    const { owner, appliance } = await (await getStack()).createHousehold();
+    await finishRun(appliance);
+    const { app, pushGateway } = await renderAppWithPush(owner);
+    await pressTab('Account');
+    await pressButton('Sign out');
+    await screen.findByText('Sign out?');
+
+    pushGateway.open(await getLatestReference(owner));
+
+    await waitFor(() => expect(app.getRouteName()).toBe('Home'));
+    expect(
+      screen.queryByText('Sign out?', { includeHiddenElements: true }),
+    ).toBeNull();
   });
 
   test('opens Supplies for a low tank on a cold start', async () => {

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { pressButton } from '../support/interactions';
-import { pressControl } from '../support/pressControl';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
   countCommandRequests,

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { pressButton } from '../support/interactions';
 import type { TestApp } from '../support/renderApp';
 import { advanceTime } from '../support/time';
 import { chooseCity, launchWeatherApp, openWeather } from '../support/weather';
@@ -19,10 +21,6 @@ async function launchWithCity(
   await chooseCity(name);
   await screen.findByLabelText('Hourly forecast');
   return result;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('device location', () => {
@@ -158,6 +156,17 @@ describe('planning a wash', () => {
       ).toBeOnTheScreen();
     },
   );
+
+  it('makes reserving the main action for an indoor day tomorrow', async () => {
+    await launchWithCity('Osaka', { time: '2027-01-12T20:00:00Z' });
+
+    await pressButton('Plan a wash for this weather');
+
+    await screen.findByRole('button', { name: 'Reserve finish' });
+    expect(navigationRef.getCurrentRoute()?.params).toMatchObject({
+      intent: 'reserve',
+    });
+  });
 
   it('says when to come back if the drying hours are beyond the reservation window', async () => {
     await launchWithCity('London', { time: '2027-01-12T01:00:00Z' });

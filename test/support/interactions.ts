@@ -1,8 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-/** Waits until the button is visible and enabled, then presses it. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+/** Waits until the control is visible and enabled, then presses it. */
+export async function pressControl(
+  role: string,
+  name: string | RegExp,
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
 }
 
 /** By label, because a tab's role is `button` on iOS and `tab` on Android. */

@@ -6,7 +6,7 @@ export interface ShapeProps {
 }
 
 /** Both appliances are drawn from the origin at this size. */
-export const APPLIANCE_SIZE = { width: 100, height: 124 };
+const APPLIANCE_SIZE = { width: 100, height: 124 };
 
 export function DrumAppliance({
   transform,

@@ -53,8 +53,8 @@ export function ConfirmSheet({
       }
     >
       <AppText color="textSecondary">{message}</AppText>
-      {children}
       {error ? <Banner tone="danger" message={error} /> : null}
+      {children}
     </Sheet>
   );
 }

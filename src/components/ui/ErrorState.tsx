@@ -4,7 +4,6 @@ import { EmptyState } from './EmptyState';
 interface Props {
   error: unknown;
   onRetry: () => void;
-  title?: string;
   compact?: boolean;
 }
 
@@ -24,19 +23,14 @@ export function OfflineState({
   );
 }
 
-export function ErrorState({
-  error,
-  onRetry,
-  title = 'That didn’t load',
-  compact,
-}: Props) {
+export function ErrorState({ error, onRetry, compact }: Props) {
   if (getErrorCode(error) === 'noConnection') {
     return <OfflineState onRetry={onRetry} compact={compact} />;
   }
   return (
     <EmptyState
       illustration="error"
-      title={title}
+      title="That didn’t load"
       message={getErrorMessage(error)}
       actionLabel="Retry"
       onAction={onRetry}

@@ -1,26 +1,19 @@
 import { Children, type PropsWithChildren } from 'react';
-import {
-  StyleSheet,
-  View,
-  type Role,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type Role } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
 import { Card } from './Card';
 
 type Props = PropsWithChildren<{
   role?: Role;
-  style?: StyleProp<ViewStyle>;
   'aria-label'?: string;
 }>;
 
-export function ListGroup({ children, style, ...cardProps }: Props) {
+export function ListGroup({ children, ...cardProps }: Props) {
   const { colors } = useTheme();
   const dividerStyle = { borderTopWidth: 1, borderTopColor: colors.border };
   return (
-    <Card style={[styles.group, style]} {...cardProps}>
+    <Card style={styles.group} {...cardProps}>
       {Children.map(Children.toArray(children), (row, index) => (
         <View style={index > 0 && dividerStyle}>{row}</View>
       ))}

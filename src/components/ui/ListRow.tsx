@@ -32,7 +32,14 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={rowStyles.row}>{content}</View>;
+  if (!onPress) {
+    // One screen reader stop, unless that would hide a control in `trailing`.
+    return (
+      <View accessible={!contentProps.trailing} style={rowStyles.row}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Touchable
       role={role}

@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { getToneColors, radii, type Tone } from '../../theme';
+import { radii } from '../../theme';
 
 interface Props {
   /** From 0 to 1; a value outside that range is clamped. */
   progress: number;
   label: string;
-  tone?: Tone;
 }
 
-export function ProgressBar({ progress, label, tone = 'primary' }: Props) {
+export function ProgressBar({ progress, label }: Props) {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   return (
@@ -27,7 +26,7 @@ export function ProgressBar({ progress, label, tone = 'primary' }: Props) {
           styles.fill,
           {
             width: `${percent}%`,
-            backgroundColor: getToneColors(colors, tone).foreground,
+            backgroundColor: colors.primary,
           },
         ]}
       />

@@ -1,15 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
 import { FocusedStatusBar } from './FocusedStatusBar';
+import { Footer } from './Footer';
 import { KeyboardFrame } from './KeyboardFrame';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -23,7 +18,6 @@ type Props = PropsWithChildren<ScreenHeaderProps> & {
   scroll?: boolean;
   padded?: boolean;
   onRefresh?: () => Promise<unknown>;
-  contentStyle?: StyleProp<ViewStyle>;
 };
 
 export const screenContentStyle: ViewStyle = {
@@ -41,7 +35,6 @@ export function Screen({
   scroll = true,
   padded = true,
   onRefresh,
-  contentStyle,
   ...headerProps
 }: Props) {
   const { colors, isDark } = useTheme();
@@ -49,7 +42,7 @@ export function Screen({
   // The tab bar already covers the bottom inset.
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
   const bodyStyle = [styles.body, { paddingBottom: footer ? 0 : bottomInset }];
-  const innerStyle = [padded ? screenContentStyle : styles.body, contentStyle];
+  const innerStyle = padded ? screenContentStyle : styles.body;
 
   return (
     <KeyboardFrame
@@ -78,13 +71,13 @@ export function Screen({
           style={[
             styles.footer,
             {
-              paddingBottom: bottomInset + spacing.md,
+              paddingBottom: bottomInset,
               backgroundColor: colors.card,
               borderColor: colors.border,
             },
           ]}
         >
-          {footer}
+          <Footer>{footer}</Footer>
         </View>
       ) : null}
     </KeyboardFrame>
@@ -94,10 +87,5 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flexGrow: 1 },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-  },
+  footer: { borderTopWidth: 1 },
 });

@@ -7,9 +7,15 @@ interface Props {
   title: string;
   actionLabel?: string;
   onAction?: () => void;
+  isActionPending?: boolean;
 }
 
-export function SectionTitle({ title, actionLabel, onAction }: Props) {
+export function SectionTitle({
+  title,
+  actionLabel,
+  onAction,
+  isActionPending,
+}: Props) {
   return (
     <View style={styles.row}>
       <AppText variant="section" role="heading" style={styles.title}>
@@ -20,6 +26,7 @@ export function SectionTitle({ title, actionLabel, onAction }: Props) {
           compact
           variant="text"
           label={actionLabel}
+          loading={isActionPending}
           onPress={onAction}
           style={styles.action}
         />
@@ -37,5 +44,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  action: { paddingHorizontal: 0 },
+  // The touch target overhangs the row, so a title keeps its spacing with or without an action.
+  action: { paddingHorizontal: 0, marginVertical: -spacing.sm },
 });

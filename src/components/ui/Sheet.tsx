@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import {
   Animated,
@@ -11,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { KeyboardFrame } from './KeyboardFrame';
 import { useEntranceProgress } from './useEntranceProgress';
@@ -31,7 +33,9 @@ export function Sheet({
   visible,
   ...panelProps
 }: PanelProps & { visible: boolean }) {
-  if (!visible) return null;
+  // A Modal would stay above the screen that a tapped push or a link opens.
+  const isFocused = useIsFocused();
+  if (!visible || !isFocused) return null;
   return (
     <Modal
       transparent
@@ -83,7 +87,7 @@ function SheetPanel({
         style={[
           styles.panel,
           {
-            paddingBottom: insets.bottom + spacing.md,
+            paddingBottom: insets.bottom + (footer ? 0 : spacing.md),
             backgroundColor: colors.card,
             transform: [{ translateY }],
           },
@@ -116,7 +120,7 @@ function SheetPanel({
         ) : (
           <View style={[styles.content, styles.shrinking]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </Animated.View>
     </KeyboardFrame>
   );
@@ -143,9 +147,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   shrinking: { flexShrink: 1 },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.md,
-  },
 });

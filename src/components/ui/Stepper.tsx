@@ -7,7 +7,6 @@ import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   label: string;
-  subtitle?: string;
   valueText: string;
   onDecrement: () => void;
   onIncrement: () => void;
@@ -17,7 +16,6 @@ interface Props {
 
 export function Stepper({
   label,
-  subtitle,
   valueText,
   onDecrement,
   onIncrement,
@@ -28,7 +26,6 @@ export function Stepper({
   return (
     <ListRow
       title={label}
-      subtitle={subtitle}
       trailing={
         <View style={styles.controls}>
           <IconButton

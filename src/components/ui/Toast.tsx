@@ -5,22 +5,15 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { Animated, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useRequiredContext } from '../../context/useRequiredContext';
-import {
-  radii,
-  shadows,
-  spacing,
-  toneColorNames,
-  type Tone,
-} from '../../theme';
+import { spacing, toneColorNames, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { toneIcons } from './toneIcons';
+import { TopOverlay } from './TopOverlay';
 import { useAnnouncement } from './useAnnouncement';
-import { useEntranceProgress } from './useEntranceProgress';
 
 interface ToastContent {
   id: number;
@@ -58,49 +51,30 @@ export function useToast() {
   return useRequiredContext(ToastContext);
 }
 
-// At the top of the window, where neither a footer nor the keyboard covers it.
 function Toast({ message, tone }: ToastContent) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const progress = useEntranceProgress();
-  const translateY = progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [-24, 0],
-  });
   useAnnouncement(message, { onMount: true });
 
   return (
-    <Animated.View
-      role="status"
+    <TopOverlay
       style={[
         styles.toast,
-        {
-          top: insets.top + spacing.xs,
-          backgroundColor: colors[toneColorNames[tone].foreground],
-          opacity: progress,
-          transform: [{ translateY }],
-        },
+        { backgroundColor: colors[toneColorNames[tone].foreground] },
       ]}
     >
       <Icon name={toneIcons[tone]} color="onStatus" />
       <AppText variant="bodyStrong" color="onStatus" style={styles.message}>
         {message}
       </AppText>
-    </Animated.View>
+    </TopOverlay>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    ...shadows.raised,
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.card,
-    borderRadius: radii.card,
     pointerEvents: 'none',
   },
   message: { flex: 1 },

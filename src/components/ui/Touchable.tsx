@@ -6,11 +6,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & {
+type Props = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Touchable({ style, ...pressableProps }: TouchableProps) {
+export function Touchable({ style, ...pressableProps }: Props) {
   return (
     <Pressable
       role="button"

@@ -1,3 +1,5 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Modal } from 'react-native';
@@ -75,15 +77,24 @@ describe('Button', () => {
 describe('ConfirmSheet', () => {
   it('cancels on the Android back button', async () => {
     const onCancel = jest.fn();
+    const Stack = createStackNavigator();
     renderThemed(
-      <ConfirmSheet
-        visible
-        title="Stop?"
-        message="The wash ends."
-        confirmLabel="Stop"
-        onConfirm={jest.fn()}
-        onCancel={onCancel}
-      />,
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="Home">
+            {() => (
+              <ConfirmSheet
+                visible
+                title="Stop?"
+                message="The wash ends."
+                confirmLabel="Stop"
+                onConfirm={jest.fn()}
+                onCancel={onCancel}
+              />
+            )}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>,
     );
     await screen.findByText('Stop?');
 

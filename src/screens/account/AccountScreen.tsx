@@ -37,6 +37,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
       {!user && error && isConnected && (
         <Banner
           tone="danger"
+          title="Your profile didn’t load"
           message={getErrorMessage(error)}
           actionLabel="Retry"
           onAction={refetch}

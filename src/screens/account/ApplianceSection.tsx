@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { Appliance } from '../../api/generated';
 import { WasherIcon } from '../../components/illustrations';
 import {
   ListGroup,
   ListRow,
+  QueryView,
   SectionTitle,
   SkeletonList,
 } from '../../components/ui';
@@ -11,34 +13,21 @@ import { useAppliances } from '../../queries/appliances';
 
 export function ApplianceSection() {
   const navigation = useNavigation();
-  const { data: appliances, isPending } = useAppliances();
+  const appliancesQuery = useAppliances();
   return (
     <>
       <SectionTitle title="Your washers" />
-      {isPending && <SkeletonList rowCount={1} />}
-      {appliances?.map(({ id: applianceId, nickname, family, model, role }) => (
-        <ListGroup key={applianceId}>
-          <ListRow
-            leading={<WasherIcon family={family} />}
-            title={nickname}
-            subtitle={
-              role === 'owner' ? model.name : `${model.name} · Shared with you`
-            }
-            aria-label={`${nickname} settings`}
-            onPress={() =>
-              navigation.navigate('ApplianceSettings', { applianceId })
-            }
-          />
-          <ListRow
-            icon="notifications-outline"
-            title="Notifications"
-            aria-label={`Notifications for ${nickname}`}
-            onPress={() =>
-              navigation.navigate('NotificationSettings', { applianceId })
-            }
-          />
-        </ListGroup>
-      ))}
+      <QueryView
+        compact
+        query={appliancesQuery}
+        skeleton={<SkeletonList rowCount={1} />}
+      >
+        {appliances =>
+          appliances.map(appliance => (
+            <ApplianceRows key={appliance.id} appliance={appliance} />
+          ))
+        }
+      </QueryView>
       <ListGroup>
         <ListRow
           icon="add"
@@ -53,5 +42,33 @@ export function ApplianceSection() {
         />
       </ListGroup>
     </>
+  );
+}
+
+function ApplianceRows({ appliance }: { appliance: Appliance }) {
+  const navigation = useNavigation();
+  const { id: applianceId, nickname, family, model, role } = appliance;
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<WasherIcon family={family} />}
+        title={nickname}
+        subtitle={
+          role === 'owner' ? model.name : `${model.name} · Shared with you`
+        }
+        aria-label={`${nickname} settings`}
+        onPress={() =>
+          navigation.navigate('ApplianceSettings', { applianceId })
+        }
+      />
+      <ListRow
+        icon="notifications-outline"
+        title="Notifications"
+        aria-label={`Notifications for ${nickname}`}
+        onPress={() =>
+          navigation.navigate('NotificationSettings', { applianceId })
+        }
+      />
+    </ListGroup>
   );
 }

@@ -6,6 +6,7 @@ import { getErrorCode, getErrorMessage } from '../../api/errors';
 import {
   currentPasswordInputProps,
   getNextKeyProps,
+  getSubmitKeyProps,
   newPasswordInputProps,
 } from '../../components/accountInputProps';
 import {
@@ -82,8 +83,7 @@ export function ChangePasswordScreen({
         control={control}
         name="newPassword"
         {...newPasswordInputProps}
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        {...getSubmitKeyProps(submitForm, changePassword)}
       />
       <Note>You stay signed in here. Your other phones are signed out.</Note>
       {discardSheet}

@@ -19,9 +19,9 @@ import {
   useToast,
 } from '../../components/ui';
 import { useDeleteAccount } from '../../queries/account';
+import { useDeletionImpact } from '../../queries/deletionImpact';
 import { currentPasswordField } from '../../utils/accountFields';
 import { AffectedApplianceList } from './AffectedApplianceList';
-import { useDeletionImpact } from '../../queries/deletionImpact';
 
 const formSchema = z.object({ password: currentPasswordField });
 
@@ -87,8 +87,8 @@ export function DeleteAccountScreen() {
                   affectedAppliances={affectedAppliances}
                 />
                 <Note>
-                  Their runs, reminders and orders will be erased too. A wash in
-                  progress goes on.
+                  Their runs, reminders and orders will be erased too. A running
+                  or reserved wash goes on.
                 </Note>
               </>
             )}
@@ -117,7 +117,8 @@ export function DeleteAccountScreen() {
         loading={deleteAccount.isPending}
         error={deleteAccount.error && getErrorMessage(deleteAccount.error)}
         onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
+        // The sheet is where a failure appears, so it stays open until the request ends.
+        onCancel={() => setIsConfirming(deleteAccount.isPending)}
       >
         <AffectedApplianceList affectedAppliances={affectedAppliances} />
       </ConfirmSheet>

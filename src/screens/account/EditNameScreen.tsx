@@ -2,7 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { nameInputProps } from '../../components/accountInputProps';
+import {
+  getSubmitKeyProps,
+  nameInputProps,
+} from '../../components/accountInputProps';
 import {
   Button,
   ErrorBanner,
@@ -56,8 +59,7 @@ export function EditNameScreen({
         name="displayName"
         {...nameInputProps}
         autoFocus
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        {...getSubmitKeyProps(submitForm, updateAccount)}
       />
       {discardSheet}
     </Screen>

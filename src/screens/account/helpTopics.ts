@@ -25,7 +25,7 @@ export const HELP_TOPICS: { title: string; entries: HelpEntry[] }[] = [
     ],
   },
   {
-    title: 'Connection and notices',
+    title: 'Connection and notifications',
     entries: [
       {
         question: 'Why is my washer offline?',
@@ -33,7 +33,7 @@ export const HELP_TOPICS: { title: string; entries: HelpEntry[] }[] = [
           'Check that it has power and that your router is on. After a new router or Wi-Fi password, open the washer’s settings and choose Change Wi-Fi. Your history and settings are kept.',
       },
       {
-        question: 'Why don’t I get notices?',
+        question: 'Why don’t I get notifications?',
         answer:
           'Open Notifications under your washer on the Account tab, and check that your phone allows them. Every notice is also listed in Activity.',
       },

@@ -60,6 +60,7 @@ function UnreadSummary() {
     <SectionTitle
       title={`${unreadCount} unread`}
       actionLabel="Mark all read"
+      isActionPending={markAllRead.isPending}
       onAction={() =>
         markAllRead.mutate(undefined, {
           onError: error => showToast(getErrorMessage(error), 'danger'),

@@ -32,9 +32,19 @@ export function NotificationRow({
     >
       <IconBox icon={icon} tone={tone} size={isCompact ? 36 : 44} />
       <View style={styles.texts}>
-        <AppText variant={isUnread ? 'cardTitle' : 'bodyMedium'}>
-          {title}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText
+            variant={isUnread ? 'cardTitle' : 'bodyMedium'}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {isUnread && (
+            <View
+              style={[styles.unreadDot, { backgroundColor: colors.primary }]}
+            />
+          )}
+        </View>
         <AppText variant="secondary">{body}</AppText>
         <AppText
           variant={isUnread ? 'captionStrong' : 'caption'}
@@ -44,9 +54,6 @@ export function NotificationRow({
           {time}
         </AppText>
       </View>
-      {isUnread && (
-        <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />
-      )}
     </Card>
   );
 }
@@ -54,5 +61,7 @@ export function NotificationRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   texts: { flex: 1, gap: spacing.xxs },
+  heading: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
   unreadDot: { width: 10, height: 10, marginTop: 6, borderRadius: radii.pill },
 });

@@ -85,7 +85,6 @@ function ApplianceChips() {
       {appliances.map(({ id, nickname }) => (
         <Chip
           key={id}
-          role="radio"
           label={nickname}
           selected={id === selectedAppliance?.id}
           onPress={() => selectAppliance(id)}

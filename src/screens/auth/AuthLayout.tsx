@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -33,8 +33,12 @@ export function AuthLayout({ title, subtitle, onBack, children }: Props) {
   const sheetColor = isDark ? colors.background : colors.card;
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  // The keyboard shortens the viewport, and the picture shrinks to keep the form above it.
+  const [viewportHeight, setViewportHeight] = useState(
+    windowHeight - insets.top,
+  );
   const artworkHeight = Math.min(
-    Math.max(windowHeight - FORM_HEIGHT - insets.top, MIN_ARTWORK_HEIGHT),
+    Math.max(viewportHeight - FORM_HEIGHT, MIN_ARTWORK_HEIGHT),
     onBack ? 168 : 236,
   );
 
@@ -43,7 +47,13 @@ export function AuthLayout({ title, subtitle, onBack, children }: Props) {
       <FocusedStatusBar style="light" />
       {/* Keeps the light status bar legible while the sheet scrolls up. */}
       <View style={{ height: insets.top, backgroundColor: colors.header }} />
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height)
+        }
+      >
         <HeaderGradient style={styles.hero}>
           <HeroArtwork height={artworkHeight} />
           {onBack && (

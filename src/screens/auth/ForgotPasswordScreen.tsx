@@ -2,7 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { emailInputProps } from '../../components/accountInputProps';
+import {
+  emailInputProps,
+  getSubmitKeyProps,
+} from '../../components/accountInputProps';
 import { Button, ErrorBanner, FormTextField } from '../../components/ui';
 import { useRequestPasswordReset } from '../../queries/account';
 import type { RootStackScreenProps } from '../../types/navigation';
@@ -37,8 +40,7 @@ export function ForgotPasswordScreen({
         control={control}
         name="email"
         {...emailInputProps}
-        returnKeyType="send"
-        onSubmitEditing={() => submitForm()}
+        {...getSubmitKeyProps(submitForm, requestReset)}
       />
       <ErrorBanner error={requestReset.error} />
       <Button

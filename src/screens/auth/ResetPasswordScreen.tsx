@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import {
   getNextKeyProps,
+  getSubmitKeyProps,
   newPasswordInputProps,
 } from '../../components/accountInputProps';
 import {
@@ -78,8 +79,7 @@ export function ResetPasswordScreen({
         control={control}
         name="password"
         {...newPasswordInputProps}
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+        {...getSubmitKeyProps(submitForm, confirmReset)}
       />
       <ErrorBanner error={confirmReset.error ?? requestReset.error} />
       <Button

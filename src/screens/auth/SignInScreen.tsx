@@ -8,6 +8,7 @@ import {
   currentPasswordInputProps,
   emailInputProps,
   getNextKeyProps,
+  getSubmitKeyProps,
 } from '../../components/accountInputProps';
 import {
   Banner,
@@ -55,8 +56,7 @@ export function SignInScreen({ navigation }: RootStackScreenProps<'SignIn'>) {
         control={control}
         name="password"
         {...currentPasswordInputProps}
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+        {...getSubmitKeyProps(submitForm, signIn)}
       />
       <Button
         compact

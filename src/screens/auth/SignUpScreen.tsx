@@ -5,6 +5,7 @@ import { z } from 'zod';
 import {
   emailInputProps,
   getNextKeyProps,
+  getSubmitKeyProps,
   nameInputProps,
   newPasswordInputProps,
 } from '../../components/accountInputProps';
@@ -62,8 +63,7 @@ export function SignUpScreen({ navigation }: RootStackScreenProps<'SignUp'>) {
         name="password"
         {...newPasswordInputProps}
         label="Password"
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+        {...getSubmitKeyProps(submitForm, signUp)}
       />
       <ErrorBanner error={signUp.error} />
       <Button
@@ -72,7 +72,7 @@ export function SignUpScreen({ navigation }: RootStackScreenProps<'SignUp'>) {
         onPress={submitForm}
       />
       <PromptLink
-        prompt="Already a member?"
+        prompt="Already have an account?"
         label="Sign in"
         onPress={navigation.goBack}
       />

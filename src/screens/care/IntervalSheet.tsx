@@ -55,7 +55,6 @@ export function IntervalSheet({ reminder, today, onSave, onClose }: Props) {
         {suggestedIntervals.map(dayCount => (
           <Chip
             key={dayCount}
-            role="radio"
             label={formatDayCount(dayCount)}
             selected={dayCount === intervalDays}
             onPress={() =>

@@ -19,37 +19,46 @@ function describeViolation(
   limits: CareLimits,
 ): string {
   const descriptions: Record<CareViolation, string> = {
-    washing: 'The label says not to wash it at home.',
-    agitation: 'The label asks for a gentler course.',
-    temperature: `The label allows up to ${limits.maxTemperatureC}°C.`,
-    bleach: 'The label says not to bleach.',
-    spin: 'The label says to dry it dripping wet, with no spin.',
-    tumbleDrying: 'The label doesn’t allow tumble drying.',
-    tumbleHeat: 'This course dries hotter than the label allows.',
+    washing: 'Your label says not to wash it at home.',
+    agitation: 'Your label asks for a gentler course.',
+    temperature: `Your label allows up to ${limits.maxTemperatureC}°C.`,
+    bleach: 'Your label says not to bleach.',
+    spin: 'Your label says to dry it dripping wet, with no spin.',
+    tumbleDrying: 'Your label doesn’t allow tumble drying.',
+    tumbleHeat: 'This course dries hotter than your label allows.',
   };
   return descriptions[violation];
 }
 
-export function LabelWarning({ course, options, careSymbolIds }: Props) {
+function listWarnings({ course, options, careSymbolIds }: Props): string[] {
   const limits = getLabelLimits(findCareSymbols(careSymbolIds));
-  const violations = findCareViolations(course, options, limits);
+  const warnings = findCareViolations(course, options, limits).map(violation =>
+    describeViolation(violation, limits),
+  );
+  if (options.dryMinutes && limits.maxTumbleHeat === undefined) {
+    warnings.push('Check that your label allows tumble drying.');
+  }
+  return warnings;
+}
 
-  if (violations.length === 0) {
-    return (
+/** For the footer: the option that causes a warning can be anywhere in the scrolled form. */
+export function LabelWarning(props: Props) {
+  const warnings = listWarnings(props);
+  return (
+    warnings.length > 0 && (
+      <Banner tone="warning" message={warnings.join(' ')} />
+    )
+  );
+}
+
+export function LabelConfirmation(props: Props) {
+  return (
+    listWarnings(props).length === 0 && (
       <Banner
         tone="success"
         icon="pricetag"
         message="These settings stay within your label"
       />
-    );
-  }
-  return (
-    <Banner
-      tone="warning"
-      title="This goes past your label"
-      message={violations
-        .map(violation => describeViolation(violation, limits))
-        .join(' ')}
-    />
+    )
   );
 }

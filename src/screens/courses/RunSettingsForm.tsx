@@ -27,7 +27,7 @@ import { formatDayAndTime } from '../../utils/formatTime';
 import { hasFeature } from '../../utils/hasFeature';
 import { useIsDoubleTapPossible } from '../../utils/useIsDoubleTapPossible';
 import { FinishTimeSheet } from '../reservation/FinishTimeSheet';
-import { LabelWarning } from './LabelWarning';
+import { LabelConfirmation, LabelWarning } from './LabelWarning';
 import { RunOptionFields } from './RunOptionFields';
 import {
   createRunOptionsSchema,
@@ -114,6 +114,13 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
       title={course.name}
       footer={
         <>
+          {params.careSymbolIds && (
+            <LabelWarning
+              course={course}
+              options={options}
+              careSymbolIds={params.careSymbolIds}
+            />
+          )}
           {!isSheetOpen && <CommandFeedback command={command} />}
           <ButtonRow>
             {course.reservable && (
@@ -150,7 +157,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
         plannedFinishAt={plannedFinishAt}
       />
       {params.careSymbolIds && (
-        <LabelWarning
+        <LabelConfirmation
           course={course}
           options={options}
           careSymbolIds={params.careSymbolIds}

@@ -10,6 +10,7 @@ import {
   SectionTitle,
 } from '../../components/ui';
 import { useAppliance } from '../../queries/appliances';
+import { combineQueries } from '../../queries/combineQueries';
 import { useCourses } from '../../queries/courses';
 import { useApplianceStatus } from '../../queries/status';
 import type { RootStackScreenProps } from '../../types/navigation';
@@ -55,7 +56,7 @@ export function DownloadCourseScreen({
             />
           </ListGroup>
         )}
-        <Note>It holds one downloaded course at a time.</Note>
+        <Note>Your washer holds one downloaded course at a time.</Note>
         <SectionTitle title="Available to download" />
         {courses
           .filter(
@@ -80,8 +81,10 @@ export function DownloadCourseScreen({
 
   return (
     <Screen title="Download a course">
-      <QueryView query={statusQuery}>
-        {() => <QueryView query={coursesQuery}>{renderCourses}</QueryView>}
+      <QueryView
+        query={combineQueries({ status: statusQuery, courses: coursesQuery })}
+      >
+        {({ courses }) => renderCourses(courses)}
       </QueryView>
       {selectedCourse && (
         <DownloadSheet

@@ -9,13 +9,19 @@ interface Props {
   onClose: () => void;
 }
 
-function getBlockedReason(download: CourseDownload): string {
-  if (download.isLocked) return 'Unlock downloads first.';
-  if (download.isTransferring)
-    return 'Wait for the current download to finish.';
-  return download.isApplianceOffline
-    ? 'Your washer is offline.'
-    : 'No connection';
+function ObstacleBanner({ download }: Pick<Props, 'download'>) {
+  if (download.obstacle)
+    return <Banner tone="warning" {...download.obstacle} />;
+  if (download.isLocked)
+    return <Banner tone="warning" message="Unlock downloads first." />;
+  return (
+    download.isTransferring && (
+      <Banner
+        tone="warning"
+        message="Wait for the current download to finish."
+      />
+    )
+  );
 }
 
 export function DownloadSheet({ course, download, onClose }: Props) {
@@ -60,9 +66,7 @@ export function DownloadSheet({ course, download, onClose }: Props) {
           message={`This replaces ${slotCourseName} on your washer. You can download it again at any time.`}
         />
       )}
-      {!canDownload && !command.isPending && (
-        <Banner tone="warning" message={getBlockedReason(download)} />
-      )}
+      {!command.isPending && <ObstacleBanner download={download} />}
       <CommandFeedback command={command} />
     </Sheet>
   );

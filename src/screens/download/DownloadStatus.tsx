@@ -1,11 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Banner,
-  Card,
-  OfflineBanner,
-  ProgressBar,
-} from '../../components/ui';
+import { AppText, Banner, Card, ProgressBar } from '../../components/ui';
 import { spacing } from '../../theme';
 import { getCourseName } from '../../utils/courseLabels';
 import { UnlockCard } from './UnlockCard';
@@ -19,7 +13,7 @@ interface Props {
 
 /** Whatever blocks a download, and the progress or failure of the latest transfer. */
 export function DownloadStatus({ download, courseId }: Props) {
-  const { transfer, slotCourseName, command } = download;
+  const { transfer, slotCourseName, command, obstacle } = download;
   const courseName = getCourseName(download.transferCourse);
   const progressPercent = transfer?.progressPercent ?? 0;
   const hasFailed =
@@ -29,15 +23,7 @@ export function DownloadStatus({ download, courseId }: Props) {
 
   return (
     <>
-      <OfflineBanner message="Downloading a course needs a connection." />
-      {download.isApplianceOffline && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          title="Your washer is offline"
-          message="Check its power and your Wi-Fi. Downloads need it online."
-        />
-      )}
+      {obstacle && <Banner tone="warning" {...obstacle} />}
       {download.isLocked && <UnlockCard />}
       {download.isTransferring && (
         <Card>

@@ -9,6 +9,25 @@ import { findCourse, getCourseName } from '../../utils/courseLabels';
 
 export type CourseDownload = ReturnType<typeof useCourseDownload>;
 
+interface DownloadObstacle {
+  title: string;
+  message: string;
+}
+
+function describeUnavailableState({ state }: ApplianceStatus): string {
+  switch (state) {
+    case 'running':
+    case 'paused':
+      return 'Wait until this wash has finished.';
+    case 'reserved':
+      return 'Wait until the reserved wash has finished, or cancel it first.';
+    case 'off':
+      return 'Switch it on first.';
+    default:
+      return 'Check its status on Home.';
+  }
+}
+
 /** The download slot of `appliance`, and the command that replaces its course. */
 export function useCourseDownload(
   appliance: Appliance,
@@ -24,6 +43,30 @@ export function useCourseDownload(
   const slotCourseId = status?.downloadedCourseId ?? null;
   const transfer = status?.download ?? null;
   const isTransferring = transfer?.state === 'transferring';
+  const isLocked = !entitlementQuery.isPending && !entitlementQuery.data;
+
+  function findObstacle(): DownloadObstacle | null {
+    if (!isConnected)
+      return {
+        title: 'No connection',
+        message: 'Downloading a course needs a connection.',
+      };
+    switch (status?.commandAvailability.download.reason) {
+      case 'applianceOffline':
+        return {
+          title: 'Your washer is offline',
+          message: 'Check its power and your Wi-Fi. Downloads need it online.',
+        };
+      case 'invalidState':
+        return {
+          title: 'Your washer can’t download now',
+          message: describeUnavailableState(status),
+        };
+      default:
+        return null;
+    }
+  }
+  const obstacle = findObstacle();
 
   useEffect(() => {
     if (requestedCourse && requestedCourse.id === slotCourseId) {
@@ -46,12 +89,11 @@ export function useCourseDownload(
     transfer,
     transferCourse: findCourse(courses, transfer?.courseId ?? null),
     isTransferring,
-    isApplianceOffline: isConnected && status?.online === false,
-    isLocked: !entitlementQuery.isPending && !entitlementQuery.data,
+    isLocked,
+    obstacle,
     canDownload:
       isConnected &&
-      status?.online === true &&
       entitlementQuery.data === true &&
-      !isTransferring,
+      status?.commandAvailability.download.available === true,
   };
 }

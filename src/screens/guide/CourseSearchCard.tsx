@@ -14,7 +14,16 @@ export function CourseSearchCard() {
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
   const { appliance } = useSelectedAppliance();
-  const hasNoAppliance = useAppliances().data?.length === 0;
+  const { data: appliances, isError, isFetching, refetch } = useAppliances();
+  const hasNoAppliance = appliances?.length === 0;
+
+  function getMessage(): string {
+    if (hasNoAppliance)
+      return 'Add your washer to find its best course for any load.';
+    if (!appliances && isError)
+      return 'Your washers didn’t load. Check your connection.';
+    return 'Say what’s in the load, and we’ll find the best fit.';
+  }
 
   return (
     <HeaderGradient style={styles.card}>
@@ -24,9 +33,7 @@ export function CourseSearchCard() {
             Not sure which course?
           </AppText>
           <AppText variant="secondary" color="onHeaderSecondary">
-            {hasNoAppliance
-              ? 'Add your washer to find its best course for any load.'
-              : 'Say what’s in the load, and we’ll find the best fit.'}
+            {getMessage()}
           </AppText>
         </View>
         {!isCompact && <Illustration name="assistant" width={124} />}
@@ -47,6 +54,14 @@ export function CourseSearchCard() {
           icon="add"
           label="Add a washer"
           onPress={() => navigation.navigate('RegisterAppliance')}
+        />
+      )}
+      {!appliances && (
+        <Button
+          variant="accent"
+          label={isFetching ? 'Course search' : 'Retry'}
+          loading={isFetching}
+          onPress={refetch}
         />
       )}
     </HeaderGradient>

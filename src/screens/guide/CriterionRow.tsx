@@ -50,7 +50,6 @@ export function CriterionRow<Value extends string>({
           {choices.map(choice => (
             <Chip
               key={getLabel(choice)}
-              role="radio"
               label={getLabel(choice)}
               selected={choice === value}
               onPress={() => selectValue(choice)}

@@ -29,7 +29,7 @@ export const GOAL_LABELS: Record<Goal, string> = {
   indoorDrying: 'Hang indoors',
   hygiene: 'Extra clean',
   odorRemoval: 'No odor',
-  lowWrinkle: 'Fewer creases',
+  lowWrinkle: 'Fewer wrinkles',
   energySaving: 'Save energy',
   quiet: 'Quiet',
 };
@@ -58,7 +58,7 @@ const GOAL_PHRASES: Record<Goal, Phrases> = {
   },
   hygiene: { met: 'cleans deeply', unmet: 'not a deep clean' },
   odorRemoval: { met: 'removes odor', unmet: 'strong odor may remain' },
-  lowWrinkle: { met: 'leaves fewer creases', unmet: 'it may leave creases' },
+  lowWrinkle: { met: 'leaves fewer wrinkles', unmet: 'it may leave wrinkles' },
   energySaving: { met: 'uses less energy', unmet: 'not an energy saver' },
   quiet: { met: 'runs quietly', unmet: 'not extra quiet' },
 };

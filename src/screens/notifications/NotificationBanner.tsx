@@ -1,18 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
   IconBox,
   IconButton,
+  TopOverlay,
   Touchable,
   useAnnouncement,
 } from '../../components/ui';
-import { useEntranceProgress } from '../../components/ui/useEntranceProgress';
 import { useTheme } from '../../context/ThemeContext';
 import type { PushNotification } from '../../services/pushGateway';
-import { radii, shadows, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { getKindPresentation } from './notificationKinds';
 
 type Props = {
@@ -30,12 +29,6 @@ export function NotificationBanner({
   onDismiss,
 }: Props) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const progress = useEntranceProgress();
-  const translateY = progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [-24, 0],
-  });
   const { icon, tone } = getKindPresentation(kind);
   useAnnouncement(`${title}. ${body}`, { onMount: true });
 
@@ -46,17 +39,10 @@ export function NotificationBanner({
   }, []);
 
   return (
-    <Animated.View
-      role="status"
+    <TopOverlay
       style={[
         styles.banner,
-        {
-          top: insets.top + spacing.xs,
-          backgroundColor: colors.card,
-          borderColor: colors.border,
-          opacity: progress,
-          transform: [{ translateY }],
-        },
+        { backgroundColor: colors.card, borderColor: colors.border },
       ]}
     >
       <Touchable onPress={onOpen} style={styles.content}>
@@ -76,20 +62,12 @@ export function NotificationBanner({
         color="textSecondary"
         onPress={onDismiss}
       />
-    </Animated.View>
+    </TopOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    ...shadows.raised,
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    flexDirection: 'row',
-    borderWidth: 1,
-    borderRadius: radii.card,
-  },
+  banner: { borderWidth: 1 },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -45,7 +45,7 @@ const TOGGLES: Toggle[] = [
   {
     key: 'error',
     title: 'Errors',
-    subtitle: 'Faults, lost reservations and going offline mid-wash',
+    subtitle: 'Washer errors, lost reservations and going offline mid-wash',
     icon: 'warning-outline',
   },
   {

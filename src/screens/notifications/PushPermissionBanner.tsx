@@ -20,7 +20,7 @@ export function PushPermissionBanner({
       <Banner
         icon="notifications"
         title="Know when it’s done"
-        message="Get a notice on this phone when a wash finishes or needs you."
+        message="Get a notification on this phone when a wash finishes or needs you."
         actionLabel="Allow notifications"
         onAction={() => requestPermission.mutate()}
       />

@@ -25,7 +25,7 @@ const PAGES: PageContent[] = [
     illustration: 'remoteStart',
     title: 'Start a wash from anywhere',
     message:
-      'Pick a course, follow its progress and get a notice when it’s done.',
+      'Pick a course, follow its progress and get notified when it’s done.',
   },
   {
     illustration: 'reserveFinish',

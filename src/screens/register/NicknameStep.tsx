@@ -104,11 +104,10 @@ export function NicknameStep({
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      <ChipGroup>
+      <ChipGroup label="Suggested nicknames">
         {SUGGESTED_NICKNAMES.map(nickname => (
           <Chip
             key={nickname}
-            role="button"
             label={nickname}
             selected={nickname === currentNickname}
             onPress={() =>

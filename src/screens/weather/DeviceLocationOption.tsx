@@ -21,7 +21,7 @@ export function DeviceLocationOption({
         icon="navigate-outline"
         title="Location access is off"
         message="Enter a city or postcode above, or allow location in your phone’s settings."
-        actionLabel="Open settings"
+        actionLabel="Open phone settings"
         onAction={() => void Linking.openSettings()}
       />
     );

@@ -25,7 +25,7 @@ export function LocationResults({ search, onSelect }: Props) {
         matches.length === 0 ? (
           <EmptyState
             compact
-            illustration="noResults"
+            illustration="location"
             title="No place found"
             message="Check the spelling, or try the English name or a larger town nearby."
           />

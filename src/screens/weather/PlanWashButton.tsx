@@ -12,7 +12,7 @@ import {
 import { coursesQueryOptions } from '../../queries/courses';
 import { formatDayAndTime } from '../../utils/formatTime';
 import type { DryingRating } from './dryingVerdict';
-import type { DayHour } from './forecastDays';
+import type { DayHour, DayName } from './forecastDays';
 import {
   type FinishProposal,
   proposeFinish,
@@ -22,6 +22,7 @@ import {
 interface Props {
   appliance: Appliance;
   rating: DryingRating;
+  dayName: DayName;
   hours: DayHour[];
 }
 
@@ -38,7 +39,7 @@ function describeRefusal(
   }
 }
 
-export function PlanWashButton({ appliance, rating, hours }: Props) {
+export function PlanWashButton({ appliance, rating, dayName, hours }: Props) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const isCompact = useIsCompactLayout();
@@ -78,6 +79,7 @@ export function PlanWashButton({ appliance, rating, hours }: Props) {
             applianceId,
             courseId: course.id,
             finishAt,
+            intent: dayName === 'tomorrow' ? 'reserve' : undefined,
           });
         }
       },

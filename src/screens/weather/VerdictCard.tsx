@@ -78,6 +78,7 @@ export function VerdictCard({ days, dayName, onShowTomorrow }: Props) {
           key={dayName}
           appliance={appliance}
           rating={verdict.rating}
+          dayName={dayName}
           hours={hours}
         />
       )}

@@ -63,6 +63,6 @@ describe('formatVerdictReason', () => {
         maxPrecipProb: 20,
         meanHumidity: 69.9,
       }),
-    ).toBe('Until 15:00: 20% rain · 69% humidity');
+    ).toBe('Drying hours: 20% rain · 69% humidity');
   });
 });

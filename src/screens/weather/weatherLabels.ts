@@ -82,7 +82,7 @@ export function getDryingAdvice(
 /** The figures that decided the verdict. */
 export function formatVerdictReason(verdict: DryingVerdict): string | null {
   if (verdict.rating === 'unknown') return null;
-  const rain = `Until ${formatHour(LAST_DRYING_HOUR)}: ${verdict.maxPrecipProb}% rain`;
+  const rain = `Drying hours: ${verdict.maxPrecipProb}% rain`;
   // Rounding 69.9 up would show a good day at the 70% limit.
   return verdict.rating === 'indoor'
     ? rain

@@ -63,7 +63,7 @@ export const NATURAL_DRYING_SYMBOLS: CareSymbol[] = [
     shortLabel: 'Drip dry',
     meaning: 'Hang dripping wet',
     advice:
-      'Don’t spin or wring it. Hang it wet, and the weight of the water pulls creases out.',
+      'Don’t spin or wring it. Hang it wet, and the weight of the water pulls wrinkles out.',
     marks: { verticalLineCount: 2 },
     limits: { allowsSpin: false },
   }),

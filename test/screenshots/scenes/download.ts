@@ -27,6 +27,9 @@ export const scenes: Scenes = {
       courseId: 'down-jacket',
     });
     await capture('ready');
+    await appliance.startAtPanel('standard');
+    await app.waitForText('Wait until this wash has finished.');
+    await capture('washerRunning');
     await appliance.setOnline(false);
     await app.waitForText('Your washer is offline');
     await capture('washerOffline');

@@ -27,6 +27,15 @@ export const scenes: Scenes = {
     await app.press('Machine wash up to 60°C');
   },
 
+  async washersUnavailable({ stack, app, capture }) {
+    const { owner } = await stack.createHousehold();
+    await app.failRequests('GET /appliances');
+    await app.open({ user: owner });
+    await app.navigate('Tabs', { screen: 'Guide' });
+    await capture('guide');
+    await app.navigate('Tabs', { screen: 'Account' });
+  },
+
   async courseSearch({ stack, app, capture }) {
     const { owner, appliance } = await stack.createHousehold();
     await app.open({ user: owner });
@@ -70,7 +79,8 @@ export const scenes: Scenes = {
     await app.press(/^(See all|Show) \d+/);
     await capture('allMatches');
     await app.press(/^Easy Care/);
+    await capture('withinLabel');
     await app.press('60°C');
-    await app.waitForText('This goes past your label');
+    await app.waitForText('Your label allows up to 30°C.');
   },
 };

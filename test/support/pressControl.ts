@@ -1,9 +1,0 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-/** Waits until the control exists and is enabled, then presses it. */
-export async function pressControl(
-  role: string,
-  name: string | RegExp,
-): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
