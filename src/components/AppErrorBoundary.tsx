@@ -5,7 +5,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { ScrollView } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
-import { clearPersistedCache } from '../queries/persistence';
+import { discardCachedResponses } from '../queries/persistence';
 import { EmptyState, screenContentStyle } from './ui';
 
 export function AppErrorBoundary({ children }: PropsWithChildren) {
@@ -23,7 +23,7 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps) {
   const { colors, isDark } = useTheme();
   // Cached data that caused the error would cause it again on every launch.
   const restartApp = () =>
-    clearPersistedCache().finally(() => resetErrorBoundary());
+    discardCachedResponses().finally(() => resetErrorBoundary());
 
   return (
     <ScrollView

@@ -80,3 +80,10 @@ export function AuthProvider({ children }: { children: ReactNode }) {
 export function useAuth(): Auth {
   return useRequiredContext(AuthContext);
 }
+
+/** For components that render only while signed in. */
+export function useUserId(): string {
+  const { userId } = useAuth();
+  if (userId === null) throw new Error('useUserId requires a session');
+  return userId;
+}

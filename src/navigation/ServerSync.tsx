@@ -1,7 +1,7 @@
-import { useCareEditSync } from '../queries/careEdits';
 import { useToast } from '../components/ui';
 import { useAccount } from '../queries/account';
 import { useApplianceListSync } from '../queries/useApplianceListSync';
+import { useCareEditSync } from '../queries/useCareEditSync';
 import { useEventStream } from '../queries/useEventStream';
 
 /** A component of its own, so that a change of connection does not re-render the navigator. */

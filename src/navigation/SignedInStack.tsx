@@ -1,6 +1,8 @@
 import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
 
+import { useToast } from '../components/ui';
+import { CommandProvider } from '../queries/CommandProvider';
 import { AboutScreen } from '../screens/account/AboutScreen';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
@@ -18,6 +20,7 @@ import { DownloadCourseScreen } from '../screens/download/DownloadCourseScreen';
 import { CareSymbolsScreen } from '../screens/guide/CareSymbolsScreen';
 import { CourseSearchScreen } from '../screens/guide/CourseSearchScreen';
 import { MatchLabelScreen } from '../screens/guide/MatchLabelScreen';
+import { NotificationListener } from '../screens/notifications/NotificationListener';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { ChangeWifiScreen } from '../screens/register/ChangeWifiScreen';
 import { JoinHouseholdScreen } from '../screens/register/JoinHouseholdScreen';
@@ -25,9 +28,8 @@ import { RegisterApplianceScreen } from '../screens/register/RegisterApplianceSc
 import { ReservationDetailScreen } from '../screens/reservation/ReservationDetailScreen';
 import { PurchaseSiteScreen } from '../screens/supplies/PurchaseSiteScreen';
 import { SuppliesScreen } from '../screens/supplies/SuppliesScreen';
-import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import { WeatherLocationScreen } from '../screens/weather/WeatherLocationScreen';
-import { NotificationListener } from '../screens/notifications/NotificationListener';
+import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import { ApplianceRouteGuard } from './ApplianceRouteGuard';
 import { MainTabs } from './MainTabs';
 import { ServerSync } from './ServerSync';
@@ -35,12 +37,13 @@ import { Stack, useStackOptions } from './Stack';
 
 export function SignedInStack() {
   const screenOptions = useStackOptions();
+  const showToast = useToast();
 
   // Otherwise the next account to sign in would open this account's last link.
   useEffect(() => Linking.clearInitialURL, []);
 
   return (
-    <>
+    <CommandProvider onDetachedFailure={title => showToast(title, 'danger')}>
       <ServerSync />
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={MainTabs} />
@@ -96,6 +99,6 @@ export function SignedInStack() {
         </Stack.Group>
       </Stack.Navigator>
       <NotificationListener />
-    </>
+    </CommandProvider>
   );
 }

@@ -1,112 +1,68 @@
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import type { ErrorCode } from '../api/errorMessages';
+import type { CarePart } from '../api/generated';
+import { useUserId } from '../context/AuthContext';
 import {
-  type Mutation,
-  type MutationState,
-  type QueryClient,
-  matchMutation,
-  useMutation,
-  useMutationState,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
+  loadCareEdits,
+  saveCareEdits,
+  type StoredCareEdit,
+} from '../services/careEditStore';
 
-import { getErrorCode } from '../api/errors';
-import {
-  type CarePart,
-  type CareReminder,
-  updateCareReminder,
-} from '../api/generated';
-import { careRemindersQueryOptions } from './careReminders';
+/** An edit with a `refusalCode` is not sent again, and stays in memory only to show its error. */
+export type CareEdit = StoredCareEdit & { refusalCode?: ErrorCode };
 
-export type CareChange = { lastCleanedAt: string } | { intervalDays: number };
-
-interface CareEdit {
-  applianceId: string;
-  part: CarePart;
-  change: CareChange;
-  editedAt: string;
+function careEditsQueryOptions(userId: string) {
+  return queryOptions({
+    queryKey: ['careEdits', userId],
+    queryFn: (): Promise<CareEdit[]> => loadCareEdits(userId).catch(() => []),
+    staleTime: 'static',
+    meta: { isTransient: true },
+  });
 }
 
-export type CareEditState = MutationState<CareReminder[], unknown, CareEdit>;
-
-const MUTATION_KEY = ['careEdit'];
-const RETRY_DELAY_MS = 5000;
-const TRANSIENT_ERROR_CODES = [
-  'noConnection',
-  'serviceUnavailable',
-  'internalError',
-  'rateLimited',
-];
-
-/** A retry outlives its query client, and must not be sent with the next account's token. */
-const unmountedClients = new WeakSet<QueryClient>();
-
-/**
- * Care edits are the only mutations that wait for a connection and are persisted.
- * A restored mutation has no functions of its own, so it takes them from these defaults.
- */
-export function registerCareEditDefaults(queryClient: QueryClient): void {
-  queryClient.setMutationDefaults<CareReminder[], unknown, CareEdit>(
-    MUTATION_KEY,
-    {
-      networkMode: 'online',
-      // One scope sends the edits in the order in which they were made.
-      scope: { id: 'careEdits' },
-      gcTime: Infinity,
-      retry: (_failureCount, error) =>
-        !unmountedClients.has(queryClient) &&
-        TRANSIENT_ERROR_CODES.includes(getErrorCode(error)),
-      retryDelay: RETRY_DELAY_MS,
-      async mutationFn({ applianceId, part, change, editedAt }) {
-        if (unmountedClients.has(queryClient))
-          throw new Error('The session of this care edit has ended');
-        const path = { id: applianceId, part };
-        return (
-          await updateCareReminder({ path, body: { ...change, editedAt } })
-        ).data;
-      },
-      async onSuccess(reminders, { applianceId }) {
-        const { queryKey } = careRemindersQueryOptions(applianceId);
-        // A request that started before the edit was stored would overwrite the result.
-        await queryClient.cancelQueries({ queryKey });
-        queryClient.setQueryData(queryKey, reminders);
-      },
-    },
-  );
+/** The edits of all appliances that the server has not stored, oldest first. */
+export function useCareEdits(): CareEdit[] {
+  return useQuery(careEditsQueryOptions(useUserId())).data ?? [];
 }
 
-export function isPendingCareEdit(mutation: Mutation): boolean {
-  return matchMutation(
-    { mutationKey: MUTATION_KEY, status: 'pending' },
-    mutation,
-  );
-}
-
-/** Sends the restored edits. Mount it once, after the cache has been restored. */
-export function useCareEditSync(): void {
+export function useUpdateCareEdits() {
   const queryClient = useQueryClient();
-  useEffect(() => {
-    unmountedClients.delete(queryClient);
-    // `resumePausedMutations` would skip an edit that was in flight when the app ended.
-    const mutations = queryClient
-      .getMutationCache()
-      .getAll()
-      .filter(isPendingCareEdit);
-    void Promise.allSettled(mutations.map(mutation => mutation.continue()));
-    return () => void unmountedClients.add(queryClient);
-  }, [queryClient]);
+  const userId = useUserId();
+
+  return async (update: (edits: CareEdit[]) => CareEdit[]) => {
+    const options = careEditsQueryOptions(userId);
+    await queryClient.ensureQueryData(options);
+    const edits = update(queryClient.getQueryData(options.queryKey) ?? []);
+    queryClient.setQueryData(options.queryKey, edits);
+    await saveCareEdits(
+      userId,
+      edits.filter(edit => !edit.refusalCode),
+    );
+  };
 }
 
-/** This phone's edits for all appliances, oldest first. */
-export function useCareEditStates(): CareEditState[] {
-  return useMutationState<CareEditState>({
-    filters: { mutationKey: MUTATION_KEY },
-  });
+/** Keeps one edit per field, which bounds the list, and clears the part's refused edits. */
+function isSuperseded(edit: CareEdit, newEdit: CareEdit): boolean {
+  return (
+    edit.applianceId === newEdit.applianceId &&
+    edit.part === newEdit.part &&
+    (edit.refusalCode !== undefined ||
+      Object.keys(edit.change).every(field => field in newEdit.change))
+  );
 }
 
+/** Queues an edit for `useCareEditSync`. No other change waits for a connection. */
 export function useEditCareReminder(applianceId: string, part: CarePart) {
-  const { mutate } = useMutation<CareReminder[], unknown, CareEdit>({
-    mutationKey: MUTATION_KEY,
-  });
-  return (change: CareChange) =>
-    mutate({ applianceId, part, change, editedAt: new Date().toISOString() });
+  const updateEdits = useUpdateCareEdits();
+
+  return (change: CareEdit['change']) => {
+    const editedAt = new Date().toISOString();
+    const newEdit = { id: randomUUID(), applianceId, part, change, editedAt };
+    void updateEdits(edits => [
+      ...edits.filter(edit => !isSuperseded(edit, newEdit)),
+      newEdit,
+    ]);
+  };
 }

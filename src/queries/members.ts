@@ -8,7 +8,7 @@ import {
   removeMember,
   revokeInvitation,
 } from '../api/generated';
-import { useAuth } from '../context/AuthContext';
+import { useUserId } from '../context/AuthContext';
 import {
   appliancesQueryOptions,
   removeAppliance,
@@ -68,13 +68,9 @@ export function useRemoveMember(applianceId: string) {
 
 export function useLeaveHousehold(applianceId: string) {
   const queryClient = useQueryClient();
-  const { userId } = useAuth();
+  const userId = useUserId();
   return useMutation({
-    mutationFn() {
-      if (userId === null)
-        throw new Error('useLeaveHousehold requires a session');
-      return removeMember({ path: { id: applianceId, userId } });
-    },
+    mutationFn: () => removeMember({ path: { id: applianceId, userId } }),
     onSuccess: () => removeAppliance(queryClient, applianceId),
   });
 }

@@ -2,7 +2,6 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { getErrorCode } from '../api/errors';
 import { appliancesQueryOptions } from './appliances';
-import { registerCareEditDefaults } from './careEdits';
 
 const STALE_TIME_MS = 30_000;
 
@@ -35,6 +34,5 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  registerCareEditDefaults(queryClient);
   return queryClient;
 }

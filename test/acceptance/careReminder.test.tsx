@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   fireEvent,
   screen,
@@ -5,7 +6,9 @@ import {
   within,
 } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '../support/interactions';
+import { QUERY_CACHE_KEY } from '../../src/queries/persistence';
+import { loadCareEdits } from '../../src/services/careEditStore';
+import { fillField, pressButton, signIn } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
 import { advanceTime, setTime } from '../support/time';
@@ -149,4 +152,83 @@ test('an offline edit loses to a later edit from another phone', async () => {
   app.setNetworkConnected(true);
 
   expect(await getFilterCard().findByText('21 days')).toBeOnTheScreen();
+});
+
+describe('an unsent edit', () => {
+  async function markCleanedOffline() {
+    const household = await createDueHousehold();
+    const app = await renderApp({ user: household.owner });
+    await openCareReminders();
+    app.setNetworkConnected(false);
+    pressFilterButton('Mark cleaned');
+    await screen.findByText('Saved on this phone. Waiting to sync.');
+    return { ...household, app };
+  }
+
+  test('survives the loss of the query cache', async () => {
+    const { app, getStoredFilter } = await markCleanedOffline();
+    await app.quit();
+    await AsyncStorage.removeItem(QUERY_CACHE_KEY);
+    app.setNetworkConnected(true);
+
+    await app.launch();
+
+    await waitFor(async () =>
+      expect((await getStoredFilter()).lastCleanedAt).toBe('2027-01-12'),
+    );
+  });
+
+  test('survives an expired session and is sent after sign-in', async () => {
+    const { app, owner } = await markCleanedOffline();
+    await owner.api.post('/auth/sign-out', {});
+    app.setNetworkConnected(true);
+
+    await signIn(owner);
+
+    await screen.findByText('Next in 7 days');
+    await waitFor(async () =>
+      expect(await loadCareEdits(owner.id)).toEqual([]),
+    );
+    expect(screen.getByText('Next in 7 days')).toBeOnTheScreen();
+  });
+
+  test('is not applied for another member who signs in on the phone', async () => {
+    const { app, owner, appliance } = await markCleanedOffline();
+    const member = await (await getStack()).addMember({ owner, appliance });
+    await app.quit();
+    await app.services.tokenStore.save({
+      token: member.token,
+      userId: member.id,
+    });
+    app.setNetworkConnected(true);
+
+    await app.launch();
+
+    expect(await screen.findByText('Time to clean')).toBeOnTheScreen();
+    expect(
+      app.requests.filter(({ path }) => path.endsWith('/drainFilter')),
+    ).toEqual([]);
+  });
+
+  test('is replaced by a later edit of the same field', async () => {
+    const { owner } = await markCleanedOffline();
+
+    pressFilterButton('Undo');
+
+    await waitFor(async () =>
+      expect(await loadCareEdits(owner.id)).toMatchObject([
+        { change: { lastCleanedAt: '2027-01-05' } },
+      ]),
+    );
+  });
+
+  test('that the server refuses is reverted with its reason', async () => {
+    const { app } = await markCleanedOffline();
+    await (await getStack()).setTime('2027-01-10T10:00:00Z');
+
+    app.setNetworkConnected(true);
+
+    expect(await screen.findByText(/That date hasn’t come yet/)).toBeVisible();
+    expect(getFilterCard().getByText('Jan 5')).toBeVisible();
+  });
 });

@@ -138,7 +138,7 @@ describe('the persisted cache', () => {
     ['is truncated', json => json.slice(0, 100)],
     [
       'has another format version',
-      json => json.replace(/"buster":"\d+/, '"buster":"0'),
+      json => json.replace(/"formatVersion":\d+/, '"formatVersion":0'),
     ],
   ])('is discarded when it %s', async (_description, changeCache) => {
     const { app } = await openHome();

@@ -1,11 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 
 import { QUERY_CACHE_KEY } from '../../src/queries/persistence';
 import * as homeLinks from '../../src/screens/home/HomeLinks';
 import { pressButton, signIn } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
+
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(),
+  hide: jest.fn(),
+}));
 
 const eventStreamThatNeverOpens = { open: () => () => {} };
 
@@ -139,6 +145,14 @@ describe('deep links', () => {
     });
 
     expect(app.getRouteName()).toBe('Home');
+  });
+
+  test('a link that is opened while signed out does not leave the splash screen showing', async () => {
+    jest.mocked(SplashScreen.hide).mockClear();
+
+    await renderApp({ url: 'spinwell://join/ABCD-EFGH' });
+
+    await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
   });
 
   test('an invitation link that is opened while signed out applies after sign-in', async () => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../api/errors';
+import { getErrorCodeMessage } from '../../api/errors';
 import { Banner, Button, ListGroup, ListRow, Note } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
 import { useEditCareReminder } from '../../queries/careEdits';
@@ -20,14 +20,14 @@ interface Props {
 }
 
 export function CareCard({ reminder, today }: Props) {
-  const { applianceId, part, lastCleanedAt, intervalDays, editError } =
+  const { applianceId, part, lastCleanedAt, intervalDays, refusalCode } =
     reminder;
   const { name } = CARE_PARTS[part];
   const editReminder = useEditCareReminder(applianceId, part);
   const isConnected = useIsConnected();
   const [openSheet, setOpenSheet] = useState<'interval' | 'steps' | null>(null);
   const [undoDate, setUndoDate] = useState<string | null>(null);
-  const canUndo = undoDate !== null && lastCleanedAt === today && !editError;
+  const canUndo = undoDate !== null && lastCleanedAt === today && !refusalCode;
 
   function markCleaned() {
     setUndoDate(lastCleanedAt);
@@ -66,11 +66,11 @@ export function CareCard({ reminder, today }: Props) {
                 Saved on this phone. Waiting to sync.
               </Note>
             )}
-            {editError !== null && (
+            {refusalCode && (
               <Banner
                 tone="danger"
                 title="Your last change wasn’t saved"
-                message={getErrorMessage(editError)}
+                message={getErrorCodeMessage(refusalCode)}
               />
             )}
           </View>

@@ -1,4 +1,10 @@
-import { Note, OfflineBanner, QueryView, Screen } from '../../components/ui';
+import {
+  Note,
+  OfflineBanner,
+  QueryView,
+  Screen,
+  SkeletonList,
+} from '../../components/ui';
 import { useAppliance } from '../../queries/appliances';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { formatTimeZone, getPhoneZoneLabel } from '../../utils/formatTime';
@@ -14,7 +20,10 @@ export function CareRemindersScreen({
 
   return (
     <Screen title="Care reminders" onRefresh={remindersQuery.refetch}>
-      <QueryView query={remindersQuery}>
+      <QueryView
+        query={remindersQuery}
+        skeleton={<SkeletonList rowCount={2} />}
+      >
         {reminders => (
           <>
             <OfflineBanner message="You can still make changes. They’ll sync when you’re back online." />

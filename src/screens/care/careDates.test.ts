@@ -9,6 +9,12 @@ test.each([
   expect(getLocalDate(new Date(instant), timeZone)).toBe(expectedDate);
 });
 
+test('a time zone that the system lacks gives the date of the phone', () => {
+  expect(getLocalDate(new Date('2027-01-11T23:00:00Z'), 'Asia/Unknown')).toBe(
+    '2027-01-11',
+  );
+});
+
 test.each([
   ['2027-03-25', '2027-04-01'],
   ['2027-10-28', '2027-11-04'],

@@ -12,8 +12,13 @@ import { formatDay } from '../../utils/formatTime';
 const DATE_FORMAT = 'yyyy-MM-dd';
 
 export function getLocalDate(instant: Date, timeZone: string): string {
-  const text = instant.toLocaleDateString('en-US', { timeZone });
-  return format(parse(text, 'M/d/yyyy', instant), DATE_FORMAT);
+  try {
+    const text = instant.toLocaleDateString('en-US', { timeZone });
+    return format(parse(text, 'M/d/yyyy', instant), DATE_FORMAT);
+  } catch {
+    // Hermes uses the system's zone database, which can be older than `timeZone`.
+    return format(instant, DATE_FORMAT);
+  }
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import type { ErrorCode } from '../../api/errorMessages';
 import type { Appliance, CareReminder } from '../../api/generated';
-import { type CareEditState, useCareEditStates } from '../../queries/careEdits';
+import { type CareEdit, useCareEdits } from '../../queries/careEdits';
 import { careRemindersQueryOptions } from '../../queries/careReminders';
 import { useNow } from '../../utils/useNow';
 import { addDaysToDate, countDaysUntil, getLocalDate } from './careDates';
@@ -10,23 +11,22 @@ export interface CareReminderView extends CareReminder {
   /** Zero or less when the part is due. */
   daysUntilDue: number;
   hasUnsentEdit: boolean;
-  /** Set when the server refused the latest edit. */
-  editError: unknown;
+  /** Set when the server refused an edit since the part's last change. */
+  refusalCode: ErrorCode | undefined;
 }
 
 function applyEdits(
   reminder: CareReminder,
-  editStates: CareEditState[],
+  allEdits: CareEdit[],
   today: string,
 ): CareReminderView {
-  const edits = editStates.filter(
-    ({ variables }) =>
-      variables?.applianceId === reminder.applianceId &&
-      variables.part === reminder.part,
+  const edits = allEdits.filter(
+    ({ applianceId, part }) =>
+      applianceId === reminder.applianceId && part === reminder.part,
   );
-  const unsentEdits = edits.filter(edit => edit.status === 'pending');
+  const unsentEdits = edits.filter(edit => !edit.refusalCode);
   const edited = unsentEdits.reduce(
-    (result, edit) => ({ ...result, ...edit.variables?.change }),
+    (result, edit) => ({ ...result, ...edit.change }),
     reminder,
   );
   const nextDueAt = addDaysToDate(edited.lastCleanedAt, edited.intervalDays);
@@ -35,7 +35,7 @@ function applyEdits(
     nextDueAt,
     daysUntilDue: countDaysUntil(nextDueAt, today),
     hasUnsentEdit: unsentEdits.length > 0,
-    editError: edits.at(-1)?.error ?? null,
+    refusalCode: edits.find(edit => edit.refusalCode)?.refusalCode,
   };
 }
 
@@ -44,10 +44,8 @@ export function useCareReminders({ id, timeZone }: Appliance) {
   const { data, error, fetchStatus, refetch } = useQuery(
     careRemindersQueryOptions(id),
   );
-  const editStates = useCareEditStates();
+  const edits = useCareEdits();
   const today = getLocalDate(useNow(), timeZone);
-  const reminders = data?.map(reminder =>
-    applyEdits(reminder, editStates, today),
-  );
+  const reminders = data?.map(reminder => applyEdits(reminder, edits, today));
   return { data: reminders, error, fetchStatus, refetch, today };
 }
