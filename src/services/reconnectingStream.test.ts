@@ -74,6 +74,16 @@ test('a heartbeat keeps the connection open', () => {
   expect(connections).toHaveLength(1);
 });
 
+test('a connection is replaced after 500 events, which bounds its memory', () => {
+  const { connections } = openStream();
+
+  for (let index = 0; index < 500; index++)
+    connections[0].onEvent({ type: 'heartbeat' });
+
+  expect(connections[0].close).toHaveBeenCalled();
+  expect(connections).toHaveLength(2);
+});
+
 test('an error after close opens no connection', () => {
   const { connections, close } = openStream();
 

@@ -4,6 +4,8 @@ import type { EventStream, EventStreamOptions } from './eventStream';
 const IDLE_TIMEOUT_MS = 60_000;
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+// XMLHttpRequest keeps the whole response in memory, about 1.5 KB for a status event.
+const MAX_EVENTS_PER_CONNECTION = 500;
 
 /** Exponential backoff with jitter, so that phones do not reconnect together after an outage. */
 function getRetryDelayMs(failureCount: number): number {
@@ -42,6 +44,7 @@ export function openReconnectingStream(
   }
 
   function connect() {
+    let eventCount = 0;
     replaceTimer(handleError, IDLE_TIMEOUT_MS);
     closeConnection = eventStream.open({
       ...options,
@@ -49,6 +52,10 @@ export function openReconnectingStream(
         failureCount = 0;
         replaceTimer(handleError, IDLE_TIMEOUT_MS);
         options.onEvent(event);
+        if (++eventCount === MAX_EVENTS_PER_CONNECTION) {
+          disconnect();
+          connect();
+        }
       },
       onError: handleError,
     });

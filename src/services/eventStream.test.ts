@@ -1,0 +1,67 @@
+import { createEventStream } from './eventStream';
+
+/** Opens the real library on a fake XMLHttpRequest. As in production, an error closes the stream. */
+function openStream() {
+  const requests = [];
+  class FakeRequest {
+    static LOADING = 3;
+    static DONE = 4;
+    responseText = '';
+    open() {}
+    setRequestHeader() {}
+    send = () => requests.push(this);
+    abort = () => (this.readyState = 0);
+    receive(text, { status = 200, isDone = false } = {}) {
+      this.status = status;
+      this.responseText += text;
+      this.readyState = isDone ? FakeRequest.DONE : FakeRequest.LOADING;
+      this.onreadystatechange();
+    }
+  }
+  globalThis.XMLHttpRequest = FakeRequest;
+
+  const onEvent = jest.fn();
+  const onError = jest.fn(() => close());
+  const close = createEventStream().open({
+    url: '/events',
+    token: 'token',
+    onEvent,
+    onError,
+  });
+  jest.runOnlyPendingTimers();
+  return { requests, onEvent, onError };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('an event that spans two chunks is delivered once', () => {
+  const { requests, onEvent } = openStream();
+
+  requests[0].receive('data: {"type":');
+  requests[0].receive('"ready"}\n\n');
+
+  expect(onEvent.mock.calls).toEqual([[{ type: 'ready' }]]);
+});
+
+test.each([401, 429, 503])(
+  'status %i is reported as an error, and the library does not retry',
+  async status => {
+    const { requests, onError } = openStream();
+
+    requests[0].receive('{}', { status, isDone: true });
+    await jest.runAllTimersAsync();
+
+    expect(onError).toHaveBeenCalledTimes(1);
+    expect(requests).toHaveLength(1);
+  },
+);
+
+test('a response that the server ends is reopened', async () => {
+  const { requests } = openStream();
+
+  requests[0].receive('', { isDone: true });
+  await jest.runAllTimersAsync();
+
+  expect(requests).toHaveLength(2);
+});
