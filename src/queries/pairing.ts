@@ -36,6 +36,8 @@ type PairingAttempt = {
   pairingToken: CreatedPairing;
   signal: AbortSignal;
   onCredentialsAccepted: () => void;
+  /** The attempt continues: the appliance may have connected while the phone had no internet. */
+  onTimeout: () => void;
 };
 
 const sleep = (durationMs: number) =>
@@ -98,30 +100,41 @@ async function fetchPairingOutcome(
   return response.data;
 }
 
-/** Sends the Wi-Fi credentials to the appliance, then waits until it connects to the server. */
-export async function pairAppliance(
-  attempt: PairingAttempt,
-): Promise<Pairing | PairingFailure> {
-  const { pairingToken, signal } = attempt;
-  const result = await sendCredentials(attempt);
-  if (result === 'unreachable') {
-    // The reply is lost when the appliance closes its set-up network first.
-    return (await fetchPairingOutcome(pairingToken.id)) ?? result;
-  }
-  if (result !== 'accepted') return result;
-
-  attempt.onCredentialsAccepted();
+async function waitForOutcome({
+  pairingToken,
+  signal,
+  onTimeout,
+}: PairingAttempt): Promise<Pairing | PairingFailure> {
   const deadlineMs = Date.now() + PAIRING_TIMEOUT_MS;
+  let hasTimedOut = false;
   while (!signal.aborted) {
     // The user may be in the system's Wi-Fi settings; the outcome is checked on return.
     if (focusManager.isFocused()) {
       const outcome = await fetchPairingOutcome(pairingToken.id);
       if (outcome) return outcome;
-      if (Date.now() >= deadlineMs) break;
+      if (!hasTimedOut && !signal.aborted && Date.now() >= deadlineMs) {
+        hasTimedOut = true;
+        onTimeout();
+      }
     }
     await sleep(POLL_INTERVAL_MS);
   }
   return 'timeout';
+}
+
+/** Sends the Wi-Fi credentials to the appliance, then waits until it connects to the server. */
+export async function pairAppliance(
+  attempt: PairingAttempt,
+): Promise<Pairing | PairingFailure> {
+  const result = await sendCredentials(attempt);
+  if (result === 'unreachable') {
+    // The reply is lost when the appliance closes its set-up network first.
+    return (await fetchPairingOutcome(attempt.pairingToken.id)) ?? result;
+  }
+  if (result !== 'accepted') return result;
+
+  attempt.onCredentialsAccepted();
+  return waitForOutcome(attempt);
 }
 
 export function useRegisterAppliance() {

@@ -1,3 +1,5 @@
+import { inspect } from 'node:util';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -52,18 +54,58 @@ test('the four steps register the appliance with its nickname and the time zone 
   ]);
 });
 
-test('the Wi-Fi password reaches neither the server nor storage', async () => {
+test('no Wi-Fi password reaches the server, storage or the console', async () => {
+  const consoleSpies = ['log', 'info', 'warn', 'error'].map(level =>
+    jest.spyOn(console, level),
+  );
   const { stack, app } = await startRegistration();
 
+  await connectAppliance({ password: `${stack.wifi.password}-wrong` });
+  await pressButton('Try again');
   await connectAppliance();
   await findNicknameStep();
 
   const storedEntries = await AsyncStorage.multiGet(
     await AsyncStorage.getAllKeys(),
   );
-  expect(JSON.stringify([app.requests, storedEntries])).not.toContain(
-    stack.wifi.password,
-  );
+  const consoleCalls = consoleSpies.map(spy => spy.mock.calls);
+  expect(
+    inspect([app.requests, storedEntries, consoleCalls], {
+      depth: null,
+      maxArrayLength: null,
+      maxStringLength: null,
+    }),
+  ).not.toContain(stack.wifi.password);
+});
+
+describe('going back from the Wi-Fi form', () => {
+  test('returns to the models at once while it is empty', async () => {
+    await startRegistration();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Which washer is yours?')).toBeVisible();
+  });
+
+  test('keeps the typed text if the user declines to discard it', async () => {
+    const { app } = await startRegistration();
+    await fillField('Wi-Fi name', 'Attic');
+
+    app.pressHardwareBack();
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Wi-Fi name')).toHaveDisplayValue('Attic');
+  });
+
+  test('returns to the models after a confirmation', async () => {
+    await startRegistration();
+    await fillField('Wi-Fi password', 'secret');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Which washer is yours?')).toBeVisible();
+  });
 });
 
 test('a wrong password can be corrected while the phone has no internet', async () => {
@@ -101,10 +143,24 @@ test('pairing times out after 120 s and succeeds on a retry', async () => {
 
   await advanceTime({ seconds: 121 });
   await screen.findByText('The washer didn’t connect');
+  await pressButton('Try again');
   await appliance.setOnline(true);
   await appliance.pressButton('network');
-  await pressButton('Try again');
   await connectAppliance();
+
+  expect(await findNicknameStep()).toBeVisible();
+});
+
+test('pairing continues after a timeout that was caused by a phone without internet', async () => {
+  const { app } = await startRegistration();
+  await enterCredentials();
+  app.setServerMode('refuse');
+  await pressButton('Connect washer');
+  await findWaitingStep();
+  await advanceTime({ seconds: 121 });
+  await screen.findByText('The washer didn’t connect');
+
+  app.setServerMode('forward');
 
   expect(await findNicknameStep()).toBeVisible();
 });

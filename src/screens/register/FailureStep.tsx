@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Linking, Platform } from 'react-native';
 
 import type { IllustrationName } from '../../components/illustrations';
-import { Button, useAnnouncement } from '../../components/ui';
 import { InstructionList } from '../../components/InstructionList';
+import { Button, useAnnouncement } from '../../components/ui';
 import { StepHeading } from './StepHeading';
 import { type StepPosition, StepScreen } from './StepScreen';
 import type { FlowFailure } from './usePairingFlow';
+import { useStepBack } from './useStepBack';
 
 type FailureText = {
   illustration: IllustrationName;
@@ -33,7 +34,7 @@ function describeFailure(failure: FlowFailure, ssid: string): FailureText {
         title: 'Network not found',
         message: `The washer can’t see “${ssid}”.`,
         instructions: [
-          'Check the name. Capitals and spaces count, also at the end.',
+          'Check the name. Capitals and spaces count, even a space at the end.',
           'Make sure your Wi-Fi reaches the washer.',
         ],
       };
@@ -47,7 +48,7 @@ function describeFailure(failure: FlowFailure, ssid: string): FailureText {
           'Check that your phone is on the Wi-Fi that starts with “Spinwell”.',
           Platform.OS === 'android'
             ? 'Turn off mobile data and any VPN until the washer is connected.'
-            : 'In Settings, allow Spinwell to use the local network.',
+            : 'In your phone’s settings, allow Spinwell to use the local network.',
         ],
       };
     case 'timeout':
@@ -56,8 +57,8 @@ function describeFailure(failure: FlowFailure, ssid: string): FailureText {
         title: 'The washer didn’t connect',
         message: 'We didn’t hear from it in 2 minutes.',
         instructions: [
-          `Check that “${ssid}” has internet.`,
-          'Check that your phone is back on your usual network.',
+          'Switch your phone back to your usual network. If the washer has connected, we’ll continue.',
+          `Otherwise, check that “${ssid}” has internet and try again.`,
         ],
       };
     case 'otherHousehold':
@@ -92,13 +93,14 @@ type Props = {
 
 export function FailureStep({ position, failure, ssid, onRetry }: Props) {
   const navigation = useNavigation();
+  const { goBack } = useStepBack(onRetry);
   const { instructions, ...heading } = describeFailure(failure, ssid);
   useAnnouncement(heading.title, { onMount: true });
 
   return (
     <StepScreen
       position={position}
-      onBack={onRetry}
+      onBack={goBack}
       footer={<Button label="Try again" icon="refresh" onPress={onRetry} />}
     >
       <StepHeading {...heading} />
@@ -112,7 +114,7 @@ export function FailureStep({ position, failure, ssid, onRetry }: Props) {
       )}
       {failure === 'unreachable' && Platform.OS === 'ios' && (
         <Button
-          label="Open Settings"
+          label="Open phone settings"
           variant="secondary"
           onPress={Linking.openSettings}
         />

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getCalendars } from 'expo-localization';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { getErrorCode } from '../../api/errors';
@@ -10,7 +9,6 @@ import {
   Button,
   Chip,
   ChipGroup,
-  ConfirmSheet,
   ErrorBanner,
   FormTextField,
 } from '../../components/ui';
@@ -22,6 +20,14 @@ import { type StepPosition, StepScreen } from './StepScreen';
 import { useStepBack } from './useStepBack';
 
 const SUGGESTED_NICKNAMES = ['Laundry room', 'Kitchen', 'Basement'];
+
+const RESTART_CONFIRMATION = {
+  title: 'Go back without finishing?',
+  message:
+    'The washer isn’t yours in Spinwell until you tap Finish. You’d have to connect it again.',
+  confirmLabel: 'Go back',
+  cancelLabel: 'Stay',
+};
 
 type Props = {
   position: StepPosition;
@@ -42,15 +48,12 @@ export function NicknameStep({
   const pairedModel = useModels().data?.find(
     ({ modelCode }) => modelCode === pairing.modelCode,
   );
-  const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(nicknameFormSchema),
     defaultValues: { nickname: '' },
   });
   const currentNickname = useWatch({ control, name: 'nickname' });
-
-  const confirmRestart = () => setIsConfirmingRestart(true);
-  useStepBack(confirmRestart);
+  const { goBack, confirmSheet } = useStepBack(onRestart, RESTART_CONFIRMATION);
 
   const submitForm = handleSubmit(({ nickname }) => {
     const timeZone = getCalendars()[0].timeZone ?? 'UTC';
@@ -68,7 +71,7 @@ export function NicknameStep({
   return (
     <StepScreen
       position={position}
-      onBack={confirmRestart}
+      onBack={goBack}
       footer={
         <>
           <ErrorBanner error={registration.error} />
@@ -116,16 +119,7 @@ export function NicknameStep({
           />
         ))}
       </ChipGroup>
-      <ConfirmSheet
-        visible={isConfirmingRestart}
-        title="Go back without finishing?"
-        message="The washer isn’t yours in Spinwell until you tap Finish. You’d have to connect it again."
-        confirmLabel="Go back"
-        cancelLabel="Stay"
-        destructive
-        onConfirm={onRestart}
-        onCancel={() => setIsConfirmingRestart(false)}
-      />
+      {confirmSheet}
     </StepScreen>
   );
 }

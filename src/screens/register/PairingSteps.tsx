@@ -1,13 +1,10 @@
-import { useState } from 'react';
-
 import { getErrorCode, getErrorMessage } from '../../api/errors';
-import { Banner, ConfirmSheet } from '../../components/ui';
+import { Banner } from '../../components/ui';
 import { FailureStep } from './FailureStep';
 import { ProgressStep } from './ProgressStep';
 import { SetupNetworkStep } from './SetupNetworkStep';
 import type { StepPosition } from './StepScreen';
 import { type PairingFlowOptions, usePairingFlow } from './usePairingFlow';
-import { useStepBack } from './useStepBack';
 import { WifiStep } from './WifiStep';
 
 type Props = PairingFlowOptions & {
@@ -31,16 +28,7 @@ export function PairingSteps({ position, onExit, ...flowOptions }: Props) {
     startPairing,
     returnToStage,
   } = usePairingFlow(flowOptions);
-  const [isConfirmingStop, setIsConfirmingStop] = useState(false);
-
-  function goBack() {
-    if (stage.name === 'credentials') onExit();
-    else if (stage.name === 'pairing') setIsConfirmingStop(true);
-    else if (stage.name === 'failed' && stage.failure === 'unreachable')
-      returnToStage('setupNetwork');
-    else returnToStage('credentials');
-  }
-  useStepBack(goBack);
+  const returnToCredentials = () => returnToStage('credentials');
 
   const nextPosition = { ...position, stepNumber: position.stepNumber + 1 };
   const formProps = {
@@ -49,7 +37,6 @@ export function PairingSteps({ position, onExit, ...flowOptions }: Props) {
     errorBanner: tokenRequest.error && (
       <Banner tone="danger" message={describeTokenError(tokenRequest.error)} />
     ),
-    onBack: goBack,
   };
 
   switch (stage.name) {
@@ -59,16 +46,15 @@ export function PairingSteps({ position, onExit, ...flowOptions }: Props) {
           {...formProps}
           initialCredentials={credentials}
           onSubmit={submitCredentials}
+          onBack={onExit}
         />
       );
     case 'setupNetwork':
       return (
         <SetupNetworkStep
           {...formProps}
-          onConnect={() => {
-            setIsConfirmingStop(false);
-            startPairing();
-          }}
+          onConnect={startPairing}
+          onBack={returnToCredentials}
         />
       );
     case 'failed':
@@ -77,29 +63,21 @@ export function PairingSteps({ position, onExit, ...flowOptions }: Props) {
           position={nextPosition}
           failure={stage.failure}
           ssid={credentials.ssid}
-          onRetry={goBack}
+          onRetry={
+            stage.failure === 'unreachable'
+              ? () => returnToStage('setupNetwork')
+              : returnToCredentials
+          }
         />
       );
     case 'pairing':
       return (
-        <>
-          <ProgressStep
-            position={nextPosition}
-            ssid={credentials.ssid}
-            acceptedAtMs={stage.acceptedAtMs}
-            onCancel={goBack}
-          />
-          <ConfirmSheet
-            visible={isConfirmingStop}
-            title="Stop connecting?"
-            message="You’ll need to press the washer’s network button again."
-            confirmLabel="Stop"
-            cancelLabel="Keep waiting"
-            destructive
-            onConfirm={() => returnToStage('credentials')}
-            onCancel={() => setIsConfirmingStop(false)}
-          />
-        </>
+        <ProgressStep
+          position={nextPosition}
+          ssid={credentials.ssid}
+          acceptedAtMs={stage.acceptedAtMs}
+          onCancel={returnToCredentials}
+        />
       );
   }
 }

@@ -15,6 +15,14 @@ import { PAIRING_TIMEOUT_MS } from '../../queries/pairing';
 import { spacing } from '../../theme';
 import { StepHeading } from './StepHeading';
 import { type StepPosition, StepScreen } from './StepScreen';
+import { useStepBack } from './useStepBack';
+
+const STOP_CONFIRMATION = {
+  title: 'Stop connecting?',
+  message: 'You’ll need to press the washer’s network button again.',
+  confirmLabel: 'Stop',
+  cancelLabel: 'Keep waiting',
+};
 
 type Props = {
   position: StepPosition;
@@ -31,6 +39,7 @@ export function ProgressStep({
   onCancel,
 }: Props) {
   const isConnected = useIsConnected();
+  const { goBack, confirmSheet } = useStepBack(onCancel, STOP_CONFIRMATION);
   const isWaiting = acceptedAtMs !== null;
   const [elapsedMs, setElapsedMs] = useState(0);
 
@@ -46,8 +55,8 @@ export function ProgressStep({
   return (
     <StepScreen
       position={position}
-      onBack={onCancel}
-      footer={<Button label="Cancel" variant="text" onPress={onCancel} />}
+      onBack={goBack}
+      footer={<Button label="Cancel" variant="text" onPress={goBack} />}
     >
       <StepHeading
         illustration="wifi"
@@ -75,6 +84,7 @@ export function ProgressStep({
           message="If your phone is still on the washer’s Wi-Fi, switch back to your usual network."
         />
       )}
+      {confirmSheet}
     </StepScreen>
   );
 }

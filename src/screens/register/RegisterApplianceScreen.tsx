@@ -3,7 +3,6 @@ import { useState } from 'react';
 import type { Model, Pairing } from '../../api/generated';
 import { useToast } from '../../components/ui';
 import { useSelectedAppliance } from '../../queries/appliances';
-
 import type { RootStackScreenProps } from '../../types/navigation';
 import { ModelStep } from './ModelStep';
 import { NicknameStep } from './NicknameStep';

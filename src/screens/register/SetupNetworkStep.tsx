@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 
-import { Button, Note } from '../../components/ui';
 import { InstructionList } from '../../components/InstructionList';
+import { Button, Note } from '../../components/ui';
 import { StepHeading } from './StepHeading';
 import { type StepPosition, StepScreen } from './StepScreen';
+import { useStepBack } from './useStepBack';
 
 type Props = {
   position: StepPosition;
@@ -21,12 +22,13 @@ export function SetupNetworkStep({
   onConnect,
   onBack,
 }: Props) {
+  const { goBack } = useStepBack(onBack);
   const isAndroid = Platform.OS === 'android';
 
   return (
     <StepScreen
       position={position}
-      onBack={onBack}
+      onBack={goBack}
       footer={
         <>
           {errorBanner}
@@ -41,7 +43,7 @@ export function SetupNetworkStep({
       <StepHeading
         illustration="pairing"
         title="Join the washer’s Wi-Fi"
-        message="Your phone hands over the details directly."
+        message="So your phone can pass on your Wi-Fi details."
       />
       <InstructionList
         instructions={[

@@ -1,12 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { Button, FormTextField, Note } from '../../components/ui';
 import type { WifiCredentials } from '../../services/applianceProvisioner';
 import { StepHeading } from './StepHeading';
 import { type StepPosition, StepScreen } from './StepScreen';
+import { useStepBack } from './useStepBack';
 import { wifiCredentialsSchema } from './wifiCredentials';
+
+const DISCARD_CONFIRMATION = {
+  title: 'Discard your Wi-Fi details?',
+  message: 'Spinwell doesn’t save them, so you’d have to type them again.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
 
 type Props = {
   position: StepPosition;
@@ -30,11 +38,16 @@ export function WifiStep({
     defaultValues: initialCredentials,
   });
   const submitForm = handleSubmit(onSubmit);
+  const hasInput = Object.values(useWatch({ control })).some(Boolean);
+  const { goBack, confirmSheet } = useStepBack(
+    onBack,
+    hasInput ? DISCARD_CONFIRMATION : undefined,
+  );
 
   return (
     <StepScreen
       position={position}
-      onBack={onBack}
+      onBack={goBack}
       footer={
         <>
           {errorBanner}
@@ -77,6 +90,7 @@ export function WifiStep({
       <Note icon="shield-checkmark-outline">
         Your password goes straight to the washer. It never reaches our servers.
       </Note>
+      {confirmSheet}
     </StepScreen>
   );
 }

@@ -57,6 +57,7 @@ export function usePairingFlow({
       signal,
       onCredentialsAccepted: () =>
         setStage({ name: 'pairing', acceptedAtMs: Date.now() }),
+      onTimeout: () => handleFailure('timeout'),
     });
 
     if (signal.aborted) return;

@@ -50,6 +50,10 @@ export const scenes: Scenes = {
     await openWifiStep(context);
     await app.press('Continue');
     await capture('missingName');
+    await app.fill('Wi-Fi name', 'Attic');
+    await app.press('Back');
+    await capture('discardConfirmation');
+    await app.press('Keep editing');
     await connectAppliance(context, { password: 'not-the-password' });
     await app.waitForText('Wrong Wi-Fi password');
     await capture('wrongPassword');
