@@ -54,12 +54,7 @@ export function useUpdatePurchaseSetting(applianceId: string, tank: Tank) {
   });
 }
 
-/** `onDeleted` runs even if the removal has already unmounted the caller. */
-export function useDeletePurchaseSetting(
-  applianceId: string,
-  tank: Tank,
-  onDeleted: () => void,
-) {
+export function useDeletePurchaseSetting(applianceId: string, tank: Tank) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () =>
@@ -69,7 +64,6 @@ export function useDeletePurchaseSetting(
         purchaseSettingsQueryOptions(applianceId).queryKey,
         settings => settings?.filter(setting => setting.tank !== tank),
       );
-      onDeleted();
     },
   });
 }

@@ -6,7 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { pressButton } from '../support/interactions';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
 import { advanceTime } from '../support/time';
@@ -33,10 +33,6 @@ async function openSupplies(user) {
   fireEvent.press(await screen.findByRole('button', { name: /^Supplies/ }));
   await screen.findByText('Order history');
   return app;
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 function openPurchaseSite() {
@@ -88,6 +84,21 @@ test('canceling the confirmation leaves automatic reorder off', async () => {
     screen.getByRole('switch', { name: 'Reorder automatically' }),
   ).not.toBeChecked();
   expect((await getStoredSetting()).autoReorder).toBe(false);
+});
+
+test('turning automatic reorder off without a server leaves it on and says so', async () => {
+  const { owner } = await createHousehold({
+    setting: { ...RETAILER_SETTING, autoReorder: true },
+  });
+  const app = await openSupplies(owner);
+  const getSwitch = () =>
+    screen.getByRole('switch', { name: 'Reorder automatically' });
+
+  app.setServerMode('refuse');
+  fireEvent.press(getSwitch());
+
+  await screen.findByText(/Automatic reorder is still on/);
+  await waitFor(() => expect(getSwitch()).toBeChecked());
 });
 
 test('Home shows a badge for a low tank', async () => {

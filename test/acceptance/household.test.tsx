@@ -17,7 +17,7 @@ async function openScreen(
   const app = await renderApp({
     user: role === 'owner' ? household.owner : member,
   });
-  await screen.findByText('Laundry room');
+  await screen.findByText('Ready');
   app.navigate(routeName, { applianceId: household.appliance.id });
   return {
     ...household,
@@ -93,7 +93,7 @@ describe('Appliance Settings', () => {
     expect(
       await screen.findByRole('button', { name: 'Care reminders' }),
     ).toBeVisible();
-    expect(screen.queryByText('Automatic dosing')).toBeNull();
+    expect(screen.queryByText('Auto-dosing')).toBeNull();
   });
 
   test('unregistering closes the screen and removes the appliance', async () => {

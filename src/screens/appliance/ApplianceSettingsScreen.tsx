@@ -16,9 +16,9 @@ import { useAppliance } from '../../queries/appliances';
 import { useMembers } from '../../queries/members';
 import { spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
+import { describeModel } from '../../utils/describeModel';
 import { formatDate, formatTimeZone } from '../../utils/formatTime';
 import { hasFeature } from '../../utils/hasFeature';
-import { describeModel } from '../../utils/describeModel';
 import { LeaveHouseholdRow } from './LeaveHouseholdRow';
 import { NicknameRow } from './NicknameRow';
 import { UnregisterRow } from './UnregisterRow';
@@ -27,8 +27,8 @@ const FEATURE_LINKS = [
   {
     feature: 'autoDose',
     routeName: 'AutoDosing',
-    icon: 'water-outline',
-    title: 'Automatic dosing',
+    icon: 'beaker-outline',
+    title: 'Auto-dosing',
   },
   {
     feature: 'ordering',

@@ -10,11 +10,12 @@ import {
   QueryView,
   SectionTitle,
   SkeletonList,
+  useToast,
 } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
 import { useInvitations, useRevokeInvitation } from '../../queries/members';
+import { useConfirmedMutation } from '../../queries/useConfirmedMutation';
 import { formatDayAndTime } from '../../utils/formatTime';
-import { useConfirmedAction } from './useConfirmedAction';
 
 type Props = { applianceId: string; hasSharedUsers: boolean };
 
@@ -64,11 +65,12 @@ export function InvitationList({ applianceId, hasSharedUsers }: Props) {
 type RowProps = { applianceId: string; invitation: Invitation };
 
 function InvitationRow({ applianceId, invitation }: RowProps) {
+  const showToast = useToast();
   const revocation = useRevokeInvitation(applianceId);
-  const { openSheet, sheetProps } = useConfirmedAction(
+  const { openSheet, sheetProps } = useConfirmedMutation(
     revocation,
     invitation.id,
-    'Invitation revoked',
+    () => showToast('Invitation revoked'),
   );
   const codeLabel = `ending in ${invitation.codeSuffix}`;
 
@@ -90,6 +92,7 @@ function InvitationRow({ applianceId, invitation }: RowProps) {
       />
       <ConfirmSheet
         {...sheetProps}
+        destructive
         title="Revoke this invitation?"
         message={`The code ${codeLabel} stops working right away.`}
         confirmLabel="Revoke invitation"

@@ -1,11 +1,11 @@
 import type { Appliance } from '../../api/generated';
 import { ConfirmSheet, ListRow } from '../../components/ui';
 import { useLeaveHousehold } from '../../queries/members';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedMutation } from '../../queries/useConfirmedMutation';
 
 export function LeaveHouseholdRow({ appliance }: { appliance: Appliance }) {
   const departure = useLeaveHousehold(appliance.id);
-  const { openSheet, sheetProps } = useConfirmedAction(departure, undefined);
+  const { openSheet, sheetProps } = useConfirmedMutation(departure, undefined);
 
   return (
     <>
@@ -18,6 +18,7 @@ export function LeaveHouseholdRow({ appliance }: { appliance: Appliance }) {
       />
       <ConfirmSheet
         {...sheetProps}
+        destructive
         title={`Leave ${appliance.nickname}?`}
         message="You won’t see this washer or get its notices anymore. To come back, you’ll need a new invitation."
         confirmLabel="Leave"

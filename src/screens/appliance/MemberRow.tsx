@@ -1,22 +1,29 @@
 import { StyleSheet } from 'react-native';
 
 import type { Appliance, Member } from '../../api/generated';
-import { Badge, Button, ConfirmSheet, ListRow } from '../../components/ui';
-import { useAuth } from '../../context/AuthContext';
+import {
+  Badge,
+  Button,
+  ConfirmSheet,
+  ListRow,
+  useToast,
+} from '../../components/ui';
+import { useUserId } from '../../context/AuthContext';
 import { useRemoveMember } from '../../queries/members';
+import { useConfirmedMutation } from '../../queries/useConfirmedMutation';
 import { formatDay } from '../../utils/formatTime';
-import { useConfirmedAction } from './useConfirmedAction';
 
 type Props = { appliance: Appliance; member: Member };
 
 export function MemberRow({ appliance, member }: Props) {
-  const { userId } = useAuth();
+  const userId = useUserId();
+  const showToast = useToast();
   const { displayName } = member;
   const removal = useRemoveMember(appliance.id);
-  const { openSheet, sheetProps } = useConfirmedAction(
+  const { openSheet, sheetProps } = useConfirmedMutation(
     removal,
     member.userId,
-    `${displayName} was removed`,
+    () => showToast(`${displayName} was removed`),
   );
 
   const removeButton = appliance.role === 'owner' && (
@@ -41,6 +48,7 @@ export function MemberRow({ appliance, member }: Props) {
       />
       <ConfirmSheet
         {...sheetProps}
+        destructive
         title={`Remove ${displayName}?`}
         message={`They lose access to ${appliance.nickname} right away and stop getting its notices.`}
         confirmLabel="Remove from household"

@@ -39,8 +39,8 @@ export function MembersScreen({ route }: RootStackScreenProps<'Members'>) {
               ))}
             </ListGroup>
             <Note>
-              Shared users can start and reserve runs and get notices. Only the
-              owner can invite people, order supplies or unregister the washer.
+              Shared users can run the washer and get its notices. Only the
+              owner can invite people, make purchases or unregister it.
             </Note>
             {isOwner ? (
               <InvitationList

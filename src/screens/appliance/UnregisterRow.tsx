@@ -3,7 +3,7 @@ import { Banner, ConfirmSheet, ListRow, Note } from '../../components/ui';
 import { useUnregisterAppliance } from '../../queries/appliances';
 import { useMembers } from '../../queries/members';
 import { useApplianceStatus } from '../../queries/status';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedMutation } from '../../queries/useConfirmedMutation';
 
 function getActivityWarning(
   state: ApplianceStatus['state'] | undefined,
@@ -19,7 +19,7 @@ function getActivityWarning(
 
 export function UnregisterRow({ appliance }: { appliance: Appliance }) {
   const unregistration = useUnregisterAppliance(appliance.id);
-  const { openSheet, sheetProps } = useConfirmedAction(
+  const { openSheet, sheetProps } = useConfirmedMutation(
     unregistration,
     undefined,
   );
@@ -35,6 +35,7 @@ export function UnregisterRow({ appliance }: { appliance: Appliance }) {
       />
       <ConfirmSheet
         {...sheetProps}
+        destructive
         title={`Unregister ${appliance.nickname}?`}
         message="Its history, notices, reminders, orders and settings are deleted for everyone. This can’t be undone."
         confirmLabel="Unregister"

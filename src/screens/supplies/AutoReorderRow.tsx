@@ -1,10 +1,9 @@
-import { useState } from 'react';
-
 import { getErrorMessage } from '../../api/errors';
 import type { PurchaseSetting } from '../../api/generated';
 import { ToggleRow, useToast } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
 import { useUpdatePurchaseSetting } from '../../queries/purchaseSettings';
+import { useConfirmedMutation } from '../../queries/useConfirmedMutation';
 import { PurchaseConfirmSheet } from './PurchaseConfirmSheet';
 
 interface Props {
@@ -17,16 +16,15 @@ export function AutoReorderRow({ setting, isTankEmpty }: Props) {
   const updateSetting = useUpdatePurchaseSetting(applianceId, tank);
   const isConnected = useIsConnected();
   const showToast = useToast();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { openSheet, sheetProps } = useConfirmedMutation(updateSetting, {
+    siteId,
+    productRef,
+    autoReorder: true,
+  });
 
-  function toggleAutoReorder(autoReorder: boolean) {
-    if (autoReorder) {
-      updateSetting.reset();
-      setIsConfirming(true);
-      return;
-    }
+  function disableAutoReorder() {
     updateSetting.mutate(
-      { siteId, productRef, autoReorder },
+      { siteId, productRef, autoReorder: false },
       {
         onError: error =>
           showToast(
@@ -37,39 +35,32 @@ export function AutoReorderRow({ setting, isTankEmpty }: Props) {
     );
   }
 
-  function enableAutoReorder() {
-    updateSetting.mutate(
-      { siteId, productRef, autoReorder: true },
-      { onSuccess: () => setIsConfirming(false) },
-    );
-  }
-
   const terms = `Each time the ${tank} runs out, we’ll place one order and let you know. ${siteName} charges its price on that day.`;
   return (
     <>
       <ToggleRow
         title="Reorder automatically"
         subtitle="One order when the tank is empty"
-        value={setting.autoReorder}
+        value={
+          updateSetting.isPending
+            ? updateSetting.variables.autoReorder === true
+            : setting.autoReorder
+        }
         disabled={!isConnected || updateSetting.isPending}
-        onValueChange={toggleAutoReorder}
+        onValueChange={isOn => (isOn ? openSheet() : disableAutoReorder())}
       />
-      {isConfirming && (
-        <PurchaseConfirmSheet
-          title="Reorder automatically?"
-          message={
-            isTankEmpty
-              ? `${terms} The tank is already empty, so turning this on won’t order now.`
-              : terms
-          }
-          confirmLabel="Turn on"
-          purchase={setting}
-          retailerAccountUrl={setting.retailerAccountUrl}
-          mutation={updateSetting}
-          onConfirm={enableAutoReorder}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      <PurchaseConfirmSheet
+        {...sheetProps}
+        title="Reorder automatically?"
+        message={
+          isTankEmpty
+            ? `${terms} The tank is already empty, so turning this on won’t order now.`
+            : terms
+        }
+        confirmLabel="Turn on"
+        purchase={setting}
+        retailerAccountUrl={setting.retailerAccountUrl}
+      />
     </>
   );
 }

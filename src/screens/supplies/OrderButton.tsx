@@ -1,9 +1,8 @@
-import { useState } from 'react';
-
 import type { Order, PurchaseSetting } from '../../api/generated';
 import { Button } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
 import { useCreateOrder } from '../../queries/orders';
+import { useConfirmedMutation } from '../../queries/useConfirmedMutation';
 import { PurchaseConfirmSheet } from './PurchaseConfirmSheet';
 import { useOpenShopPage } from './useOpenShopPage';
 
@@ -15,10 +14,12 @@ interface Props {
 
 export function OrderButton({ setting, orderToRetry }: Props) {
   const { applianceId, tank, siteName } = setting;
-  const createOrder = useCreateOrder(applianceId, tank);
+  const { openSheet, sheetProps } = useConfirmedMutation(
+    useCreateOrder(applianceId, tank),
+    undefined,
+  );
   const openShopPage = useOpenShopPage();
   const isConnected = useIsConnected();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   if (!setting.isAutoReorderRetailer) {
     return (
@@ -35,31 +36,20 @@ export function OrderButton({ setting, orderToRetry }: Props) {
         icon={orderToRetry ? 'refresh' : 'cart-outline'}
         label={orderToRetry ? 'Try again' : 'Order now'}
         disabled={!isConnected}
-        onPress={() => {
-          createOrder.reset();
-          setIsConfirming(true);
-        }}
+        onPress={openSheet}
       />
-      {isConfirming && (
-        <PurchaseConfirmSheet
-          title={orderToRetry ? 'Send this order again?' : `Order ${tank}?`}
-          message={
-            orderToRetry
-              ? `If ${siteName} already has this order, you won’t be charged twice.`
-              : `${siteName} will charge today’s price and deliver to your saved address.`
-          }
-          confirmLabel="Place order"
-          purchase={orderToRetry ?? setting}
-          retailerAccountUrl={setting.retailerAccountUrl}
-          mutation={createOrder}
-          onConfirm={() =>
-            createOrder.mutate(undefined, {
-              onSuccess: () => setIsConfirming(false),
-            })
-          }
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      <PurchaseConfirmSheet
+        {...sheetProps}
+        title={orderToRetry ? 'Send this order again?' : `Order ${tank}?`}
+        message={
+          orderToRetry
+            ? `If ${siteName} already has this order, you won’t be charged twice.`
+            : `${siteName} will charge today’s price and deliver to your saved address.`
+        }
+        confirmLabel="Place order"
+        purchase={orderToRetry ?? setting}
+        retailerAccountUrl={setting.retailerAccountUrl}
+      />
     </>
   );
 }

@@ -26,29 +26,31 @@ export function ProductPicker({ control, site, tank }: Props) {
 
   return (
     <>
-      {products.length > 0 && <SectionTitle title="Product" />}
       {products.length > 0 && (
-        <ListGroup role="radiogroup" aria-label="Product">
-          {products.map(({ productRef, name }) => (
+        <>
+          <SectionTitle title="Product" />
+          <ListGroup role="radiogroup" aria-label="Product">
+            {products.map(({ productRef, name }) => (
+              <RadioRow
+                key={productRef}
+                title={name}
+                selected={!isCodeEntry && productRef === field.value}
+                onPress={() => {
+                  setIsCodeEntry(false);
+                  field.onChange(productRef);
+                }}
+              />
+            ))}
             <RadioRow
-              key={productRef}
-              title={name}
-              selected={!isCodeEntry && productRef === field.value}
+              title="Another product"
+              selected={isCodeEntry}
               onPress={() => {
-                setIsCodeEntry(false);
-                field.onChange(productRef);
+                if (!isCodeEntry) field.onChange('');
+                setIsCodeEntry(true);
               }}
             />
-          ))}
-          <RadioRow
-            title="Another product"
-            selected={isCodeEntry}
-            onPress={() => {
-              if (!isCodeEntry) field.onChange('');
-              setIsCodeEntry(true);
-            }}
-          />
-        </ListGroup>
+          </ListGroup>
+        </>
       )}
       {isCodeEntry && (
         <FormTextField

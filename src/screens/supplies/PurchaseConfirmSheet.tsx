@@ -1,35 +1,24 @@
-import { getErrorMessage } from '../../api/errors';
+import type { ComponentProps } from 'react';
+
 import type { PurchaseSetting } from '../../api/generated';
 import { ConfirmSheet, ListGroup, ListRow } from '../../components/ui';
 import { getProductLabel } from './orderLabels';
 import { useOpenShopPage } from './useOpenShopPage';
 
-interface Props {
-  title: string;
-  message: string;
-  confirmLabel: string;
+type Props = ComponentProps<typeof ConfirmSheet> & {
   purchase: Pick<PurchaseSetting, 'siteName' | 'productName' | 'productRef'>;
   retailerAccountUrl: string | null;
-  mutation: { isPending: boolean; error: unknown };
-  onConfirm: () => void;
-  onCancel: () => void;
-}
+};
 
 /** Confirms an action that spends the owner's money. */
 export function PurchaseConfirmSheet({
   purchase,
   retailerAccountUrl,
-  mutation,
   ...sheetProps
 }: Props) {
   const openShopPage = useOpenShopPage();
   return (
-    <ConfirmSheet
-      visible
-      {...sheetProps}
-      loading={mutation.isPending}
-      error={mutation.error ? getErrorMessage(mutation.error) : null}
-    >
+    <ConfirmSheet {...sheetProps}>
       <ListGroup>
         <ListRow
           icon="cube-outline"

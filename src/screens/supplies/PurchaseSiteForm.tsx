@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { getErrorMessage } from '../../api/errors';
 import type { PurchaseSetting, PurchaseSite, Tank } from '../../api/generated';
 import {
   Banner,
   Button,
+  ErrorBanner,
   ListGroup,
   Note,
   OfflineBanner,
@@ -82,12 +82,7 @@ export function PurchaseSiteForm({
               message="Choose a product or check its code."
             />
           )}
-          {updateSetting.error && (
-            <Banner
-              tone="danger"
-              message={getErrorMessage(updateSetting.error)}
-            />
-          )}
+          <ErrorBanner error={updateSetting.error} />
           <Button
             label="Save"
             loading={updateSetting.isPending}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../api/errors';
-import { useToast } from '../../components/ui';
+import { getErrorMessage } from '../api/errors';
 
 type Mutation<Variables> = {
   mutateAsync: (variables: Variables) => Promise<unknown>;
@@ -10,19 +9,22 @@ type Mutation<Variables> = {
   error: unknown;
 };
 
-/** Connects a destructive mutation to a `ConfirmSheet`, which stays open to show a failure. */
-export function useConfirmedAction<Variables>(
+/** Connects a mutation to a `ConfirmSheet`, which closes on success and shows a failure. */
+export function useConfirmedMutation<Variables>(
   mutation: Mutation<Variables>,
   variables: Variables,
-  successMessage?: string,
+  onSuccess?: () => void,
 ) {
-  const showToast = useToast();
   const [isVisible, setIsVisible] = useState(false);
 
-  // A promise, because the callbacks of mutate() do not run once success has unmounted the row.
+  // A promise, because the callbacks of mutate() do not run once success has unmounted the caller.
   function runMutation() {
     mutation.mutateAsync(variables).then(
-      () => successMessage && showToast(successMessage),
+      () => {
+        setIsVisible(false);
+        onSuccess?.();
+      },
+      // The user can close the sheet while the request is pending.
       () => setIsVisible(true),
     );
   }
@@ -34,7 +36,6 @@ export function useConfirmedAction<Variables>(
     },
     sheetProps: {
       visible: isVisible,
-      destructive: true,
       loading: mutation.isPending,
       error: mutation.error ? getErrorMessage(mutation.error) : null,
       onConfirm: runMutation,
