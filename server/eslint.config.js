@@ -14,6 +14,7 @@ export default defineConfig(
       },
     },
     rules: {
+      curly: 'error',
       eqeqeq: 'error',
       // Fastify plugins and hooks are async functions even when they await nothing.
       '@typescript-eslint/require-await': 'off',

@@ -13,7 +13,7 @@ export function createDevPushSender(
 ): DevPushSender {
   const sentPushes: PushMessage[] = [];
   return {
-    isConfigured: true,
+    isAvailable: true,
     sentPushes,
     send(message) {
       sentPushes.push(message);

@@ -1,16 +1,15 @@
 import { randomBytes } from 'node:crypto';
-import { withDatabase } from '../src/db/withDatabase.ts';
 import { loadCatalog } from '../src/modules/catalog/catalog.ts';
 import { createDevice } from '../src/modules/device/repository.ts';
 import { generateToken } from '../src/utils/tokens.ts';
+import { exitWithError, runWithDatabase } from './support.ts';
 
 const modelCodes = loadCatalog().models.map(model => model.modelCode);
 const modelCode = process.argv[2]?.trim().toUpperCase() ?? '';
 if (!modelCodes.includes(modelCode)) {
-  console.error(
+  exitWithError(
     `Usage: npm run device:create -- MODEL_CODE\nMODEL_CODE is one of ${modelCodes.join(', ')}`,
   );
-  process.exit(1);
 }
 
 const device = {
@@ -18,6 +17,6 @@ const device = {
   serialNumber: `SW-${randomBytes(8).toString('hex').toUpperCase()}`,
   factorySecret: generateToken(),
 };
-await withDatabase(database => createDevice(database, device, new Date()));
+await runWithDatabase(database => createDevice(database, device, new Date()));
 // Only the secret's hash is stored, so this output is its only copy.
 console.log(JSON.stringify(device));

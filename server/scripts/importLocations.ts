@@ -1,7 +1,7 @@
-import { withDatabase } from '../src/db/withDatabase.ts';
 import { importBundledLocations } from '../src/modules/locations/bundledLocations.ts';
+import { runWithDatabase } from './support.ts';
 
-await withDatabase(async database => {
+await runWithDatabase(async database => {
   const { cityCount, postcodeCount } = await importBundledLocations(database);
   console.log(
     `Imported ${cityCount} cities and ${postcodeCount} US ZIP codes.`,

@@ -1,13 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { withDatabase } from '../src/db/withDatabase.ts';
 import { parseGeoNamesPostalFile } from '../src/modules/locations/geoNamesPostalFile.ts';
 import { replacePostcodes } from '../src/modules/locations/repository.ts';
-
-function exitWithError(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
+import {
+  exitWithError,
+  resolvePathArgument,
+  runWithDatabase,
+} from './support.ts';
 
 const { positionals } = parseArgs({ allowPositionals: true });
 const [filePath] = positionals;
@@ -15,7 +14,9 @@ if (!filePath || positionals.length > 1) {
   exitWithError('Usage: npm run postcodes:import -- FILE');
 }
 
-const { postcodes, skippedRowCount } = await readFile(filePath)
+const { postcodes, skippedRowCount } = await readFile(
+  resolvePathArgument(filePath),
+)
   .then(parseGeoNamesPostalFile)
   .catch((error: Error) =>
     exitWithError(
@@ -23,7 +24,7 @@ const { postcodes, skippedRowCount } = await readFile(filePath)
     ),
   );
 
-await withDatabase(database => replacePostcodes(database, postcodes));
+await runWithDatabase(database => replacePostcodes(database, postcodes));
 console.log(
   `Imported ${postcodes.length} postcodes; skipped ${skippedRowCount} rows without coordinates.`,
 );

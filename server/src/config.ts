@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
+// `fetch` refuses a URL with credentials, and quotes them in its error.
+const httpUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .refine(
+    url => !/^https?:\/\/[^/?#]*@/i.test(url),
+    'must not contain credentials',
+  );
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const commaListSchema = z
   .string()

@@ -2,6 +2,17 @@ import type { FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import type { Config } from './config.ts';
 
+function serializeError(error: Error & { code?: string }): object {
+  const { name: type, code, message, stack, cause } = error;
+  return {
+    type,
+    code,
+    message,
+    stack,
+    cause: cause instanceof Error ? serializeError(cause) : undefined,
+  };
+}
+
 /**
  * Serializers list the fields that may be logged. URLs, headers and the `detail`
  * of a database error are omitted, because they can hold credentials or user input.
@@ -15,12 +26,7 @@ export function createLogger(
       method: request.method,
       route: request.routeOptions.url,
     }),
-    err: (error: Error & { code?: string }) => ({
-      type: error.name,
-      code: error.code,
-      message: error.message,
-      stack: error.stack,
-    }),
+    err: serializeError,
   };
   return pino({ level, serializers }, destination);
 }

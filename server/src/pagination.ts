@@ -1,3 +1,4 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
 const CURSOR_SEPARATOR = '_';
@@ -31,16 +32,27 @@ export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   });
 }
 
+/** The condition for the rows that follow `cursor`; all rows without one. */
+export function createCursorFilter(
+  instantColumn: string,
+  idColumn: string,
+  cursor: PageQuery['cursor'],
+): Expression<SqlBool> {
+  return cursor
+    ? sql<SqlBool>`(${sql.ref(instantColumn)}, ${sql.ref(idColumn)}) < (${cursor.instant}, ${cursor.id})`
+    : sql<SqlBool>`true`;
+}
+
 /** `rows` must be selected with a limit of `limit + 1`: the extra row shows that a next page exists. */
 export function buildPage<Item extends { id: string }>(
   rows: Item[],
   limit: number,
-  getInstant: (item: Item) => string,
+  getInstant: (item: Item) => Date,
 ) {
   const items = rows.slice(0, limit);
   const lastItem = rows.length > limit ? items.at(-1) : undefined;
   const nextCursor = lastItem
-    ? [getInstant(lastItem), lastItem.id].join(CURSOR_SEPARATOR)
+    ? [getInstant(lastItem).toISOString(), lastItem.id].join(CURSOR_SEPARATOR)
     : null;
   return { items, nextCursor };
 }

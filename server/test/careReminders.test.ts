@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { createHousehold } from './support/factories.ts';
 import { listNotifications } from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
@@ -31,7 +31,7 @@ async function startCareHousehold({
   };
 }
 
-test('the default intervals are 30 days for the tub and 7 for the drain filter', async () => {
+it('the default intervals are 30 days for the tub and 7 for the drain filter', async () => {
   const { getReminder } = await startCareHousehold();
 
   expect(await getReminder('tub')).toMatchObject({
@@ -44,7 +44,7 @@ test('the default intervals are 30 days for the tub and 7 for the drain filter',
   });
 });
 
-test.each([
+it.each([
   ['Pacific/Auckland', '2027-01-11T10:59:59Z', '2027-01-11'],
   ['Pacific/Auckland', '2027-01-11T11:00:00Z', '2027-01-12'],
   ['America/Los_Angeles', '2027-01-12T07:59:59Z', '2027-01-11'],
@@ -58,7 +58,7 @@ test.each([
   },
 );
 
-test.each([
+it.each([
   ['Asia/Tokyo', '2027-01-11T10:00:00Z', '2027-01-18T00:00:00Z'],
   ['America/Los_Angeles', '2027-01-11T10:00:00Z', '2027-01-18T17:00:00Z'],
   ['Europe/London', '2027-03-21T23:30:00Z', '2027-03-28T08:00:00Z'],
@@ -78,7 +78,7 @@ test.each([
   },
 );
 
-test('after downtime, two instances send one late notification that names the due date', async () => {
+it('after downtime, two instances send one late notification that names the due date', async () => {
   const { server, listNotificationsAt } = await startCareHousehold();
   const peer = await server.startPeer();
   server.clock.set('2027-01-21T10:00:00Z');
@@ -90,7 +90,7 @@ test('after downtime, two instances send one late notification that names the du
   ]);
 });
 
-test('a cleaning schedules the notification of the next due date', async () => {
+it('a cleaning schedules the notification of the next due date', async () => {
   const { editFilter, listNotificationsAt } = await startCareHousehold();
   await listNotificationsAt('2027-01-18T10:00:00Z');
 
@@ -100,7 +100,7 @@ test('a cleaning schedules the notification of the next due date', async () => {
   expect(await listNotificationsAt('2027-01-25T10:00:00Z')).toHaveLength(2);
 });
 
-test('undoing a cleaning does not repeat the notification', async () => {
+it('undoing a cleaning does not repeat the notification', async () => {
   const { editFilter, listNotificationsAt } = await startCareHousehold();
   await listNotificationsAt('2027-01-18T10:00:00Z');
 
@@ -110,7 +110,7 @@ test('undoing a cleaning does not repeat the notification', async () => {
   expect(await listNotificationsAt('2027-01-18T11:00:00Z')).toHaveLength(1);
 });
 
-test('a notification is muted when the care preference is off', async () => {
+it('a notification is muted when the care preference is off', async () => {
   const { server, owner, path, listNotificationsAt } =
     await startCareHousehold();
 
@@ -123,7 +123,7 @@ test('a notification is muted when the care preference is off', async () => {
   ]);
 });
 
-test('a change of time zone moves the notification', async () => {
+it('a change of time zone moves the notification', async () => {
   const { server, owner, path, listNotificationsAt } =
     await startCareHousehold();
 
@@ -133,7 +133,7 @@ test('a change of time zone moves the notification', async () => {
   expect(await listNotificationsAt('2027-01-18T14:00:00Z')).toHaveLength(1);
 });
 
-test('an earlier edit that arrives last changes only fields without a later edit', async () => {
+it('an earlier edit that arrives last changes only fields without a later edit', async () => {
   const { editFilter, getReminder } = await startCareHousehold();
   await editFilter({ intervalDays: 21, editedAt: '2027-01-11T09:00:00Z' });
 
@@ -149,7 +149,7 @@ test('an earlier edit that arrives last changes only fields without a later edit
   });
 });
 
-test('an editedAt in the future does not override later edits', async () => {
+it('an editedAt in the future does not override later edits', async () => {
   const { server, editFilter, getReminder } = await startCareHousehold();
   await editFilter({ intervalDays: 21, editedAt: '2030-01-01T00:00:00Z' });
   server.clock.advance({ minutes: 1 });
@@ -159,7 +159,7 @@ test('an editedAt in the future does not override later edits', async () => {
   expect((await getReminder()).intervalDays).toBe(14);
 });
 
-test.each([
+it.each([
   [{ intervalDays: 0 }, 'invalidRequest'],
   [{ intervalDays: 91 }, 'invalidRequest'],
   [{ lastCleanedAt: '2026-02-30' }, 'invalidRequest'],
@@ -172,7 +172,7 @@ test.each([
   expect((await editFilter(edit)).body.code).toBe(expectedCode);
 });
 
-test.each([
+it.each([
   ['tub-clean', 'finished', '2027-01-21'],
   ['tub-clean', 'stopped', '2027-01-11'],
   ['standard', 'finished', '2027-01-11'],

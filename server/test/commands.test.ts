@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { openEventStream } from './support/eventStream.ts';
 import {
   addSharedUser,
@@ -72,6 +72,19 @@ describe('delivery', () => {
     const { body } = await sendStart();
 
     await device.connect();
+
+    expect(await device.waitForCommand(body.id)).toMatchObject({
+      commandType: 'start',
+    });
+  });
+
+  it('relays a stored command when its request is repeated after a lost relay', async () => {
+    vi.spyOn(server.context.eventBus, 'publish').mockImplementationOnce(
+      () => {},
+    );
+    const { body } = await sendStart({ idempotencyKey: 'key' });
+
+    await sendStart({ idempotencyKey: 'key' });
 
     expect(await device.waitForCommand(body.id)).toMatchObject({
       commandType: 'start',

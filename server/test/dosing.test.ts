@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { createHousehold } from './support/factories.ts';
 import { startTestServer } from './support/testServer.ts';
 
@@ -19,7 +19,7 @@ async function startDosingHousehold(overrides = {}) {
   };
 }
 
-test('the catalog has at least 20 brands and covers both tanks', async () => {
+it('the catalog has at least 20 brands and covers both tanks', async () => {
   const { listBrands } = await startDosingHousehold();
 
   const brands = await listBrands();
@@ -30,7 +30,7 @@ test('the catalog has at least 20 brands and covers both tanks', async () => {
   );
 });
 
-test('a dose is listed only after the appliance reports it', async () => {
+it('a dose is listed only after the appliance reports it', async () => {
   const { device, putDoses, listDoses } = await startDosingHousehold();
   const doses = { detergent: { brandId: 'aldermist-ultra', mlPerLoad: 18 } };
 
@@ -49,7 +49,7 @@ test('a dose is listed only after the appliance reports it', async () => {
   });
 });
 
-test.each([
+it.each([
   [{ detergent: { brandId: null, mlPerLoad: 999 } }, 'invalidDose'],
   [{ softener: { brandId: null, mlPerLoad: 0 } }, 'invalidDose'],
   [{ detergent: { brandId: 'missing', mlPerLoad: 20 } }, 'unknownBrand'],
@@ -61,7 +61,7 @@ test.each([
   expect((await putDoses(doses)).body.code).toBe(expectedCode);
 });
 
-test('a model without autoDose refuses doses', async () => {
+it('a model without autoDose refuses doses', async () => {
   const { putDoses } = await startDosingHousehold({ modelCode: 'SW-T300' });
 
   const { body } = await putDoses({

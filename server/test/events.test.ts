@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { publishUserChange } from '../src/modules/events/messages.ts';
 import { MAX_STREAMS_PER_USER } from '../src/modules/events/streamHub.ts';
 import { openEventStream } from './support/eventStream.ts';
@@ -134,6 +134,22 @@ it('delivers a command that was issued while the LISTEN connection was down', as
   expect(await household.device.waitForCommand(body.id)).toMatchObject({
     commandType: 'start',
   });
+});
+
+it('repeats a NOTIFY whose connection was dropped', async () => {
+  const stream = await openEventStream(server, household.owner);
+  const { pool, eventBus } = server.context;
+  vi.spyOn(pool, 'query').mockRejectedValueOnce(
+    new Error('Connection terminated unexpectedly'),
+  );
+
+  eventBus.publish({
+    type: 'userEvent',
+    userId: household.owner.id,
+    event: { type: 'changed', resource: 'account', applianceId: null },
+  });
+
+  await stream.waitForEvent({ resource: 'account' });
 });
 
 it(`refuses more than ${MAX_STREAMS_PER_USER} streams per user`, async () => {

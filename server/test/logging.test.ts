@@ -72,3 +72,13 @@ it('omits the row that a database error quotes', async () => {
   expect(lines.join('')).toContain('refuse_all');
   expect(lines.join('')).not.toContain('$argon2id');
 });
+
+it('logs the cause of an error', () => {
+  const { lines, logger } = createCapturedLog();
+
+  logger.warn({
+    err: new Error('fetch failed', { cause: new Error('ECONNREFUSED') }),
+  });
+
+  expect(JSON.parse(lines[0]).err.cause.message).toBe('ECONNREFUSED');
+});

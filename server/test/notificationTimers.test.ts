@@ -37,6 +37,13 @@ describe('the unload reminder', () => {
     expect(await listAfter({ minutes: 30 }, 'unloadReminder')).toHaveLength(0);
   });
 
+  it('is not created after a tub cleaning, which has no laundry', async () => {
+    await device.startRun({ courseId: 'tub-clean' });
+    await device.endRun();
+
+    expect(await listAfter({ minutes: 30 }, 'unloadReminder')).toHaveLength(0);
+  });
+
   it('counts from the latest finish when a second run finishes within 30 minutes', async () => {
     await finishRun(household);
     server.clock.advance({ minutes: 20 });
@@ -106,6 +113,16 @@ describe('the outage notification', () => {
     await listAfter({ days: 50 }, 'offlineDuringRun');
 
     expect(await listAfter({ minutes: 1 }, 'offlineDuringRun')).toHaveLength(0);
+  });
+
+  it('waits 2 minutes after a database outage for the appliance to reconnect', async () => {
+    await device.startRun();
+    server.clock.advance({ hours: 1 });
+
+    server.context.eventBus.emit('reconnected');
+
+    expect(await listAfter({ minutes: 1 }, 'offlineDuringRun')).toHaveLength(0);
+    expect(await listAfter({ minutes: 1 }, 'offlineDuringRun')).toHaveLength(1);
   });
 
   it('waits 2 minutes after a server start for the appliance to reconnect', async () => {

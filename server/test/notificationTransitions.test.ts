@@ -110,6 +110,26 @@ describe('an error', () => {
     ]);
   });
 
+  it('notifies once when a run ends in an error whose own report was lost', async () => {
+    await device.startRun();
+
+    await device.endRun({ outcome: 'error' }, { state: 'idle' });
+    await device.report();
+
+    expect(await listNotifications(server, owner)).toMatchObject([
+      { kind: 'applianceError', title: 'Laundry room didn’t finish' },
+    ]);
+  });
+
+  it('notifies once when the error state is reported before the end of its run', async () => {
+    await device.startRun();
+    await device.report({ state: 'error', errorCode: 'E02' });
+
+    await device.endRun({ outcome: 'error' }, { state: 'idle' });
+
+    expect(await listNotifications(server, owner)).toHaveLength(1);
+  });
+
   it('notifies again when the appliance enters the same error a second time', async () => {
     await device.report({ state: 'error', errorCode: 'E02' });
     await device.report({ state: 'idle', errorCode: null });
@@ -131,6 +151,24 @@ describe('an error', () => {
       ]);
     },
   );
+});
+
+describe('an event time in the future', () => {
+  const FUTURE_TIME = '2037-01-11T10:00:00Z';
+
+  it.each([
+    ['the end of a run', () => finishRun(household, { endedAt: FUTURE_TIME })],
+    [
+      'a lost reservation',
+      () => device.report({ lostReservation: { lostAt: FUTURE_TIME } }),
+    ],
+  ])("counts as the report's time for %s", async (_name, sendReport) => {
+    await sendReport();
+
+    expect(await listNotifications(server, owner)).toMatchObject([
+      { occurredAt: '2027-01-11T10:00:00.000Z' },
+    ]);
+  });
 });
 
 describe('a reservation', () => {

@@ -1,4 +1,7 @@
 import { execFile } from 'node:child_process';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { MAX_BODY_BYTES } from '../src/app.ts';
@@ -13,20 +16,35 @@ import {
 } from '../tools/temporaryDatabase.ts';
 import { startTestServer } from './support/testServer.ts';
 
-async function runCreateDeviceScript(databaseUrl) {
+async function runScript(name, argument, environment) {
   const { stdout } = await promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', 'scripts/createDevice.ts', 'SW-T300'],
-    {
-      env: { ...process.env, DATABASE_URL: databaseUrl },
-    },
+    ['--import', 'tsx', `scripts/${name}.ts`, argument],
+    { env: { ...process.env, ...environment } },
   );
-  return JSON.parse(stdout);
+  return stdout;
+}
+
+async function runCreateDeviceScript(databaseUrl) {
+  return JSON.parse(
+    await runScript('createDevice', 'SW-T300', { DATABASE_URL: databaseUrl }),
+  );
 }
 
 describe('configuration', () => {
   it('names a missing DATABASE_URL', () => {
     expect(() => loadConfig({})).toThrow('DATABASE_URL');
+  });
+
+  it('refuses a gateway URL with credentials', () => {
+    const environment = {
+      DATABASE_URL: 'postgres://localhost/spinwell',
+      PUSH_RELAY_URL: 'https://user:secret@relay.example.com/api/push',
+    };
+
+    expect(() => loadConfig(environment)).toThrow(
+      'must not contain credentials',
+    );
   });
 
   it('binds to loopback, and trusts no proxy or origin, by default', () => {
@@ -162,5 +180,24 @@ describe('createDevice script', () => {
       { modelCode: 'SW-T300' },
       { modelCode: 'SW-T300' },
     ]);
+  });
+});
+
+describe('importPostcodes script', () => {
+  it("resolves a relative path against the caller's directory", async () => {
+    const server = await startTestServer();
+    const directory = await mkdtemp(join(tmpdir(), 'spinwell-'));
+    onTestFinished(() => rm(directory, { recursive: true }));
+    await writeFile(
+      join(directory, 'DE.txt'),
+      'DE\t50667\tKöln\t\t\t\t\t\t\t50.94\t6.95\t4',
+    );
+
+    const output = await runScript('importPostcodes', 'DE.txt', {
+      DATABASE_URL: server.context.pool.options.connectionString,
+      INIT_CWD: directory,
+    });
+
+    expect(output).toContain('Imported 1 postcodes');
   });
 });

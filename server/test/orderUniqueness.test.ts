@@ -1,10 +1,10 @@
-import { expect, test, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import {
   RETAILER_SETTING,
   startOrderingHousehold,
 } from './support/ordering.ts';
 
-test('empty reported 50 times across two instances places one order', async () => {
+it('empty reported 50 times across two instances places one order', async () => {
   const { server, device, retailer, reportLevels } =
     await startOrderingHousehold();
   const instances = [server, await server.startPeer()];
@@ -19,7 +19,7 @@ test('empty reported 50 times across two instances places one order', async () =
   expect(retailer.orders).toHaveLength(1);
 });
 
-test('manual orders that race an automatic one place one order per refill', async () => {
+it('manual orders that race an automatic one place one order per refill', async () => {
   const { server, owner, retailer, reportLevels, postOrder } =
     await startOrderingHousehold();
   const peer = await server.startPeer();
@@ -39,7 +39,7 @@ test('manual orders that race an automatic one place one order per refill', asyn
   }
 });
 
-test('a retailer that accepts and drops the connection holds one order', async () => {
+it('a retailer that accepts and drops the connection holds one order', async () => {
   const { server, retailer, reportLevels, listOrders } =
     await startOrderingHousehold();
   retailer.setBehavior('acceptAndDrop');
@@ -54,7 +54,7 @@ test('a retailer that accepts and drops the connection holds one order', async (
   ]);
 });
 
-test.each([
+it.each([
   [['empty', 'ok', 'empty'], 2],
   [['low', 'empty', 'low', 'empty'], 1],
   [['empty', null, 'empty'], 1],
@@ -72,7 +72,7 @@ test.each([
   expect(retailer.orders).toHaveLength(expectedCount);
 });
 
-test('an order that is pending while the level goes to ok and back covers the new shortage', async () => {
+it('an order that is pending while the level goes to ok and back covers the new shortage', async () => {
   const { server, retailer, reportLevels } = await startOrderingHousehold();
 
   await reportLevels('empty', 'ok', 'empty');
@@ -83,7 +83,7 @@ test('an order that is pending while the level goes to ok and back covers the ne
   expect(retailer.orders).toHaveLength(1);
 });
 
-test('an order that is placed after the refill does not block the next shortage', async () => {
+it('an order that is placed after the refill does not block the next shortage', async () => {
   const { server, retailer, reportLevels } = await startOrderingHousehold();
   await reportLevels('empty', 'ok');
   await server.runPeriodicTasks();
@@ -94,7 +94,7 @@ test('an order that is placed after the refill does not block the next shortage'
   expect(retailer.orders).toHaveLength(2);
 });
 
-test('a manual order on low prevents the automatic order on empty', async () => {
+it('a manual order on low prevents the automatic order on empty', async () => {
   const { server, retailer, reportLevels, postOrder } =
     await startOrderingHousehold();
   await reportLevels('low');
@@ -107,7 +107,7 @@ test('a manual order on low prevents the automatic order on empty', async () => 
   expect(retailer.requests).toHaveLength(1);
 });
 
-test('an instance that fails after the retailer accepted is followed by a retry with the same id', async () => {
+it('an instance that fails after the retailer accepted is followed by a retry with the same id', async () => {
   const { server, retailer, reportLevels, listOrders } =
     await startOrderingHousehold();
   const { retailerClient } = server.gateways;
@@ -126,7 +126,7 @@ test('an instance that fails after the retailer accepted is followed by a retry 
   expect(await listOrders()).toMatchObject([{ status: 'placed' }]);
 });
 
-test('a retry of an unconfirmed order keeps its id and product after the setting changed', async () => {
+it('a retry of an unconfirmed order keeps its id and product after the setting changed', async () => {
   const {
     server,
     retailer,
@@ -159,7 +159,7 @@ test('a retry of an unconfirmed order keeps its id and product after the setting
   ]);
 });
 
-test('an automatic order reuses the id of an unconfirmed manual order', async () => {
+it('an automatic order reuses the id of an unconfirmed manual order', async () => {
   const { server, retailer, reportLevels, exhaustAttempts, postOrder } =
     await startOrderingHousehold();
   retailer.setBehavior('outage');
@@ -174,7 +174,7 @@ test('an automatic order reuses the id of an unconfirmed manual order', async ()
   expect(retailer.orders).toMatchObject([{ idempotencyKey: manualOrder.id }]);
 });
 
-test('an order after a refusal has a new id', async () => {
+it('an order after a refusal has a new id', async () => {
   const { server, retailer, reportLevels, postOrder } =
     await startOrderingHousehold();
   retailer.setBehavior('refuse');
@@ -191,7 +191,7 @@ test('an order after a refusal has a new id', async () => {
   );
 });
 
-test('a refused automatic order is not repeated when the level alternates between low and empty', async () => {
+it('a refused automatic order is not repeated when the level alternates between low and empty', async () => {
   const { server, retailer, reportLevels } = await startOrderingHousehold();
   retailer.setBehavior('refuse');
   await reportLevels('empty');
@@ -203,7 +203,7 @@ test('a refused automatic order is not repeated when the level alternates betwee
   expect(retailer.requests).toHaveLength(1);
 });
 
-test('the database rejects a second active order for a tank', async () => {
+it('the database rejects a second active order for a tank', async () => {
   const { server, reportLevels } = await startOrderingHousehold();
   await reportLevels('empty');
 

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { addSharedUser, createUser } from './support/factories.ts';
 import { listNotifications } from './support/notifications.ts';
 import {
@@ -12,7 +12,7 @@ async function listKinds(server, user) {
     .sort();
 }
 
-test("an order is billed to the owner's account id", async () => {
+it("an order is billed to the owner's account id", async () => {
   const { server, owner, retailer, reportLevels } =
     await startOrderingHousehold();
 
@@ -24,7 +24,7 @@ test("an order is billed to the owner's account id", async () => {
   ]);
 });
 
-test.each([
+it.each([
   ['succeed', 'orderPlaced'],
   ['refuse', 'orderFailed'],
 ])(
@@ -43,7 +43,7 @@ test.each([
   },
 );
 
-test('an order stays pending through a short outage and is then placed', async () => {
+it('an order stays pending through a short outage and is then placed', async () => {
   const { server, retailer, reportLevels, listOrders } =
     await startOrderingHousehold();
   retailer.setBehavior('outage');
@@ -60,7 +60,7 @@ test('an order stays pending through a short outage and is then placed', async (
   ]);
 });
 
-test('an order fails at once when no retailer is configured', async () => {
+it('an order fails at once when no retailer is configured', async () => {
   const { server, reportLevels, listOrders } = await startOrderingHousehold({
     clientOptions: { url: undefined },
   });
@@ -73,7 +73,7 @@ test('an order fails at once when no retailer is configured', async () => {
   ]);
 });
 
-test('enabling autoReorder for an empty tank places no order', async () => {
+it('enabling autoReorder for an empty tank places no order', async () => {
   const { reportLevels, saveSetting, listOrders } =
     await startOrderingHousehold({ autoReorder: false });
   await reportLevels('empty');
@@ -84,7 +84,7 @@ test('enabling autoReorder for an empty tank places no order', async () => {
   expect(await listOrders()).toEqual([]);
 });
 
-test('a manual order for a tank at level ok is refused', async () => {
+it('a manual order for a tank at level ok is refused', async () => {
   const { postOrder } = await startOrderingHousehold();
 
   expect(await postOrder()).toMatchObject({
@@ -93,7 +93,7 @@ test('a manual order for a tank at level ok is refused', async () => {
   });
 });
 
-test('a manual order needs the auto-reorder retailer', async () => {
+it('a manual order needs the auto-reorder retailer', async () => {
   const { reportLevels, saveSetting, postOrder } =
     await startOrderingHousehold();
   await saveSetting({ siteId: 'bulk-depot', productRef: '42' });
@@ -105,7 +105,7 @@ test('a manual order needs the auto-reorder retailer', async () => {
   });
 });
 
-test('an order by a shared user gets 403 and one by a non-member gets 404', async () => {
+it('an order by a shared user gets 403 and one by a non-member gets 404', async () => {
   const household = await startOrderingHousehold();
   const { server, reportLevels, postOrder, listOrders } = household;
   await reportLevels('low');
@@ -117,7 +117,7 @@ test('an order by a shared user gets 403 and one by a non-member gets 404', asyn
   expect(await listOrders()).toEqual([]);
 });
 
-test('each low level notifies once until the level returns to ok', async () => {
+it('each low level notifies once until the level returns to ok', async () => {
   const { server, owner, reportLevels } = await startOrderingHousehold({
     autoReorder: false,
   });
@@ -134,7 +134,7 @@ test('each low level notifies once until the level returns to ok', async () => {
   ]);
 });
 
-test('a low-supply notification is muted when its preference is off', async () => {
+it('a low-supply notification is muted when its preference is off', async () => {
   const { server, owner, path, reportLevels } = await startOrderingHousehold();
   await server.request(owner, 'PUT', `${path}/notification-prefs`, {
     lowSupply: false,

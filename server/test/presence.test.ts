@@ -81,3 +81,28 @@ it('replaces the old connection on another instance and stays online', async () 
   await server.runPeriodicTasks();
   expect(await readStatus()).toMatchObject({ online: true });
 });
+
+it('writes no presence for a device without a new contact', async () => {
+  const getRowVersion = async () =>
+    (await server.context.pool.query('select xmin from appliance_statuses'))
+      .rows[0].xmin;
+  server.clock.advance({ seconds: 5 });
+  await server.runPeriodicTasks();
+  const rowVersion = await getRowVersion();
+
+  server.clock.advance({ seconds: 5 });
+  await server.runPeriodicTasks();
+
+  expect(await getRowVersion()).toBe(rowVersion);
+});
+
+it('asks for a reconnect with backoff when another instance marked the connection silent', async () => {
+  await server.database
+    .updateTable('applianceStatuses')
+    .set({ connectionId: null })
+    .execute();
+
+  await server.runPeriodicTasks();
+
+  expect(await device.connection.closeCode).toBe(CLOSE_CODES.replaced);
+});

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { purchaseSiteFileSchema } from '../src/modules/supplies/purchaseSiteFile.ts';
 import {
   deletePurchaseSite,
@@ -20,7 +20,7 @@ function createSite(overrides = {}) {
   };
 }
 
-test('changing the site switches autoReorder off, and changing back leaves it off', async () => {
+it('changing the site switches autoReorder off, and changing back leaves it off', async () => {
   const { saveSetting } = await startOrderingHousehold();
 
   const changed = await saveSetting({ siteId: 'bulk-depot', productRef: '42' });
@@ -32,7 +32,7 @@ test('changing the site switches autoReorder off, and changing back leaves it of
   ]);
 });
 
-test('changing only the product keeps autoReorder on', async () => {
+it('changing only the product keeps autoReorder on', async () => {
   const { saveSetting } = await startOrderingHousehold();
 
   const { body } = await saveSetting({
@@ -45,7 +45,7 @@ test('changing only the product keeps autoReorder on', async () => {
   ]);
 });
 
-test.each([
+it.each([
   [{ siteId: 'bulk-depot', autoReorder: true }, 'autoReorderUnavailable'],
   [{ siteId: 'missing' }, 'unknownPurchaseSite'],
   [{ productRef: '  ' }, 'invalidRequest'],
@@ -60,7 +60,7 @@ test.each([
   ).toBe(expectedCode);
 });
 
-test('productRef is trimmed and percent-encoded in the product URL', async () => {
+it('productRef is trimmed and percent-encoded in the product URL', async () => {
   const { saveSetting } = await startOrderingHousehold();
 
   const { body } = await saveSetting({
@@ -73,7 +73,7 @@ test('productRef is trimmed and percent-encoded in the product URL', async () =>
   );
 });
 
-test('a shared user cannot change a setting', async () => {
+it('a shared user cannot change a setting', async () => {
   const household = await startOrderingHousehold();
   const sharedUser = await addSharedUser(household.server, household);
 
@@ -82,7 +82,7 @@ test('a shared user cannot change a setting', async () => {
   ).toBe(403);
 });
 
-test('an import that replaces the auto-reorder retailer ends automatic orders at the former one', async () => {
+it('an import that replaces the auto-reorder retailer ends automatic orders at the former one', async () => {
   const { server, reportLevels, listOrders } = await startOrderingHousehold();
 
   await savePurchaseSites(server.database, [
@@ -94,7 +94,7 @@ test('an import that replaces the auto-reorder retailer ends automatic orders at
   expect(await listOrders()).toEqual([]);
 });
 
-test('an import with a second auto-reorder retailer fails and names both sites', async () => {
+it('an import with a second auto-reorder retailer fails and names both sites', async () => {
   const { server } = await startOrderingHousehold();
   const sites = [
     createSite({ retailerAccountUrl: 'https://shop.example/account' }),
@@ -105,7 +105,7 @@ test('an import with a second auto-reorder retailer fails and names both sites',
   );
 });
 
-test('removing a site keeps its orders in the history', async () => {
+it('removing a site keeps its orders in the history', async () => {
   const { server, reportLevels, listOrders } = await startOrderingHousehold();
   await reportLevels('empty');
 
@@ -114,7 +114,7 @@ test('removing a site keeps its orders in the history', async () => {
   expect(await listOrders()).toMatchObject([{ siteName: 'Home Supply' }]);
 });
 
-test.each([
+it.each([
   ['https://shop.example/p/{productRef}', true],
   ['http://shop.example/p/{productRef}', false],
   ['https://shop.example/p', false],

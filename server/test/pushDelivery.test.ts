@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createNotifications } from '../src/modules/notifications/service.ts';
 import { PUSH_QUEUE } from '../src/modules/push/delivery.ts';
+import { MAX_PHONES_PER_USER } from '../src/modules/push/repository.ts';
 import {
   addSharedUser,
   createHousehold,
@@ -77,6 +78,20 @@ describe('push delivery', () => {
     });
   });
 
+  it(`sends to the ${MAX_PHONES_PER_USER} most recently used phones`, async () => {
+    server.clock.advance({ seconds: 1 });
+    const expectedTokens = [];
+    for (let count = 0; count < MAX_PHONES_PER_USER; count += 1) {
+      expectedTokens.push(
+        await registerPushToken(server, await addSession(server, owner)),
+      );
+    }
+
+    await finishRun(household);
+
+    expect(await deliverToTokens()).toEqual(expectedTokens.sort());
+  });
+
   it('stores and sends nothing when the transaction rolls back', async () => {
     const transaction = await server.database.startTransaction().execute();
     await createTestNotification(transaction);
@@ -138,7 +153,7 @@ describe('push delivery', () => {
   });
 
   it('stores the notification and enqueues nothing without a relay', async () => {
-    pushSender.isConfigured = false;
+    pushSender.isAvailable = false;
     await finishRun(household);
 
     expect(await listNotifications(server, owner)).toHaveLength(1);
@@ -146,7 +161,7 @@ describe('push delivery', () => {
   });
 
   it('logs a warning at start without a relay', async () => {
-    pushSender.isConfigured = false;
+    pushSender.isAvailable = false;
     const logWarning = vi.spyOn(server.context.logger, 'warn');
 
     await server.startPeer();

@@ -181,7 +181,7 @@ describe('createPushSender', () => {
   it('reports that it is unavailable without a relay URL', async () => {
     const sender = createPushSender({ url: undefined, iosTopic: undefined });
 
-    expect(sender.isConfigured).toBe(false);
+    expect(sender.isAvailable).toBe(false);
     await expect(sender.send(buildMessage())).rejects.toThrow(
       'PUSH_RELAY_URL is not set',
     );

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, it } from 'vitest';
 import { createRetailerClient } from '../src/gateways/retailerClient.ts';
 import { startRetailer } from './support/ordering.ts';
 
@@ -24,7 +24,7 @@ async function placeOrderWithResponse(status, body) {
   }).placeOrder(order);
 }
 
-test('an order is sent with its id as the idempotency key', async () => {
+it('an order is sent with its id as the idempotency key', async () => {
   const { retailer, retailerClient } = await startRetailer();
 
   expect(await retailerClient.placeOrder(order)).toEqual({
@@ -41,7 +41,7 @@ test('an order is sent with its id as the idempotency key', async () => {
   ]);
 });
 
-test('a refusal is returned without a retry', async () => {
+it('a refusal is returned without a retry', async () => {
   const { retailer, retailerClient } = await startRetailer();
   retailer.setBehavior('refuse');
 
@@ -52,7 +52,7 @@ test('a refusal is returned without a retry', async () => {
   expect(retailer.requests).toHaveLength(1);
 });
 
-test('a retailer that never responds leaves the order unconfirmed', async () => {
+it('a retailer that never responds leaves the order unconfirmed', async () => {
   const { retailer, retailerClient } = await startRetailer({ timeoutMs: 50 });
   retailer.setBehavior('hang');
 
@@ -61,7 +61,7 @@ test('a retailer that never responds leaves the order unconfirmed', async () => 
   });
 });
 
-test('a server error is retried twice', async () => {
+it('a server error is retried twice', async () => {
   const { retailer, retailerClient } = await startRetailer();
   retailer.setBehavior('outage');
 
@@ -70,7 +70,7 @@ test('a server error is retried twice', async () => {
   expect(retailer.requests).toHaveLength(3);
 });
 
-test('an undocumented refusal code becomes the generic reason', async () => {
+it('an undocumented refusal code becomes the generic reason', async () => {
   expect(await placeOrderWithResponse(422, '{"code":"regionBlocked"}')).toEqual(
     {
       outcome: 'refused',
@@ -79,7 +79,7 @@ test('an undocumented refusal code becomes the generic reason', async () => {
   );
 });
 
-test.each([
+it.each([
   [401, '{"code":"invalidKey"}'],
   [409, '{"code":"inProgress"}'],
   [422, '<html>Blocked</html>'],

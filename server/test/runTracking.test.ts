@@ -134,6 +134,16 @@ describe('predicted finish', () => {
     expect(await getPredictedMinutes(basicHousehold)).toBeNull();
   });
 
+  it('is absent for a run without a runId', async () => {
+    await completeSlowRuns(household, 5);
+
+    await household.device.startRun({ runId: null, courseId: 'quick' });
+
+    expect(await getStatus(server, household)).toMatchObject({
+      predictedFinishAt: null,
+    });
+  });
+
   it('is absent once it has passed', async () => {
     await completeSlowRuns(household, 5);
     await household.device.startRun({ remainingMin: 40 });

@@ -79,7 +79,9 @@ export function createForecastSource({
 }: {
   url: string | undefined;
 }): ForecastSource {
-  if (!url) return unavailableForecastSource;
+  if (!url) {
+    return unavailableForecastSource;
+  }
 
   return {
     isAvailable: true,

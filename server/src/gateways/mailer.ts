@@ -26,7 +26,9 @@ const unavailableMailer: Mailer = {
 };
 
 export function createMailer({ url, from }: MailerOptions): Mailer {
-  if (!url || !from) return unavailableMailer;
+  if (!url || !from) {
+    return unavailableMailer;
+  }
 
   const transport = createTransport({
     url,

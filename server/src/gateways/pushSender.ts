@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export type PushPlatform = 'ios' | 'android';
+type PushPlatform = 'ios' | 'android';
 
 export interface PushMessage {
   platform: PushPlatform;
@@ -15,10 +15,10 @@ export interface PushMessage {
   channelId: string;
 }
 
-export type PushResult = 'sent' | 'invalidToken';
+type PushResult = 'sent' | 'invalidToken';
 
 export interface PushSender {
-  readonly isConfigured: boolean;
+  readonly isAvailable: boolean;
   /** Rejects on every failure that a retry may resolve. */
   send(message: PushMessage): Promise<PushResult>;
 }
@@ -87,7 +87,7 @@ export function createPushSender({
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: PushSenderOptions): PushSender {
   return {
-    isConfigured: url !== undefined,
+    isAvailable: url !== undefined,
 
     async send(message) {
       if (url === undefined) {
@@ -115,8 +115,12 @@ export function createPushSender({
         throw new Error(`Push relay has platform ${message.platform} disabled`);
       }
       const failure = logs.find(entry => entry.type === 'failed-push');
-      if (!failure) return 'sent';
-      if (INVALID_TOKEN_PATTERN.test(failure.error)) return 'invalidToken';
+      if (!failure) {
+        return 'sent';
+      }
+      if (INVALID_TOKEN_PATTERN.test(failure.error)) {
+        return 'invalidToken';
+      }
       // An APNs transport error quotes the request URL, which contains the token.
       throw new Error(
         `Push relay failed: ${failure.error.replaceAll(message.token, '[token]')}`,

@@ -13,13 +13,12 @@ export interface Queue {
 }
 
 /** Throwing schedules a retry. A crash can run a job again, so handlers must be idempotent. */
-export type JobHandler<Data> = (
-  data: Data,
-  attempt: { isLastAttempt: boolean },
-) => Promise<void>;
+type JobHandler<Data> = (data: Data) => Promise<void>;
 
 const POLL_INTERVAL_MS = 500;
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 25;
+/** A slow job holds up its own batch only. */
+const CONCURRENT_BATCH_COUNT = 8;
 /** A job that a crashed instance held is retried after this time plus one maintenance interval. */
 const JOB_TIMEOUT_SECONDS = 45;
 const MAINTENANCE_INTERVAL_SECONDS = 15;
@@ -67,7 +66,8 @@ export class JobQueue {
     this.addPeriodicTask({
       name: queue.name,
       intervalMs: POLL_INTERVAL_MS,
-      run: () => this.#drain(queue, handler),
+      concurrency: CONCURRENT_BATCH_COUNT,
+      run: () => this.#runBatch(queue, handler),
     });
   }
 
@@ -98,25 +98,23 @@ export class JobQueue {
   }
 
   // `PgBoss.work` gives a whole batch one outcome, and leaves a failed completion unhandled.
-  async #drain<Data>(queue: Queue, handler: JobHandler<Data>): Promise<void> {
-    let jobs;
-    do {
-      jobs = await this.#boss.fetch<Data>(queue.name, {
-        batchSize: BATCH_SIZE,
-        includeMetadata: true,
-      });
-      await Promise.all(jobs.map(job => this.#runJob(job, handler)));
-    } while (jobs.length === BATCH_SIZE);
+  async #runBatch<Data>(
+    queue: Queue,
+    handler: JobHandler<Data>,
+  ): Promise<boolean> {
+    const jobs = await this.#boss.fetch<Data>(queue.name, {
+      batchSize: BATCH_SIZE,
+    });
+    await Promise.all(jobs.map(job => this.#runJob(job, handler)));
+    return jobs.length === BATCH_SIZE;
   }
 
   async #runJob<Data>(
-    job: PgBoss.JobWithMetadata<Data>,
+    job: PgBoss.Job<Data>,
     handler: JobHandler<Data>,
   ): Promise<void> {
     try {
-      await handler(job.data, {
-        isLastAttempt: job.retryCount >= job.retryLimit,
-      });
+      await handler(job.data);
       await this.#boss.complete(job.name, job.id);
     } catch (err) {
       this.#logger.warn({ err, queue: job.name, jobId: job.id }, 'Job failed');

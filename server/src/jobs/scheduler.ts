@@ -5,7 +5,10 @@ import type { Logger } from 'pino';
 export interface PeriodicTask {
   name: string;
   intervalMs: number;
-  run: () => Promise<unknown>;
+  /** How many runs may overlap on one instance, for a task that waits on a gateway. Defaults to 1. */
+  concurrency?: number;
+  /** Resolves with true if work remains, which repeats it without a delay. */
+  run: () => Promise<boolean | void>;
 }
 
 export class Scheduler {
@@ -24,7 +27,7 @@ export class Scheduler {
 
   async runAll(): Promise<void> {
     for (const task of this.#tasks) {
-      await task.run();
+      await this.#runUntilDone(task);
     }
   }
 
@@ -38,15 +41,31 @@ export class Scheduler {
     await Promise.all(this.#loops);
   }
 
-  async #repeat({ name, intervalMs, run }: PeriodicTask): Promise<void> {
+  async #runUntilDone({ run }: PeriodicTask): Promise<void> {
+    let hasMoreWork;
+    do {
+      hasMoreWork = await run();
+    } while (hasMoreWork && !this.#abortController.signal.aborted);
+  }
+
+  async #repeat(task: PeriodicTask): Promise<void> {
+    const { name, intervalMs, concurrency = 1 } = task;
     // A signal per task stays under Node's listener limit for one signal.
     const signal = AbortSignal.any([this.#abortController.signal]);
+    const activeRuns = new Set<Promise<unknown>>();
     while (!signal.aborted) {
-      await run().catch((err: unknown) =>
-        this.#logger.error({ err, task: name }, 'Periodic task failed'),
-      );
+      const run: Promise<unknown> = this.#runUntilDone(task)
+        .catch((err: unknown) =>
+          this.#logger.error({ err, task: name }, 'Periodic task failed'),
+        )
+        .finally(() => activeRuns.delete(run));
+      activeRuns.add(run);
+      if (activeRuns.size >= concurrency) {
+        await Promise.race(activeRuns);
+      }
       // The timer rejects only on abort, which ends the loop.
       await sleep(intervalMs, undefined, { signal }).catch(() => {});
     }
+    await Promise.all(activeRuns);
   }
 }

@@ -10,8 +10,10 @@ import { catalogRoutes } from './catalog/routes.ts';
 import { registerCommandJobs } from './commands/jobs.ts';
 import { commandRoutes } from './commands/routes.ts';
 import type { DeviceHub } from './device/hub.ts';
+import { registerDeviceJobs } from './device/jobs.ts';
 import { deviceRoutes } from './device/routes.ts';
 import { dosingRoutes } from './dosing/routes.ts';
+import { registerEventJobs } from './events/jobs.ts';
 import { eventRoutes } from './events/routes.ts';
 import type { StreamHub } from './events/streamHub.ts';
 import { healthRoutes } from './health/routes.ts';
@@ -62,6 +64,8 @@ export async function registerModules(
   await app.register(weatherRoutes);
   await app.register(locationRoutes);
 
+  registerDeviceJobs(app.context, hubs.deviceHub);
+  registerEventJobs(app.context, hubs.streamHub);
   registerAuthJobs(app.context);
   registerPairingJobs(app.context);
   registerCommandJobs(app.context);

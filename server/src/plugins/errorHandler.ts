@@ -3,6 +3,8 @@ import fastifyPlugin from 'fastify-plugin';
 import { isDatabaseUnavailable } from '../db/unavailability.ts';
 import { ApiError, ERROR_STATUSES } from '../errors.ts';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
     return error;
@@ -12,6 +14,13 @@ function convertToApiError(error: FastifyError): ApiError {
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError('invalidRequest', error.message);
+  }
+  // The appliance, membership or account was deleted after the request was authorized.
+  if (error.code === FOREIGN_KEY_VIOLATION) {
+    return new ApiError(
+      'notFound',
+      'The resource was deleted during the request',
+    );
   }
   if (isDatabaseUnavailable(error)) {
     return new ApiError('serviceUnavailable', 'The database is unavailable');

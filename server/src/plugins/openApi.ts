@@ -5,16 +5,10 @@ import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
 } from 'fastify-type-provider-zod';
+import type { OpenAPIV3_1 } from 'openapi-types';
 import { ERROR_STATUSES, type ErrorCode } from '../errors.ts';
 import { errorSchema } from '../schemas.ts';
 import type { Access } from './access.ts';
-
-const COMMON_ERRORS: ErrorCode[] = [
-  'invalidRequest',
-  'rateLimited',
-  'internalError',
-  'serviceUnavailable',
-];
 
 const ACCESS_ERRORS: Record<Access, ErrorCode[]> = {
   public: [],
@@ -23,18 +17,36 @@ const ACCESS_ERRORS: Record<Access, ErrorCode[]> = {
   owner: ['unauthenticated', 'notFound', 'ownerOnly'],
 };
 
-function describeErrorResponses({ config = {}, schema }: RouteOptions) {
-  const codes = new Set([
-    ...COMMON_ERRORS,
-    ...ACCESS_ERRORS[config.access ?? 'user'],
+function listErrorCodes({
+  method,
+  config = {},
+  schema = {},
+}: RouteOptions): Set<ErrorCode> {
+  const access = config.access ?? 'user';
+  const codes = new Set<ErrorCode>([
+    'internalError',
+    ...ACCESS_ERRORS[access],
     ...(config.errors ?? []),
   ]);
+  // Every method but GET parses a body, also on a route that declares none.
+  if (method !== 'GET') {
+    codes.add('invalidRequest').add('payloadTooLarge');
+  }
+  if (schema.params ?? schema.querystring) {
+    codes.add('invalidRequest');
+  }
+  // The routes without a rate limit are the health checks, which declare their own errors.
+  if (config.rateLimit !== false) {
+    codes.add('rateLimited').add('serviceUnavailable');
+  }
   if (config.feature) {
     codes.add('unsupportedFeature');
   }
-  if (schema?.body) {
-    codes.add('payloadTooLarge');
-  }
+  return codes;
+}
+
+function describeErrorResponses(route: RouteOptions) {
+  const codes = listErrorCodes(route);
   const responses: Record<number, object> = {};
   for (const status of new Set([...codes].map(code => ERROR_STATUSES[code]))) {
     responses[status] = {
@@ -45,6 +57,33 @@ function describeErrorResponses({ config = {}, schema }: RouteOptions) {
     };
   }
   return responses;
+}
+
+type Document = ReturnType<typeof jsonSchemaTransformObject>;
+
+function listSchemaReferences(value: unknown): string[] {
+  return (
+    JSON.stringify(value).match(/(?<="#\/components\/schemas\/)\w+/g) ?? []
+  );
+}
+
+/** The transform emits an input and an output variant of every named schema, used or not. */
+function removeUnusedSchemas(document: Document): Document {
+  const { paths, components } = document as OpenAPIV3_1.Document;
+  const schemas = components?.schemas ?? {};
+  // Iterating over a Set also visits the entries that the loop adds.
+  const usedNames = new Set(listSchemaReferences(paths));
+  for (const name of usedNames) {
+    listSchemaReferences(schemas[name]).forEach(reference =>
+      usedNames.add(reference),
+    );
+  }
+  for (const name of Object.keys(schemas)) {
+    if (!usedNames.has(name)) {
+      delete schemas[name];
+    }
+  }
+  return document;
 }
 
 /** Builds the OpenAPI document from the route schemas, adding each route's security and errors. */
@@ -72,6 +111,7 @@ export const openApiPlugin = fastifyPlugin(async app => {
         },
       });
     },
-    transformObject: jsonSchemaTransformObject,
+    transformObject: document =>
+      removeUnusedSchemas(jsonSchemaTransformObject(document)),
   });
 });

@@ -1,7 +1,7 @@
 import type { PushMessage, PushSender } from '../../src/gateways/pushSender.ts';
 
 export interface FakePushSender extends PushSender {
-  isConfigured: boolean;
+  isAvailable: boolean;
   /** Every call of `send`, including the failed ones. */
   attempts: PushMessage[];
   sentMessages: PushMessage[];
@@ -12,17 +12,19 @@ export interface FakePushSender extends PushSender {
 
 export function createFakePushSender(): FakePushSender {
   const sender: FakePushSender = {
-    isConfigured: true,
+    isAvailable: true,
     attempts: [],
     sentMessages: [],
     invalidTokens: new Set(),
     isFailing: false,
     send(message) {
       sender.attempts.push(message);
-      if (sender.isFailing)
+      if (sender.isFailing) {
         return Promise.reject(new Error('Push relay responded with HTTP 503'));
-      if (sender.invalidTokens.has(message.token))
+      }
+      if (sender.invalidTokens.has(message.token)) {
         return Promise.resolve('invalidToken');
+      }
       sender.sentMessages.push(message);
       return Promise.resolve('sent');
     },

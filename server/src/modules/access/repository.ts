@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.ts';
 import type { MemberRole } from '../../db/schema.generated.ts';
 import type { StoredStatus } from '../status/record.ts';
 
-export interface MembershipRow extends StoredStatus {
+interface MembershipRow extends StoredStatus {
   applianceId: string;
   role: MemberRole;
   serialNumber: string;
@@ -11,7 +11,7 @@ export interface MembershipRow extends StoredStatus {
   timeZone: string;
 }
 
-export type AccessRow = {
+type AccessRow = {
   sessionId: string;
   userId: string;
   lastUsedAt: Date;

@@ -33,7 +33,7 @@ export interface Grant {
   appliance: MemberAppliance | null;
 }
 
-export interface ApplianceRequirement {
+interface ApplianceRequirement {
   access: 'member' | 'owner';
   feature?: Feature;
 }

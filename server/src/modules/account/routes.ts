@@ -53,7 +53,7 @@ export const accountRoutes: FastifyPluginAsyncZod = async app => {
   app.put(
     '/account/password',
     {
-      config: { access: 'user', errors: ['wrongPassword', 'rateLimited'] },
+      config: { access: 'user', errors: ['wrongPassword'] },
       schema: {
         operationId: 'changePassword',
         summary: 'Change the password and revoke all other sessions',
@@ -71,7 +71,7 @@ export const accountRoutes: FastifyPluginAsyncZod = async app => {
   app.post(
     '/account/deletion',
     {
-      config: { access: 'user', errors: ['wrongPassword', 'rateLimited'] },
+      config: { access: 'user', errors: ['wrongPassword'] },
       schema: {
         operationId: 'deleteAccount',
         summary:

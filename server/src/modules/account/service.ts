@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import type { Session } from '../access/service.ts';
 import { unregisterAppliance } from '../appliances/service.ts';
@@ -46,7 +47,7 @@ export function renameUser(
   userId: string,
   displayName: string,
 ): Promise<UserRow> {
-  return database.transaction().execute(async transaction => {
+  return runTransaction(database, async transaction => {
     const user = requireUser(
       await updateUser(transaction, userId, { displayName }),
     );
@@ -68,11 +69,9 @@ export async function changePassword(
 ): Promise<void> {
   await confirmPassword(context, session.userId, currentPassword);
   const passwordHash = await hashPassword(newPassword);
-  await context.database
-    .transaction()
-    .execute(transaction =>
-      replacePassword(transaction, session.userId, passwordHash, session.id),
-    );
+  await runTransaction(context.database, transaction =>
+    replacePassword(transaction, session.userId, passwordHash, session.id),
+  );
 }
 
 /** Unregisters the appliances that the user owns. Foreign keys delete the rest of their data. */
@@ -82,7 +81,7 @@ export async function deleteAccount(
   password: string,
 ): Promise<void> {
   await confirmPassword(context, userId, password);
-  await context.database.transaction().execute(async transaction => {
+  await runTransaction(context.database, async transaction => {
     requireUser(await lockUser(transaction, userId));
     for (const { applianceId, role } of await listMemberships(
       transaction,

@@ -1,7 +1,11 @@
 import { min } from 'date-fns';
 import { sql, type InferResult, type NotNull } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { buildPage, type PageQuery } from '../../pagination.ts';
+import {
+  buildPage,
+  createCursorFilter,
+  type PageQuery,
+} from '../../pagination.ts';
 import type { Run } from './schemas.ts';
 
 function selectEndedRuns(database: Database, applianceId: string) {
@@ -37,18 +41,10 @@ function selectEndedRuns(database: Database, applianceId: string) {
 
 type RunRow = InferResult<ReturnType<typeof selectEndedRuns>>[number];
 
-function toRun({
-  userId,
-  displayName,
-  startedAt,
-  endedAt,
-  ...row
-}: RunRow): Run {
+function presentRun({ userId, displayName, ...row }: RunRow): Run {
   return {
     ...row,
     startedBy: userId && displayName ? { userId, displayName } : null,
-    startedAt: startedAt?.toISOString() ?? null,
-    endedAt: endedAt.toISOString(),
   };
 }
 
@@ -57,21 +53,13 @@ export async function listRuns(
   applianceId: string,
   { cursor, limit }: PageQuery,
 ) {
-  let query = selectEndedRuns(database, applianceId)
+  const rows = await selectEndedRuns(database, applianceId)
+    .where(createCursorFilter('runs.endedAt', 'runs.id', cursor))
     .orderBy('runs.endedAt', 'desc')
     .orderBy('runs.id', 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    query = query.where(eb =>
-      eb(
-        eb.refTuple('runs.endedAt', 'runs.id'),
-        '<',
-        eb.tuple(cursor.instant, cursor.id),
-      ),
-    );
-  }
-  const rows = await query.execute();
-  return buildPage(rows.map(toRun), limit, run => run.endedAt);
+    .limit(limit + 1)
+    .execute();
+  return buildPage(rows.map(presentRun), limit, run => run.endedAt);
 }
 
 export async function findRun(
@@ -82,7 +70,7 @@ export async function findRun(
   const row = await selectEndedRuns(database, applianceId)
     .where('runs.id', '=', runId)
     .executeTakeFirst();
-  return row && toRun(row);
+  return row && presentRun(row);
 }
 
 /** Totals per period, where `periodStarts` is ascending. A period without runs has no row. */
@@ -93,16 +81,16 @@ export function sumUsageByPeriod(
 ) {
   return database
     .selectFrom('runs')
-    .select(eb => [
+    .select(builder => [
       sql<number>`width_bucket(ended_at, ${periodStarts}::timestamptz[]) - 1`.as(
         'periodIndex',
       ),
-      eb.fn
+      builder.fn
         .countAll<number>()
         .filterWhere('outcome', '=', 'finished')
         .as('loadCount'),
-      eb.fn.sum<number | null>('energyWh').as('energyWh'),
-      eb.fn.sum<number | null>('waterLiters').as('waterLiters'),
+      builder.fn.sum<number | null>('energyWh').as('energyWh'),
+      builder.fn.sum<number | null>('waterLiters').as('waterLiters'),
     ])
     .where('applianceId', '=', applianceId)
     .where('endedAt', '>=', min(periodStarts))

@@ -12,7 +12,7 @@ import {
 } from './schemas.ts';
 import { listMonthlyUsage } from './usage.ts';
 
-const tags = ['Activity'];
+const tags = ['activity'];
 
 export const activityRoutes: FastifyPluginAsyncZod = async app => {
   const { database } = app.context;
@@ -36,7 +36,7 @@ export const activityRoutes: FastifyPluginAsyncZod = async app => {
   app.get(
     '/appliances/:id/runs/:runId',
     {
-      config: { access: 'member', errors: ['notFound'] },
+      config: { access: 'member' },
       schema: {
         operationId: 'getRun',
         summary: 'Get a run that has ended',

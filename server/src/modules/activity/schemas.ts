@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../pagination.ts';
-import { applianceParamsSchema } from '../../schemas.ts';
+import { applianceParamsSchema, instantSchema } from '../../schemas.ts';
 import { runOptionsSchema } from '../catalog/schemas.ts';
 import { runOutcomeSchema } from '../status/schemas.ts';
 
@@ -19,8 +19,8 @@ export const runSchema = z
       .describe(
         'Null for a run started at the panel, or by a user who is no longer a member',
       ),
-    startedAt: z.iso.datetime().nullable(),
-    endedAt: z.iso.datetime(),
+    startedAt: instantSchema.nullable(),
+    endedAt: instantSchema,
     outcome: runOutcomeSchema,
     energyWh: z.int().nullable(),
     waterLiters: z.int().nullable(),

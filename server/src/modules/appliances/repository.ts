@@ -31,30 +31,6 @@ export function listApplianceRows(database: Database, userId: string) {
     .execute();
 }
 
-export async function listApplianceIds(
-  database: Database,
-  userId: string,
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom('applianceMembers')
-    .select('applianceId')
-    .where('userId', '=', userId)
-    .execute();
-  return rows.map(row => row.applianceId);
-}
-
-export async function listMemberIds(
-  database: Database,
-  applianceId: string,
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom('applianceMembers')
-    .select('userId')
-    .where('applianceId', '=', applianceId)
-    .execute();
-  return rows.map(row => row.userId);
-}
-
 export function findApplianceBySerialNumber(
   database: Database,
   serialNumber: string,

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { runTransaction } from '../../db/transaction.ts';
 import { applianceParamsSchema, noContentSchema } from '../../schemas.ts';
 import {
   applianceChangesSchema,
@@ -96,9 +97,9 @@ export const applianceRoutes: FastifyPluginAsyncZod = async app => {
       },
     },
     async ({ appliance }, reply) => {
-      await context.database
-        .transaction()
-        .execute(transaction => unregisterAppliance(transaction, appliance.id));
+      await runTransaction(context.database, transaction =>
+        unregisterAppliance(transaction, appliance.id),
+      );
       return reply.status(204).send();
     },
   );

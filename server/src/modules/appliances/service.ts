@@ -1,25 +1,25 @@
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { lockUser } from '../account/repository.ts';
 import {
   createCareReminders,
   rescheduleCareNotifications,
-} from '../care/repository.ts';
+} from '../care/service.ts';
 import {
   publishApplianceChange,
   publishOnCommit,
   publishUserChange,
 } from '../events/messages.ts';
+import { listMembers, listMemberships } from '../members/repository.ts';
 import { lockPairing, updatePairing } from '../pairing/repository.ts';
 import { isOnline } from '../status/presenter.ts';
 import { insertInitialStatus } from '../status/repository.ts';
 import {
   deleteApplianceRow,
   insertAppliance,
-  listApplianceIds,
   listApplianceRows,
-  listMemberIds,
   updateApplianceRow,
 } from './repository.ts';
 import type { Appliance, ApplianceChanges, Registration } from './schemas.ts';
@@ -61,8 +61,8 @@ export async function assertApplianceCapacity(
   userId: string,
 ): Promise<void> {
   await lockUser(transaction, userId);
-  const applianceIds = await listApplianceIds(transaction, userId);
-  if (applianceIds.length >= MAX_APPLIANCES_PER_USER) {
+  const memberships = await listMemberships(transaction, userId);
+  if (memberships.length >= MAX_APPLIANCES_PER_USER) {
     throw new ApiError(
       'applianceLimitReached',
       `A user can be a member of at most ${MAX_APPLIANCES_PER_USER} appliances`,
@@ -77,7 +77,7 @@ export function registerAppliance(
   { pairingId, nickname, timeZone }: Registration,
 ): Promise<string> {
   const now = clock.now();
-  return database.transaction().execute(async transaction => {
+  return runTransaction(database, async transaction => {
     const pairing = await lockPairing(transaction, { id: pairingId, userId });
     if (!pairing) {
       throw new ApiError('notFound', `Pairing ${pairingId} not found`);
@@ -134,14 +134,13 @@ export function updateAppliance(
   applianceId: string,
   changes: ApplianceChanges,
 ): Promise<void> {
-  return database.transaction().execute(async transaction => {
+  return runTransaction(database, async transaction => {
     await updateApplianceRow(transaction, applianceId, changes);
     if (changes.timeZone) {
       await rescheduleCareNotifications(transaction, {
         applianceId,
         timeZone: changes.timeZone,
       });
-      await publishApplianceChange(transaction, applianceId, 'careReminders');
     }
     await publishApplianceChange(transaction, applianceId, 'appliances');
   });
@@ -151,7 +150,7 @@ export async function unregisterAppliance(
   transaction: Database,
   applianceId: string,
 ): Promise<void> {
-  const memberIds = await listMemberIds(transaction, applianceId);
+  const members = await listMembers(transaction, applianceId);
   const deleted = await deleteApplianceRow(transaction, applianceId);
   if (!deleted) {
     return;
@@ -160,7 +159,7 @@ export async function unregisterAppliance(
     type: 'registrationChanged',
     serialNumber: deleted.serialNumber,
   });
-  for (const userId of memberIds) {
+  for (const { userId } of members) {
     await publishUserChange(transaction, userId, 'appliances');
     await publishUserChange(transaction, userId, 'notifications');
   }

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from '../access/service.ts';
 import { deleteExpiredInvitations } from '../members/repository.ts';
 import {
-  passwordResetQueue,
+  PASSWORD_RESET_QUEUE,
   sendPasswordReset,
   type PasswordResetJob,
 } from './passwordReset.ts';
@@ -29,7 +29,7 @@ async function deleteExpiredCredentials({
 }
 
 export function registerAuthJobs(context: ServerContext): void {
-  context.jobQueue.addWorker<PasswordResetJob>(passwordResetQueue, job =>
+  context.jobQueue.addWorker<PasswordResetJob>(PASSWORD_RESET_QUEUE, job =>
     sendPasswordReset(context, job),
   );
   context.jobQueue.addPeriodicTask({

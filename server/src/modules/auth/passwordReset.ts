@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns';
 import type { ServerContext } from '../../context.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import type { MailMessage } from '../../gateways/mailer.ts';
 import type { Queue } from '../../jobs/jobQueue.ts';
@@ -21,7 +22,7 @@ const CODE_ALPHABET = '0123456789';
 const CODE_LENGTH = 8;
 const CODE_LIFETIME_MINUTES = 15;
 
-export const passwordResetQueue: Queue = {
+export const PASSWORD_RESET_QUEUE: Queue = {
   name: 'sendPasswordReset',
   retryLimit: 3,
   retryDelaySeconds: 10,
@@ -49,7 +50,7 @@ export async function requestPasswordReset(
     ['resetRequestByEmail', email],
   ]);
   await resetCounter(database, ['resetCodeByEmail', email]);
-  await jobQueue.enqueue(database, passwordResetQueue, {
+  await jobQueue.enqueue(database, PASSWORD_RESET_QUEUE, {
     email,
   } satisfies PasswordResetJob);
 }
@@ -98,7 +99,7 @@ export function confirmPasswordReset(
   return limitFailures(context, counters, async () => {
     const passwordHash = await hashPassword(password);
     const now = context.clock.now();
-    return context.database.transaction().execute(async transaction => {
+    return runTransaction(context.database, async transaction => {
       const user = await consumePasswordReset(
         transaction,
         email,

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { hash, verify } from '@node-rs/argon2';
 
 // Keyboards differ in how they compose accented characters.

@@ -18,7 +18,7 @@ export const authRoutes: FastifyPluginAsyncZod = async app => {
   app.post(
     '/auth/sign-up',
     {
-      config: { access: 'public', errors: ['emailTaken', 'rateLimited'] },
+      config: { access: 'public', errors: ['emailTaken'] },
       schema: {
         operationId: 'signUp',
         summary: 'Create an account and sign in',
@@ -36,7 +36,7 @@ export const authRoutes: FastifyPluginAsyncZod = async app => {
     {
       config: {
         access: 'public',
-        errors: ['invalidCredentials', 'rateLimited'],
+        errors: ['invalidCredentials'],
       },
       schema: {
         operationId: 'signIn',
@@ -69,7 +69,7 @@ export const authRoutes: FastifyPluginAsyncZod = async app => {
   app.post(
     '/auth/password-reset',
     {
-      config: { access: 'public', errors: ['mailUnavailable', 'rateLimited'] },
+      config: { access: 'public', errors: ['mailUnavailable'] },
       schema: {
         operationId: 'requestPasswordReset',
         summary:
@@ -88,7 +88,7 @@ export const authRoutes: FastifyPluginAsyncZod = async app => {
   app.post(
     '/auth/password-reset/confirm',
     {
-      config: { access: 'public', errors: ['invalidResetCode', 'rateLimited'] },
+      config: { access: 'public', errors: ['invalidResetCode'] },
       schema: {
         operationId: 'confirmPasswordReset',
         summary:

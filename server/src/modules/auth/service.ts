@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { generateToken, hashToken } from '../../utils/tokens.ts';
 import type { Session } from '../access/service.ts';
@@ -48,7 +49,7 @@ export async function signUp(
   await countAttempt(context, [['signUpByAddress', clientAddress]]);
   const passwordHash = await hashPassword(password);
   const now = context.clock.now();
-  return context.database.transaction().execute(async transaction => {
+  return runTransaction(context.database, async transaction => {
     const user = await insertUser(transaction, {
       email,
       displayName,
@@ -71,7 +72,7 @@ async function authenticateUser(
   if (!user || !isMatch) {
     return undefined;
   }
-  return database.transaction().execute(async transaction => {
+  return runTransaction(database, async transaction => {
     // A password change during the verification must not leave a session for the old password.
     const lockedUser = await lockUser(transaction, user.id);
     return lockedUser?.passwordHash === user.passwordHash
@@ -106,7 +107,7 @@ export async function signOut(
   { database }: ServerContext,
   session: Session,
 ): Promise<void> {
-  await database.transaction().execute(async transaction => {
+  await runTransaction(database, async transaction => {
     await deleteSession(transaction, session.id);
     await publishUserChange(transaction, session.userId, 'account');
   });

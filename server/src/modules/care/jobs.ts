@@ -1,47 +1,30 @@
-import { format, parseISO } from 'date-fns';
 import type { ServerContext } from '../../context.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { createNotifications } from '../notifications/service.ts';
 import { getLocalDate } from './dates.ts';
 import { claimDueReminders } from './repository.ts';
-import type { CarePart } from './schemas.ts';
+import { describeDueCare } from './texts.ts';
 
 const POLL_INTERVAL_MS = 30_000;
 const BATCH_SIZE = 50;
 
-const PART_NAMES: Record<CarePart, string> = {
-  tub: 'tub',
-  drainFilter: 'drain filter',
-};
-
-function describeDueDate(nextDueAt: string, today: string): string {
-  return nextDueAt === today
-    ? 'It’s due today.'
-    : `It was due on ${format(parseISO(nextDueAt), 'MMM d')}.`;
-}
-
-/** Returns the number of reminders in the batch. */
-function notifyDueBatch(context: ServerContext): Promise<number> {
+/** Returns whether more reminders may be due. */
+function notifyDueCare(context: ServerContext): Promise<boolean> {
   const now = context.clock.now();
-  return context.database.transaction().execute(async transaction => {
+  return runTransaction(context.database, async transaction => {
     const reminders = await claimDueReminders(transaction, now, BATCH_SIZE);
-    for (const {
-      applianceId,
-      part,
-      nextDueAt,
-      nickname,
-      timeZone,
-    } of reminders) {
+    for (const reminder of reminders) {
+      const { applianceId, part, nextDueAt, timeZone } = reminder;
       await createNotifications(context, transaction, {
+        ...describeDueCare(reminder, getLocalDate(now, timeZone)),
         applianceId,
         kind: 'careDue',
         // Undo restores a due date that may already have its notification.
         deduplicationKey: `${part}:${nextDueAt}`,
-        title: `${nickname}: clean the ${PART_NAMES[part]}`,
-        body: `${describeDueDate(nextDueAt, getLocalDate(now, timeZone))} Tap for the steps.`,
         occurredAt: now,
       });
     }
-    return reminders.length;
+    return reminders.length === BATCH_SIZE;
   });
 }
 
@@ -49,11 +32,6 @@ export function registerCareJobs(context: ServerContext): void {
   context.jobQueue.addPeriodicTask({
     name: 'notifyDueCare',
     intervalMs: POLL_INTERVAL_MS,
-    async run() {
-      let reminderCount;
-      do {
-        reminderCount = await notifyDueBatch(context);
-      } while (reminderCount === BATCH_SIZE);
-    },
+    run: () => notifyDueCare(context),
   });
 }

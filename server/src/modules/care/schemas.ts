@@ -34,3 +34,4 @@ export const careEditSchema = z
     'lastCleanedAt or intervalDays is required',
   )
   .meta({ id: 'CareEdit' });
+export type CareEdit = z.infer<typeof careEditSchema>;

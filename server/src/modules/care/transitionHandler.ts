@@ -1,14 +1,11 @@
-import { min } from 'date-fns';
-import { publishApplianceChange } from '../events/messages.ts';
+import { TUB_CLEAN_COURSE_ID } from '../catalog/courseIds.ts';
 import type { TransitionHandler } from '../status/transitions.ts';
 import { getLocalDate } from './dates.ts';
-import { applyCareEdit } from './repository.ts';
-
-const TUB_CLEAN_COURSE_ID = 'tub-clean';
+import { applyCareEdit } from './service.ts';
 
 /** A finished tub-clean run counts as an edit made at the end of the run. */
 export const handleCareTransition: TransitionHandler = async (
-  { clock },
+  _context,
   transaction,
   { appliance: { id: applianceId, timeZone }, transition },
 ) => {
@@ -19,11 +16,10 @@ export const handleCareTransition: TransitionHandler = async (
   ) {
     return;
   }
-  const editedAt = min([transition.occurredAt, clock.now()]);
+  const editedAt = transition.occurredAt;
   await applyCareEdit(
     transaction,
     { applianceId, timeZone, part: 'tub' },
     { lastCleanedAt: getLocalDate(editedAt, timeZone), editedAt },
   );
-  await publishApplianceChange(transaction, applianceId, 'careReminders');
 };

@@ -64,8 +64,9 @@ export function loadCatalog(directory = CATALOG_DIRECTORY): Catalog {
     findModel,
     getModel(modelCode) {
       const model = findModel(modelCode);
-      if (!model)
+      if (!model) {
         throw new Error(`modelCode "${modelCode}" is not in the catalog`);
+      }
       return model;
     },
     listCourses,

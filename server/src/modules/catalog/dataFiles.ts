@@ -5,7 +5,9 @@ import type { z } from 'zod';
 
 // The depth of this file differs between src/ and the compiled dist/src/.
 function findPackageRoot(directory: string): string {
-  if (existsSync(join(directory, 'package.json'))) return directory;
+  if (existsSync(join(directory, 'package.json'))) {
+    return directory;
+  }
   if (dirname(directory) === directory) {
     throw new Error(`No package.json found above ${import.meta.url}`);
   }

@@ -41,8 +41,12 @@ function resolveOptions(
   course: CourseDefinition,
 ): CourseOptions {
   const options = { ...course.options };
-  if (!hasDryer(model)) delete options.dryMinutes;
-  if (!model.features.includes('autoDose')) delete options.autoDose;
+  if (!hasDryer(model)) {
+    delete options.dryMinutes;
+  }
+  if (!model.features.includes('autoDose')) {
+    delete options.autoDose;
+  }
   if (options.temperatureC) {
     options.temperatureC = {
       ...options.temperatureC,

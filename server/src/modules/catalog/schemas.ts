@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const featureSchema = z
+const featureSchema = z
   .enum([
     'remoteStart',
     'reserve',
@@ -37,7 +37,7 @@ export const modelSchema = z
   })
   .meta({ id: 'Model' });
 
-export const waterLevelSchema = z
+const waterLevelSchema = z
   .enum(['auto', 'low', 'medium', 'high'])
   .meta({ id: 'WaterLevel' });
 
@@ -59,11 +59,11 @@ export const runOptionsSchema = z
       "An omitted option takes the course's default. A value of 0 skips the phase.",
   });
 
-export function createOptionRangeSchema<Value extends z.ZodType>(value: Value) {
+function createOptionRangeSchema<Value extends z.ZodType>(value: Value) {
   return z.strictObject({ values: z.array(value).min(1), default: value });
 }
 
-export const courseOptionsSchema = z
+const courseOptionsSchema = z
   .strictObject({
     waterLevel: createOptionRangeSchema(waterLevelSchema),
     temperatureC: createOptionRangeSchema(optionAmountSchema),
@@ -185,7 +185,6 @@ export const courseSchema = z
   .meta({ id: 'Course' });
 
 export type Feature = z.infer<typeof featureSchema>;
-export type Family = z.infer<typeof familySchema>;
 export type Phase = z.infer<typeof phaseSchema>;
 export type Model = z.infer<typeof modelSchema>;
 export type RunOptions = z.infer<typeof runOptionsSchema>;

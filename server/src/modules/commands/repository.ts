@@ -15,7 +15,7 @@ const COMMAND_COLUMNS = [
   'expiresAt',
 ] as const;
 
-export type CommandResult = Pick<Command, 'status' | 'reason'>;
+type CommandResult = Pick<Command, 'status' | 'reason'>;
 
 function selectCommands(database: Database) {
   return database.selectFrom('commands').select(COMMAND_COLUMNS);

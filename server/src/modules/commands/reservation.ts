@@ -8,7 +8,7 @@ import {
 } from 'date-fns';
 import { ApiError } from '../../errors.ts';
 
-export interface ReservationWindow {
+interface ReservationWindow {
   earliestFinishAt: Date;
   latestFinishAt: Date;
 }

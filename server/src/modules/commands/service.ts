@@ -18,7 +18,7 @@ import type { Command, CommandRequest } from './schemas.ts';
 
 const COMMAND_TIMEOUT_SECONDS = 30;
 
-export interface CommandSubmission {
+interface CommandSubmission {
   appliance: MemberAppliance;
   userId: string;
   idempotencyKey: string;
@@ -35,13 +35,13 @@ export async function expireOverdueCommands({
   }
 }
 
-async function issueCommand(
+async function storeNewCommand(
   context: ServerContext,
   { appliance, userId, idempotencyKey, request }: CommandSubmission,
   requestHash: Buffer,
 ): Promise<Command> {
-  const { database, catalog, clock, eventBus } = context;
-  const { id: applianceId, serialNumber } = appliance;
+  const { database, catalog, clock } = context;
+  const { id: applianceId } = appliance;
   const now = clock.now();
   const values = {
     id: randomUUID(),
@@ -66,24 +66,18 @@ async function issueCommand(
       `Appliance ${applianceId} already has a pending command`,
     );
   }
-  eventBus.publish({
-    type: 'commandIssued',
-    serialNumber,
-    applianceId,
-    command: createDeviceMessage(command),
-  });
   return command;
 }
 
 /** A repeated `idempotencyKey` returns the first command, even if the status would now refuse it. */
-export async function submitCommand(
+async function storeCommand(
   context: ServerContext,
   submission: CommandSubmission,
 ): Promise<Command> {
   const { appliance, userId, idempotencyKey, request } = submission;
   const requestHash = hashToken(JSON.stringify(request));
   try {
-    return await issueCommand(context, submission, requestHash);
+    return await storeNewCommand(context, submission, requestHash);
   } catch (error) {
     const key = { applianceId: appliance.id, userId, idempotencyKey };
     const earlier =
@@ -100,6 +94,23 @@ export async function submitCommand(
     }
     return getCommand(context, appliance.id, earlier.id);
   }
+}
+
+/** Relays a repeated command again, in case its first instance failed between the insert and the relay. */
+export async function submitCommand(
+  context: ServerContext,
+  submission: CommandSubmission,
+): Promise<Command> {
+  const command = await storeCommand(context, submission);
+  if (command.status === 'pending') {
+    context.eventBus.publish({
+      type: 'commandIssued',
+      serialNumber: submission.appliance.serialNumber,
+      applianceId: command.applianceId,
+      command: createDeviceMessage(command),
+    });
+  }
+  return command;
 }
 
 export async function getCommand(

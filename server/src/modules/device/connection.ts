@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { WebSocket } from '@fastify/websocket';
+import type { LimitFunction } from 'p-limit';
 import type { ServerContext } from '../../context.ts';
 import { createDeviceMessage } from '../commands/messages.ts';
 import { listPendingCommands } from '../commands/repository.ts';
@@ -12,6 +13,8 @@ import { markConnected } from './presence.ts';
 import {
   CLOSE_CODES,
   deviceMessageSchema,
+  MAX_BUFFERED_BYTES,
+  MAX_PENDING_MESSAGE_COUNT,
   PROTOCOL_VERSION,
   type CloseReason,
   type CommandMessage,
@@ -30,9 +33,6 @@ function parseMessage(data: Buffer): DeviceMessage | undefined {
   }
 }
 
-/** Bounds how many connections use the database at once. */
-export type TaskLimiter = (task: () => Promise<void>) => Promise<void>;
-
 /** One device's WebSocket. Its registration is fixed: a change closes it, and the device reconnects. */
 export class DeviceConnection {
   readonly id = randomUUID();
@@ -40,9 +40,11 @@ export class DeviceConnection {
   lastSeenAt: Date;
   readonly #context: ServerContext;
   readonly #socket: WebSocket;
-  readonly #limitTask: TaskLimiter;
+  readonly #limitTask: LimitFunction;
   readonly #rateLimiter = new MessageRateLimiter();
   #hasReceivedHello = false;
+  #isClosedByServer = false;
+  #pendingMessageCount = 0;
   #registration: { applianceId: string; record: StatusRecord } | undefined;
   #queue = Promise.resolve();
 
@@ -50,7 +52,7 @@ export class DeviceConnection {
     context: ServerContext,
     socket: WebSocket,
     device: Device,
-    limitTask: TaskLimiter,
+    limitTask: LimitFunction,
   ) {
     this.#context = context;
     this.#socket = socket;
@@ -65,16 +67,13 @@ export class DeviceConnection {
     return this.#registration?.applianceId;
   }
 
-  get #isOpen(): boolean {
-    return this.#socket.readyState === this.#socket.OPEN;
-  }
-
   /** Resolves when the messages received so far have been handled. */
   waitUntilIdle(): Promise<void> {
     return this.#queue;
   }
 
   close(reason: CloseReason): void {
+    this.#isClosedByServer = true;
     this.#socket.close(CLOSE_CODES[reason], reason);
   }
 
@@ -88,12 +87,21 @@ export class DeviceConnection {
     this.#socket.send(JSON.stringify({ v: PROTOCOL_VERSION, ...message }));
   }
 
-  #receive(data: Buffer): void {
-    if (!this.#isOpen) {
-      return;
+  /** Closes a connection that sends faster than the limit, the database or its own reads allow. */
+  #admitMessage(): boolean {
+    if (
+      !this.#rateLimiter.acceptMessage() ||
+      this.#pendingMessageCount >= MAX_PENDING_MESSAGE_COUNT ||
+      this.#socket.bufferedAmount > MAX_BUFFERED_BYTES
+    ) {
+      this.close('rateLimited');
     }
-    if (!this.#rateLimiter.acceptMessage()) {
-      return this.close('rateLimited');
+    return !this.#isClosedByServer;
+  }
+
+  #receive(data: Buffer): void {
+    if (!this.#admitMessage()) {
+      return;
     }
     const message = parseMessage(data);
     const isHelloExpected = !this.#hasReceivedHello;
@@ -108,17 +116,21 @@ export class DeviceConnection {
         serverTime: this.lastSeenAt.toISOString(),
       });
     }
+    if (message.type === 'unknown') {
+      return;
+    }
+    this.#pendingMessageCount += 1;
     this.#queue = this.#queue.then(() =>
       this.#limitTask(() => this.#handleMessage(message)),
     );
   }
 
   async #handleMessage(
-    message: Exclude<DeviceMessage, { type: 'heartbeat' }>,
+    message: Exclude<DeviceMessage, { type: 'heartbeat' | 'unknown' }>,
   ): Promise<void> {
     try {
       // After a failure, storing a later report would drop the resent earlier one as outdated.
-      if (!this.#isOpen) {
+      if (this.#isClosedByServer) {
         return;
       }
       if (message.type === 'hello') {
@@ -135,10 +147,16 @@ export class DeviceConnection {
         'Device message failed',
       );
       this.close('serverError');
+    } finally {
+      this.#pendingMessageCount -= 1;
     }
   }
 
   async #handleHello(hello: HelloMessage): Promise<void> {
+    // The device has given up on this connection, and may already have a newer one.
+    if (this.#socket.readyState !== this.#socket.OPEN) {
+      return;
+    }
     const { database, clock, eventBus } = this.#context;
     const { serialNumber, firmware } = this.device;
     if (hello.firmware !== null && hello.firmware !== firmware) {

@@ -1,7 +1,8 @@
 import type { WebSocket } from '@fastify/websocket';
 import { subMilliseconds } from 'date-fns';
-import pLimit, { type LimitFunction } from 'p-limit';
+import type { LimitFunction } from 'p-limit';
 import type { ServerContext } from '../../context.ts';
+import { createPoolLimiter } from '../../db/poolLimiter.ts';
 import { createDeviceMessage } from '../commands/messages.ts';
 import { listPendingCommands } from '../commands/repository.ts';
 import type { BusMessage } from '../events/messages.ts';
@@ -13,10 +14,15 @@ import {
   type Presence,
 } from './presence.ts';
 import { SILENCE_TIMEOUT_MS } from './protocol.ts';
-import type { Device } from './repository.ts';
+import {
+  findDevice,
+  type Device,
+  type DeviceCredentials,
+} from './repository.ts';
 
-/** The share of the pool that devices may hold, so that a reconnect storm cannot starve the API. */
-const DEVICE_POOL_SHARE = 0.8;
+const MESSAGE_POOL_SHARE = 0.8;
+/** Handshakes queue separately, so that a reconnect loop cannot delay connected devices. */
+const HANDSHAKE_POOL_SHARE = 0.2;
 const PRESENCE_BATCH_SIZE = 500;
 
 function listPresences(connections: DeviceConnection[]): Presence[] {
@@ -27,14 +33,19 @@ function listPresences(connections: DeviceConnection[]): Presence[] {
 
 /** The device connections of this instance, by serial number. */
 export class DeviceHub {
-  readonly limitTask: LimitFunction;
   readonly #context: ServerContext;
+  readonly #limitTask: LimitFunction;
+  readonly #limitHandshake: LimitFunction;
   readonly #connections = new Map<string, DeviceConnection>();
+  /** Every contact before this time is stored. */
+  #presenceStoredAt = new Date(0);
 
   constructor(context: ServerContext) {
     this.#context = context;
-    this.limitTask = pLimit(
-      Math.floor(context.pool.options.max * DEVICE_POOL_SHARE),
+    this.#limitTask = createPoolLimiter(context.pool, MESSAGE_POOL_SHARE);
+    this.#limitHandshake = createPoolLimiter(
+      context.pool,
+      HANDSHAKE_POOL_SHARE,
     );
     context.eventBus.on('message', message => this.#handleBusMessage(message));
     context.eventBus.on('reconnected', () =>
@@ -46,13 +57,21 @@ export class DeviceHub {
     return this.#connections.size;
   }
 
+  authenticate(credentials: DeviceCredentials): Promise<Device | undefined> {
+    return this.#limitHandshake(
+      findDevice,
+      this.#context.database,
+      credentials,
+    );
+  }
+
   accept(socket: WebSocket, device: Device): void {
     const { serialNumber } = device;
     const connection = new DeviceConnection(
       this.#context,
       socket,
       device,
-      this.limitTask,
+      this.#limitTask,
     );
     this.#connections.get(serialNumber)?.close('replaced');
     this.#connections.set(serialNumber, connection);
@@ -67,16 +86,21 @@ export class DeviceHub {
   /** Stores heartbeats in batches, and takes silent appliances offline on every instance. */
   async updatePresence(): Promise<void> {
     const { database, clock } = this.#context;
-    const cutoff = subMilliseconds(clock.now(), SILENCE_TIMEOUT_MS);
+    const now = clock.now();
+    const cutoff = subMilliseconds(now, SILENCE_TIMEOUT_MS);
     const connections = [...this.#connections.values()];
     for (const connection of connections) {
       if (connection.lastSeenAt <= cutoff) {
         connection.close('silent');
       }
     }
-    while (connections.length > 0) {
-      await this.#refreshBatch(connections.splice(0, PRESENCE_BATCH_SIZE));
+    const unstored = connections.filter(
+      ({ lastSeenAt }) => lastSeenAt >= this.#presenceStoredAt,
+    );
+    while (unstored.length > 0) {
+      await this.#refreshBatch(unstored.splice(0, PRESENCE_BATCH_SIZE));
     }
+    this.#presenceStoredAt = now;
     this.#publishStatusChanges(await markSilentDisconnected(database, cutoff));
   }
 
@@ -96,7 +120,8 @@ export class DeviceHub {
     );
     for (const connection of registered) {
       if (!currentIds.has(connection.applianceId)) {
-        connection.close('registrationChanged');
+        // After a database outage this applies to a whole fleet, so the code must ask for backoff.
+        connection.close('replaced');
       }
     }
   }
@@ -108,7 +133,7 @@ export class DeviceHub {
     const presences = listPresences(connections);
     if (presences.length > 0) {
       this.#publishStatusChanges(
-        await this.limitTask(() =>
+        await this.#limitTask(() =>
           markDisconnected(this.#context.database, presences),
         ),
       );

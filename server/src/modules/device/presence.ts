@@ -78,11 +78,18 @@ export async function markSilentDisconnected(
   database: Database,
   cutoff: Date,
 ): Promise<string[]> {
+  // Waiting for a locked row could deadlock with another instance's batch.
+  const silentIds = database
+    .selectFrom('applianceStatuses')
+    .select('applianceId')
+    .where('connectionId', 'is not', null)
+    .where('lastSeenAt', '<=', cutoff)
+    .forNoKeyUpdate()
+    .skipLocked();
   const rows = await database
     .updateTable('applianceStatuses')
     .set({ connectionId: null, version: nextVersion })
-    .where('connectionId', 'is not', null)
-    .where('lastSeenAt', '<=', cutoff)
+    .where('applianceId', 'in', silentIds)
     .returning('applianceId')
     .execute();
   return rows.map(row => row.applianceId);

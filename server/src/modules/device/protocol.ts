@@ -9,6 +9,10 @@ import { reportSchema } from './reportSchema.ts';
 export const PROTOCOL_VERSION = 1;
 export const MAX_MESSAGE_BYTES = 8_192;
 export const MESSAGE_RATE_LIMIT = { messageCount: 200, windowMs: 10_000 };
+/** Messages that wait for the database. Firmware keeps at most 20 reports unacknowledged. */
+export const MAX_PENDING_MESSAGE_COUNT = 100;
+/** Replies that a device has not read. */
+export const MAX_BUFFERED_BYTES = 64 * 1_024;
 export const SILENCE_TIMEOUT_MS = 60_000;
 
 export const CLOSE_CODES = {
@@ -33,8 +37,9 @@ const helloSchema = z.object({
     .regex(/^[ -~]{1,32}$/)
     .nullable()
     .catch(null),
-  pairingToken: z.string().max(128).nullish(),
-  factoryReset: z.boolean().nullish(),
+  // A device repeats its hello until a welcome, so refusing one would lock it out.
+  pairingToken: z.string().nullable().catch(null),
+  factoryReset: z.boolean().catch(false),
 });
 
 const commandResultSchema = z.object({
@@ -45,12 +50,23 @@ const commandResultSchema = z.object({
   reason: rejectionReasonSchema.catch('unknown'),
 });
 
-export const deviceMessageSchema = z.discriminatedUnion('type', [
+const knownMessageSchema = z.discriminatedUnion('type', [
   helloSchema,
   reportSchema.extend({ v, type: z.literal('report') }),
   commandResultSchema,
   z.object({ v, type: z.literal('heartbeat') }),
 ]);
+
+const KNOWN_TYPES = new Set<string>(
+  knownMessageSchema.options.map(option => option.shape.type.value),
+);
+
+/** A type that newer firmware added. It is ignored. */
+const unknownMessageSchema = z
+  .object({ v, type: z.string().refine(type => !KNOWN_TYPES.has(type)) })
+  .transform(() => ({ type: 'unknown' as const }));
+
+export const deviceMessageSchema = knownMessageSchema.or(unknownMessageSchema);
 
 export type DeviceMessage = z.infer<typeof deviceMessageSchema>;
 export type HelloMessage = z.infer<typeof helloSchema>;

@@ -16,23 +16,23 @@ function allowUnknown<Schema extends z.ZodType>(schema: Schema) {
   return schema.nullable().catch(null);
 }
 
-const id = z.uuid().toLowerCase();
+const idSchema = z.uuid().toLowerCase();
 // The range excludes the 1970 dates of a clock that was never set.
-const instant = z.iso
+const reportedTimeSchema = z.iso
   .datetime({ offset: true })
   .regex(/^20[2-9]\d-/)
   .transform(text => new Date(text).toISOString());
-const minutes = z.int().min(0).max(MAX_RUN_MINUTES);
+const minutesSchema = z.int().min(0).max(MAX_RUN_MINUTES);
 
-const optionSchemas = runOptionsSchema.shape;
-const options = z
+const optionShape = runOptionsSchema.shape;
+const optionsSchema = z
   .object({
-    waterLevel: optionSchemas.waterLevel.catch(undefined),
-    temperatureC: optionSchemas.temperatureC.catch(undefined),
-    rinseCount: optionSchemas.rinseCount.catch(undefined),
-    spinMinutes: optionSchemas.spinMinutes.catch(undefined),
-    dryMinutes: optionSchemas.dryMinutes.catch(undefined),
-    autoDose: optionSchemas.autoDose.catch(undefined),
+    waterLevel: optionShape.waterLevel.catch(undefined),
+    temperatureC: optionShape.temperatureC.catch(undefined),
+    rinseCount: optionShape.rinseCount.catch(undefined),
+    spinMinutes: optionShape.spinMinutes.catch(undefined),
+    dryMinutes: optionShape.dryMinutes.catch(undefined),
+    autoDose: optionShape.autoDose.catch(undefined),
   })
   .partial();
 
@@ -46,17 +46,17 @@ function createPerTankSchema<Schema extends z.ZodType>(schema: Schema) {
 const UNKNOWN_PER_TANK = { detergent: null, softener: null };
 
 const runShape = {
-  commandId: allowUnknown(id),
+  commandId: allowUnknown(idSchema),
   courseId: allowUnknown(identifierSchema),
-  options: allowUnknown(options),
-  startedAt: allowUnknown(instant),
+  options: allowUnknown(optionsSchema),
+  startedAt: allowUnknown(reportedTimeSchema),
 };
 
 const lastRunSchema = z.object({
   ...runShape,
-  runId: id,
+  runId: idSchema,
   outcome: runOutcomeSchema,
-  endedAt: allowUnknown(instant),
+  endedAt: allowUnknown(reportedTimeSchema),
   energyWh: allowUnknown(z.int().min(0).max(100_000)),
   waterLiters: allowUnknown(
     z.number().min(0).max(10_000).transform(Math.round),
@@ -64,25 +64,25 @@ const lastRunSchema = z.object({
 });
 
 const lostReservationSchema = z.object({
-  commandId: allowUnknown(id),
+  commandId: allowUnknown(idSchema),
   reason: allowUnknown(z.enum(['doorOpened', 'powerCut', 'cancelledAtPanel'])),
-  lostAt: instant,
+  lostAt: reportedTimeSchema,
 });
 
 /** The one place where reports are normalized. Only `registrationId` and `sequence` are required. */
 export const reportSchema = z.object({
   ...runShape,
-  registrationId: id,
+  registrationId: idSchema,
   sequence: z.int().min(0),
-  takenAt: allowUnknown(instant),
+  takenAt: allowUnknown(reportedTimeSchema),
   state: allowUnknown(applianceStateSchema),
-  runId: allowUnknown(id),
-  lastCommandId: allowUnknown(id),
+  runId: allowUnknown(idSchema),
+  lastCommandId: allowUnknown(idSchema),
   phase: allowUnknown(phaseSchema),
-  remainingMin: allowUnknown(minutes),
-  totalMin: allowUnknown(minutes),
-  reservedStartAt: allowUnknown(instant),
-  reservedFinishAt: allowUnknown(instant),
+  remainingMin: allowUnknown(minutesSchema),
+  totalMin: allowUnknown(minutesSchema),
+  reservedStartAt: allowUnknown(reportedTimeSchema),
+  reservedFinishAt: allowUnknown(reportedTimeSchema),
   errorCode: allowUnknown(identifierSchema),
   doorClosed: allowUnknown(z.boolean()),
   remoteEnabled: allowUnknown(z.boolean()),

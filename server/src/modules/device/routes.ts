@@ -1,13 +1,7 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { ApiError } from '../../errors.ts';
 import type { DeviceHub } from './hub.ts';
-import {
-  findDevice,
-  type Device,
-  type DeviceCredentials,
-} from './repository.ts';
-
-const PRESENCE_INTERVAL_MS = 5_000;
+import type { Device, DeviceCredentials } from './repository.ts';
 
 function parseCredentials(authorization = ''): DeviceCredentials | undefined {
   const encoded = authorization.match(/^Basic (\S+)$/i)?.[1] ?? '';
@@ -23,14 +17,6 @@ function parseCredentials(authorization = ''): DeviceCredentials | undefined {
 export const deviceRoutes: FastifyPluginAsync<{
   deviceHub: DeviceHub;
 }> = async (app, { deviceHub }) => {
-  const { database, jobQueue } = app.context;
-
-  jobQueue.addPeriodicTask({
-    name: 'updatePresence',
-    intervalMs: PRESENCE_INTERVAL_MS,
-    run: () => deviceHub.updatePresence(),
-  });
-
   app.decorateRequest('device', null);
   app.get(
     '/device',
@@ -42,8 +28,7 @@ export const deviceRoutes: FastifyPluginAsync<{
       onRequest: async request => {
         const credentials = parseCredentials(request.headers.authorization);
         const device =
-          credentials &&
-          (await deviceHub.limitTask(() => findDevice(database, credentials)));
+          credentials && (await deviceHub.authenticate(credentials));
         if (!device) {
           throw new ApiError(
             'unauthenticated',

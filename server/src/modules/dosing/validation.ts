@@ -17,7 +17,9 @@ export function assertValidDoseSettings(
   }
   for (const tank of tankSchema.options) {
     const dose = payload[tank];
-    if (!dose) continue;
+    if (!dose) {
+      continue;
+    }
     const { brandId, mlPerLoad } = dose;
     if (mlPerLoad < doseLimits.minMl || mlPerLoad > doseLimits.maxMl) {
       throw new ApiError(

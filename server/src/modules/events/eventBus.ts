@@ -17,6 +17,9 @@ const RECONNECT_BACKOFF = {
   randomize: true,
 };
 
+/** Covers a pooled connection that was dropped. Every message is safe to receive twice. */
+const NOTIFY_BACKOFF = { retries: 2, minTimeout: 50 };
+
 /** Carries messages between server instances over PostgreSQL's LISTEN and NOTIFY. */
 export class EventBus extends EventEmitter<BusEvents> {
   readonly #pool: pg.Pool;
@@ -76,13 +79,14 @@ export class EventBus extends EventEmitter<BusEvents> {
 
   async #flush(): Promise<void> {
     while (this.#outbox.length > 0) {
-      await this.#pool
-        .query({
-          name: 'publishMessages',
-          text: 'select pg_notify($1, payload) from unnest($2::text[]) as payload',
-          values: [BUS_CHANNEL, this.#outbox.splice(0)],
-        })
-        .catch((err: unknown) => this.#logger.error({ err }, 'NOTIFY failed'));
+      const query = {
+        name: 'publishMessages',
+        text: 'select pg_notify($1, payload) from unnest($2::text[]) as payload',
+        values: [BUS_CHANNEL, this.#outbox.splice(0)],
+      };
+      await pRetry(() => this.#pool.query(query), NOTIFY_BACKOFF).catch(
+        (err: unknown) => this.#logger.error({ err }, 'NOTIFY failed'),
+      );
     }
     this.#flushing = undefined;
   }

@@ -2,18 +2,10 @@ import type { FastifyPluginAsync } from 'fastify';
 import { serverEventSchema } from './schemas.ts';
 import type { StreamHub } from './streamHub.ts';
 
-const HEARTBEAT_INTERVAL_MS = 25_000;
-
 export const eventRoutes: FastifyPluginAsync<{ streamHub: StreamHub }> = async (
   app,
   { streamHub },
 ) => {
-  app.context.jobQueue.addPeriodicTask({
-    name: 'sendStreamHeartbeats',
-    intervalMs: HEARTBEAT_INTERVAL_MS,
-    run: async () => streamHub.sendHeartbeats(),
-  });
-
   app.get(
     '/events',
     {

@@ -1,4 +1,5 @@
 import { PassThrough } from 'node:stream';
+import type { LimitFunction } from 'p-limit';
 import type { ServerContext } from '../../context.ts';
 import { findGrant, type Grant, type Session } from '../access/service.ts';
 import type { ServerEvent } from './schemas.ts';
@@ -13,12 +14,18 @@ export class EventStream {
   });
   readonly session: Session;
   readonly #context: ServerContext;
+  readonly #limitTask: LimitFunction;
   readonly #queuedStatusIds = new Set<string>();
   #queue = Promise.resolve();
 
-  constructor(context: ServerContext, session: Session) {
+  constructor(
+    context: ServerContext,
+    session: Session,
+    limitTask: LimitFunction,
+  ) {
     this.#context = context;
     this.session = session;
+    this.#limitTask = limitTask;
   }
 
   sendHeartbeat(): void {
@@ -26,14 +33,19 @@ export class EventStream {
   }
 
   sendUserEvent(event: ServerEvent): void {
-    this.#enqueueAuthorized(null, () => this.#write(event));
+    this.enqueue(async () => {
+      if (await this.#authorize(null)) {
+        this.#write(event);
+      }
+    });
   }
 
   sendApplianceEvent(applianceId: string, event: ServerEvent): void {
-    this.#enqueueAuthorized(
-      applianceId,
-      ({ appliance }) => appliance && this.#write(event),
-    );
+    this.enqueue(async () => {
+      if ((await this.#authorize(applianceId))?.appliance) {
+        this.#write(event);
+      }
+    });
   }
 
   /** The status is read when its turn comes, so changes that queue up share one event. */
@@ -42,40 +54,36 @@ export class EventStream {
       return;
     }
     this.#queuedStatusIds.add(applianceId);
-    this.enqueue(async () => void this.#queuedStatusIds.delete(applianceId));
-    this.#enqueueAuthorized(
-      applianceId,
-      ({ appliance }) =>
-        appliance && this.#write({ type: 'status', status: appliance.status }),
-    );
+    this.enqueue(async () => {
+      this.#queuedStatusIds.delete(applianceId);
+      const appliance = (await this.#authorize(applianceId))?.appliance;
+      if (appliance) {
+        this.#write({ type: 'status', status: appliance.status });
+      }
+    });
   }
 
   /** A failed task ends the stream, because the client would otherwise miss an event unawares. */
   enqueue(task: () => Promise<void>): void {
     this.#queue = this.#queue
-      .then(() => (this.body.writable ? task() : undefined))
+      .then(() => (this.body.writable ? this.#limitTask(task) : undefined))
       .catch((err: unknown) => {
         this.#context.logger.error({ err }, 'Event stream failed');
         this.body.end();
       });
   }
 
-  #enqueueAuthorized(
-    applianceId: string | null,
-    send: (grant: Grant) => unknown,
-  ): void {
-    this.enqueue(async () => {
-      const grant = await findGrant(
-        this.#context,
-        this.session.tokenHash,
-        applianceId,
-      );
-      if (grant) {
-        send(grant);
-      } else {
-        this.body.end();
-      }
-    });
+  /** Ends the stream if its session is no longer valid. */
+  async #authorize(applianceId: string | null): Promise<Grant | null> {
+    const grant = await findGrant(
+      this.#context,
+      this.session.tokenHash,
+      applianceId,
+    );
+    if (!grant) {
+      this.body.end();
+    }
+    return grant;
   }
 
   #write(event: ServerEvent): void {

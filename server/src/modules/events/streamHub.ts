@@ -1,22 +1,27 @@
+import type { LimitFunction } from 'p-limit';
 import type { ServerContext } from '../../context.ts';
+import { createPoolLimiter } from '../../db/poolLimiter.ts';
 import { ApiError } from '../../errors.ts';
 import { SetMap } from '../../utils/setMap.ts';
 import type { Session } from '../access/service.ts';
-import { listApplianceIds } from '../appliances/repository.ts';
+import { listMemberships } from '../members/repository.ts';
 import type { BusMessage } from './messages.ts';
 import { EventStream } from './stream.ts';
 
 export const MAX_STREAMS_PER_USER = 10;
+const STREAM_POOL_SHARE = 0.8;
 
 /** Routes bus messages to this instance's event streams. Routing grants nothing: streams authorize. */
 export class StreamHub {
   readonly #context: ServerContext;
+  readonly #limitTask: LimitFunction;
   readonly #streamsByUserId = new SetMap<string, EventStream>();
   readonly #streamsByApplianceId = new SetMap<string, EventStream>();
   readonly #applianceIdsByStream = new Map<EventStream, string[]>();
 
   constructor(context: ServerContext) {
     this.#context = context;
+    this.#limitTask = createPoolLimiter(context.pool, STREAM_POOL_SHARE);
     context.eventBus.on('message', message => this.#handleBusMessage(message));
     context.eventBus.on('reconnected', () =>
       this.#streams.forEach(stream => this.#synchronize(stream)),
@@ -40,7 +45,7 @@ export class StreamHub {
         `A user can have at most ${MAX_STREAMS_PER_USER} event streams`,
       );
     }
-    const stream = new EventStream(this.#context, session);
+    const stream = new EventStream(this.#context, session, this.#limitTask);
     this.#streamsByUserId.add(session.userId, stream);
     this.#applianceIdsByStream.set(stream, []);
     stream.body.once('close', () => {
@@ -67,9 +72,13 @@ export class StreamHub {
 
   #resubscribe(stream: EventStream): void {
     stream.enqueue(async () => {
+      const memberships = await listMemberships(
+        this.#context.database,
+        stream.session.userId,
+      );
       this.#subscribe(
         stream,
-        await listApplianceIds(this.#context.database, stream.session.userId),
+        memberships.map(({ applianceId }) => applianceId),
       );
     });
   }

@@ -26,7 +26,7 @@ export const healthRoutes: FastifyPluginAsyncZod = async app => {
   app.get(
     '/health/ready',
     {
-      config,
+      config: { ...config, errors: ['serviceUnavailable'] },
       schema: {
         operationId: 'getReadiness',
         summary: 'Check the database and the LISTEN connection',

@@ -1,6 +1,5 @@
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-
 import type { PostcodeRecord } from './repository.ts';
 import { createSearchKey } from './searchKey.ts';
 
@@ -46,7 +45,9 @@ const rowSchema = z.object({
 
 function parseRow(fields: Record<string, string>, lineNumber: number) {
   const result = rowSchema.safeParse(fields);
-  if (result.success) return result.data;
+  if (result.success) {
+    return result.data;
+  }
 
   const problems = result.error.issues.map(({ path, message }) => {
     const columnName = path.join('.');
@@ -82,11 +83,14 @@ export function parseGeoNamesPostalFile(content: Uint8Array): PostalFile {
   let skippedRowCount = 0;
   for (const { lat, lon, ...row } of rows) {
     const key = `${row.countryCode} ${createSearchKey(row.postcode)}`;
-    if (lat === null || lon === null) skippedRowCount += 1;
-    else if (!postcodesByKey.has(key))
+    if (lat === null || lon === null) {
+      skippedRowCount += 1;
+    } else if (!postcodesByKey.has(key)) {
       postcodesByKey.set(key, { ...row, lat, lon });
+    }
   }
-  if (postcodesByKey.size === 0)
+  if (postcodesByKey.size === 0) {
     throw new Error('The file has no postcode with coordinates');
+  }
   return { postcodes: [...postcodesByKey.values()], skippedRowCount };
 }

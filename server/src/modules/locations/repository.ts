@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Cities, Postcodes } from '../../db/schema.generated.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { createSearchKey } from './searchKey.ts';
 
 export type CityRecord = Omit<Selectable<Cities>, 'searchKey'>;
@@ -61,7 +62,7 @@ export async function replaceCities(
     region_code: regionCode,
     country_code: countryCode,
   }));
-  await database.transaction().execute(async transaction => {
+  await runTransaction(database, async transaction => {
     await transaction.deleteFrom('cities').execute();
     await sql`insert into cities select * from json_populate_recordset(null::cities, ${JSON.stringify(rows)})`.execute(
       transaction,
@@ -83,7 +84,7 @@ export async function replacePostcodes(
     search_key: createSearchKey(record.postcode),
     country_code: countryCode,
   }));
-  await database.transaction().execute(async transaction => {
+  await runTransaction(database, async transaction => {
     await transaction
       .deleteFrom('postcodes')
       .where('countryCode', 'in', countryCodes)

@@ -55,7 +55,9 @@ async function findQualifiedCities(
   for (let wordCount = 1; wordCount <= maxQualifierWordCount; wordCount += 1) {
     const nameKey = createSearchKey(words.slice(0, -wordCount).join(' '));
     const qualifierKey = createSearchKey(words.slice(-wordCount).join(' '));
-    if (nameKey.length < MIN_PREFIX_LENGTH) break;
+    if (nameKey.length < MIN_PREFIX_LENGTH) {
+      break;
+    }
 
     const candidates = await findCitiesByPrefix(
       database,
@@ -67,7 +69,9 @@ async function findQualifiedCities(
         (!isWholeName || createSearchKey(city.name) === nameKey) &&
         matchesQualifier(city, qualifierKey),
     );
-    if (cities.length > 0) return cities;
+    if (cities.length > 0) {
+      return cities;
+    }
   }
   return [];
 }
@@ -108,7 +112,9 @@ export async function searchLocations(
   query: string,
 ): Promise<LocationMatch[]> {
   const searchKey = createSearchKey(query);
-  if (searchKey.length < MIN_PREFIX_LENGTH) return [];
+  if (searchKey.length < MIN_PREFIX_LENGTH) {
+    return [];
+  }
 
   const postcodes = await findPostcodesByKeys(
     database,

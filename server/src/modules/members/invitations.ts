@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { hashToken } from '../../utils/tokens.ts';
 import { assertApplianceCapacity } from '../appliances/service.ts';
@@ -44,7 +45,7 @@ export function createInvitation(
   applianceId: string,
 ): Promise<CreatedInvitation> {
   const now = clock.now();
-  return database.transaction().execute(async transaction => {
+  return runTransaction(database, async transaction => {
     if (!(await lockHousehold(transaction, applianceId))) {
       throw new ApiError('notFound', 'Appliance not found');
     }
@@ -147,10 +148,8 @@ export function acceptInvitation(
     ['invitationCodeByAddress', clientAddress],
   ];
   return limitFailures(context, counters, () =>
-    context.database
-      .transaction()
-      .execute(transaction =>
-        joinHousehold(transaction, userId, code, context.clock.now()),
-      ),
+    runTransaction(context.database, transaction =>
+      joinHousehold(transaction, userId, code, context.clock.now()),
+    ),
   );
 }

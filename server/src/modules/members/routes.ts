@@ -132,7 +132,6 @@ export const memberRoutes: FastifyPluginAsyncZod = async app => {
           'alreadyMember',
           'memberLimitReached',
           'applianceLimitReached',
-          'rateLimited',
         ],
       },
       schema: {

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { requireAppliance, type MemberAppliance } from '../access/service.ts';
 import {
@@ -22,7 +23,7 @@ export async function removeMember(
     );
   }
 
-  await database.transaction().execute(async transaction => {
+  await runTransaction(database, async transaction => {
     if (!(await deleteSharedMember(transaction, appliance.id, userId))) {
       throw new ApiError('notFound', `User ${userId} is not a member`);
     }

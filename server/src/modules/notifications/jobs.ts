@@ -3,10 +3,10 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { ServerContext } from '../../context.ts';
 import { notifyOutages } from './outages.ts';
 import { deleteNotificationsBefore } from './repository.ts';
-import { sendUnloadReminders } from './unloadReminders.ts';
+import { sendNextUnloadReminder } from './unloadReminders.ts';
 
 const CHECK_INTERVAL_MS = 30_000;
-/** After server downtime, every appliance looks offline until it has reconnected. */
+/** After downtime of the server or the database, every appliance looks offline until it has reconnected. */
 const RECONNECT_GRACE_MINUTES = 2;
 const RETENTION_DAYS = 90;
 const DELETE_BATCH_SIZE = 5_000;
@@ -14,35 +14,35 @@ const DELETE_BATCH_SIZE = 5_000;
 async function deleteExpiredNotifications({
   database,
   clock,
-}: ServerContext): Promise<void> {
+}: ServerContext): Promise<boolean> {
   const cutoff = subDays(clock.now(), RETENTION_DAYS);
-  let deletedCount;
-  do {
-    deletedCount = await deleteNotificationsBefore(
-      database,
-      cutoff,
-      DELETE_BATCH_SIZE,
-    );
-  } while (deletedCount === DELETE_BATCH_SIZE);
+  const deletedCount = await deleteNotificationsBefore(
+    database,
+    cutoff,
+    DELETE_BATCH_SIZE,
+  );
+  return deletedCount === DELETE_BATCH_SIZE;
 }
 
 export function registerNotificationJobs(context: ServerContext): void {
-  const { clock, jobQueue } = context;
-  const graceEndsAt = addMinutes(clock.now(), RECONNECT_GRACE_MINUTES);
+  const { clock, eventBus, jobQueue } = context;
+  let connectedAt = clock.now();
+  eventBus.on('reconnected', () => {
+    connectedAt = clock.now();
+  });
 
   jobQueue.addPeriodicTask({
     name: 'notifyOutages',
     intervalMs: CHECK_INTERVAL_MS,
-    async run() {
-      if (clock.now() >= graceEndsAt) {
-        await notifyOutages(context);
-      }
-    },
+    run: async () =>
+      eventBus.isListening &&
+      clock.now() >= addMinutes(connectedAt, RECONNECT_GRACE_MINUTES) &&
+      notifyOutages(context),
   });
   jobQueue.addPeriodicTask({
     name: 'sendUnloadReminders',
     intervalMs: CHECK_INTERVAL_MS,
-    run: () => sendUnloadReminders(context),
+    run: () => sendNextUnloadReminder(context),
   });
   jobQueue.addPeriodicTask({
     name: 'deleteExpiredNotifications',

@@ -1,43 +1,39 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import type { DB } from '../../db/schema.generated.ts';
-import { buildPage, type PageQuery } from '../../pagination.ts';
+import type { Notifications } from '../../db/schema.generated.ts';
+import {
+  buildPage,
+  createCursorFilter,
+  type PageQuery,
+} from '../../pagination.ts';
 import type { Notification } from './schemas.ts';
 
-type NotificationTable = DB['notifications'];
-
-function toNotification(row: Selectable<NotificationTable>): Notification {
-  return {
-    id: row.id,
-    applianceId: row.applianceId,
-    kind: row.kind,
-    runId: row.runId,
-    title: row.title,
-    body: row.body,
-    muted: row.muted,
-    occurredAt: row.occurredAt.toISOString(),
-    createdAt: row.createdAt.toISOString(),
-    readAt: row.readAt?.toISOString() ?? null,
-  };
-}
+const NOTIFICATION_COLUMNS = [
+  'id',
+  'applianceId',
+  'kind',
+  'runId',
+  'title',
+  'body',
+  'muted',
+  'occurredAt',
+  'createdAt',
+  'readAt',
+] as const;
 
 /** Returns only the inserted rows: a duplicate of a stored notification is skipped. */
-export async function insertNotifications(
+export function insertNotifications(
   database: Database,
-  values: Insertable<NotificationTable>[],
-) {
-  const rows = await database
+  values: Insertable<Notifications>[],
+): Promise<(Notification & { userId: string })[]> {
+  return database
     .insertInto('notifications')
     .values(values)
     .onConflict(conflict =>
       conflict.columns(['userId', 'deduplicationKey']).doNothing(),
     )
-    .returningAll()
+    .returning(['userId', ...NOTIFICATION_COLUMNS])
     .execute();
-  return rows.map(row => ({
-    userId: row.userId,
-    notification: toNotification(row),
-  }));
 }
 
 export async function listNotifications(
@@ -45,28 +41,16 @@ export async function listNotifications(
   userId: string,
   { cursor, limit }: PageQuery,
 ) {
-  let query = database
+  const rows = await database
     .selectFrom('notifications')
-    .selectAll()
+    .select(NOTIFICATION_COLUMNS)
     .where('userId', '=', userId)
+    .where(createCursorFilter('occurredAt', 'id', cursor))
     .orderBy('occurredAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    query = query.where(eb =>
-      eb(
-        eb.refTuple('occurredAt', 'id'),
-        '<',
-        eb.tuple(cursor.instant, cursor.id),
-      ),
-    );
-  }
-  const rows = await query.execute();
-  return buildPage(
-    rows.map(toNotification),
-    limit,
-    notification => notification.occurredAt,
-  );
+    .limit(limit + 1)
+    .execute();
+  return buildPage(rows, limit, notification => notification.occurredAt);
 }
 
 export function countUnread(
@@ -75,7 +59,7 @@ export function countUnread(
 ): Promise<{ count: number }> {
   return database
     .selectFrom('notifications')
-    .select(eb => eb.fn.countAll<number>().as('count'))
+    .select(builder => builder.fn.countAll<number>().as('count'))
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
     .executeTakeFirstOrThrow();

@@ -12,7 +12,7 @@ import {
   unreadCountSchema,
 } from './schemas.ts';
 
-const tags = ['Notifications'];
+const tags = ['notifications'];
 
 export const notificationRoutes: FastifyPluginAsyncZod = async app => {
   const { database, clock } = app.context;
@@ -69,7 +69,7 @@ export const notificationRoutes: FastifyPluginAsyncZod = async app => {
     },
     async (request, reply) => {
       await markReadAndPublish(request.session.userId);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -91,7 +91,7 @@ export const notificationRoutes: FastifyPluginAsyncZod = async app => {
         request.session.userId,
         request.params.notificationId,
       );
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../pagination.ts';
+import { instantSchema } from '../../schemas.ts';
 
-export const notificationKindSchema = z
+const notificationKindSchema = z
   .enum([
     'runFinished',
     'applianceError',
@@ -37,19 +38,17 @@ export const notificationSchema = z
       .describe(
         "The recipient's toggle for this kind was off, so no push was sent",
       ),
-    occurredAt: z.iso
-      .datetime()
-      .describe('Earlier than createdAt when the event was reported late'),
-    createdAt: z.iso.datetime(),
-    readAt: z.iso.datetime().nullable(),
+    occurredAt: instantSchema.describe(
+      'Earlier than createdAt when the event was reported late',
+    ),
+    createdAt: instantSchema,
+    readAt: instantSchema.nullable(),
   })
   .meta({ id: 'Notification' });
 export type Notification = z.infer<typeof notificationSchema>;
 
 export const notificationPageSchema = createPageSchema(notificationSchema).meta(
-  {
-    id: 'NotificationPage',
-  },
+  { id: 'NotificationPage' },
 );
 
 export const unreadCountSchema = z

@@ -9,7 +9,7 @@ import { insertNotifications } from './repository.ts';
 import type { NotificationKind } from './schemas.ts';
 import { describeFactoryReset, type NotificationText } from './texts.ts';
 
-export interface NotificationRequest extends NotificationText {
+interface NotificationRequest extends NotificationText {
   /** Null for a notification that outlives its appliance; `recipientIds` is then required. */
   applianceId: string | null;
   /** Defaults to all members. A listed user who is not a member is skipped. */
@@ -71,7 +71,7 @@ export async function createNotifications(
     transaction,
     recipients.map(recipient => ({ ...sharedValues, ...recipient })),
   );
-  for (const { userId, notification } of insertedRows) {
+  for (const { userId, ...notification } of insertedRows) {
     await publishUserEvent(transaction, userId, {
       type: 'notification',
       notification,

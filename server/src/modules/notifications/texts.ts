@@ -1,3 +1,5 @@
+import { TUB_CLEAN_COURSE_ID } from '../catalog/courseIds.ts';
+
 export interface NotificationText {
   title: string;
   body: string;
@@ -60,7 +62,7 @@ export function describeFinishedRun(
   course: { id: string; name: string } | undefined,
 ): NotificationText {
   const nextStep =
-    course?.id === 'tub-clean'
+    course?.id === TUB_CLEAN_COURSE_ID
       ? 'Leave the door open so the tub can dry.'
       : 'Time to unload.';
   return {
@@ -76,6 +78,13 @@ export function describeError(
   return {
     title: `${nickname} needs attention`,
     body: ERROR_ADVICE.get(errorCode ?? '') ?? UNKNOWN_ERROR_ADVICE,
+  };
+}
+
+export function describeMissedError(nickname: string): NotificationText {
+  return {
+    title: `${nickname} didn’t finish`,
+    body: 'An error stopped the wash early. Check the laundry and run it again if needed.',
   };
 }
 

@@ -1,8 +1,10 @@
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import { findUser } from '../account/repository.ts';
+import { TUB_CLEAN_COURSE_ID } from '../catalog/courseIds.ts';
 import type {
+  ReportingAppliance,
   Transition,
-  TransitionEvent,
   TransitionHandler,
 } from '../status/transitions.ts';
 import { createNotifications } from './service.ts';
@@ -11,6 +13,7 @@ import {
   describeError,
   describeFinishedRun,
   describeLostReservation,
+  describeMissedError,
   describeMovedReservation,
 } from './texts.ts';
 import { scheduleUnloadReminder } from './unloadReminders.ts';
@@ -20,7 +23,7 @@ type TransitionOf<Type> = Extract<Transition, { type: Type }>;
 async function notifyRunEnd(
   context: ServerContext,
   transaction: Database,
-  appliance: TransitionEvent['appliance'],
+  appliance: ReportingAppliance,
   { runId, courseId, outcome, occurredAt }: TransitionOf<'runEnded'>,
 ): Promise<void> {
   if (outcome !== 'finished') {
@@ -38,17 +41,19 @@ async function notifyRunEnd(
     deduplicationKey: runId,
     occurredAt,
   });
-  await scheduleUnloadReminder(context, transaction, {
-    applianceId: appliance.id,
-    runId,
-    endedAt: occurredAt,
-  });
+  if (courseId !== TUB_CLEAN_COURSE_ID) {
+    await scheduleUnloadReminder(context, transaction, {
+      applianceId: appliance.id,
+      runId,
+      endedAt: occurredAt,
+    });
+  }
 }
 
 async function notifyReservationChange(
   context: ServerContext,
   transaction: Database,
-  appliance: TransitionEvent['appliance'],
+  appliance: ReportingAppliance,
   {
     commandId,
     reservedByUserId,
@@ -60,11 +65,8 @@ async function notifyReservationChange(
   if (reservedByUserId === null || reservedByUserId === actorUserId) {
     return;
   }
-  const actor = await transaction
-    .selectFrom('users')
-    .select('displayName')
-    .where('id', '=', actorUserId)
-    .executeTakeFirst();
+  const actor =
+    actorUserId === null ? undefined : await findUser(transaction, actorUserId);
   const actorName = actor?.displayName ?? 'Someone';
   await createNotifications(context, transaction, {
     ...(finishAt
@@ -102,6 +104,12 @@ export const createTransitionNotifications: TransitionHandler = async (
       return createNotifications(context, transaction, {
         ...reportFields,
         ...describeError(appliance.nickname, transition.errorCode),
+        kind: 'applianceError',
+      });
+    case 'errorMissed':
+      return createNotifications(context, transaction, {
+        ...reportFields,
+        ...describeMissedError(appliance.nickname),
         kind: 'applianceError',
       });
     case 'reservationLost':

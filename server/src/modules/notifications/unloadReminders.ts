@@ -1,14 +1,19 @@
 import { addMinutes, max } from 'date-fns';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { createNotifications } from './service.ts';
 import { describeUnloadReminder } from './texts.ts';
+import {
+  deleteUnloadReminder,
+  lockNextDueReminder,
+  saveUnloadReminder,
+} from './unloadReminderRepository.ts';
 
 const UNLOAD_DELAY_MINUTES = 30;
 /** After a late finish report, the appliance's later reports need time to arrive. */
 const MIN_DELAY_MINUTES = 2;
 
-/** Replaces the reminder of the appliance's previous run. */
 export async function scheduleUnloadReminder(
   context: ServerContext,
   transaction: Database,
@@ -22,72 +27,32 @@ export async function scheduleUnloadReminder(
     addMinutes(endedAt, UNLOAD_DELAY_MINUTES),
     addMinutes(context.clock.now(), MIN_DELAY_MINUTES),
   ]);
-  await transaction
-    .insertInto('pendingUnloadReminders')
-    .values({ applianceId, runId, dueAt })
-    .onConflict(conflict =>
-      conflict.column('applianceId').doUpdateSet({ runId, dueAt }),
-    )
-    .execute();
+  await saveUnloadReminder(transaction, { applianceId, runId, dueAt });
 }
 
-function lockNextDueReminder(transaction: Database, now: Date) {
-  return transaction
-    .selectFrom('pendingUnloadReminders as reminder')
-    .innerJoin('appliances', 'appliances.id', 'reminder.applianceId')
-    .innerJoin(
-      'applianceStatuses as status',
-      'status.applianceId',
-      'reminder.applianceId',
-    )
-    .select([
-      'reminder.applianceId',
-      'reminder.runId',
-      'reminder.dueAt',
-      'appliances.nickname',
-      'status.lastKnownState',
-    ])
-    .where('reminder.dueAt', '<=', now)
-    .orderBy('reminder.dueAt')
-    .limit(1)
-    .forUpdate('reminder')
-    .skipLocked()
-    .executeTakeFirst();
-}
-
-/** Returns false when no reminder is due. */
-async function processNextReminder(
+/** Returns false when no reminder was due. */
+export function sendNextUnloadReminder(
   context: ServerContext,
-  transaction: Database,
 ): Promise<boolean> {
-  const reminder = await lockNextDueReminder(transaction, context.clock.now());
-  if (!reminder) {
-    return false;
-  }
-  const { applianceId } = reminder;
-  await transaction
-    .deleteFrom('pendingUnloadReminders')
-    .where('applianceId', '=', applianceId)
-    .execute();
-  if (reminder.lastKnownState === 'finished') {
-    await createNotifications(context, transaction, {
-      ...describeUnloadReminder(reminder.nickname),
-      applianceId,
-      kind: 'unloadReminder',
-      deduplicationKey: reminder.runId,
-      occurredAt: reminder.dueAt,
-    });
-  }
-  return true;
-}
-
-export async function sendUnloadReminders(
-  context: ServerContext,
-): Promise<void> {
-  let hasProcessedReminder;
-  do {
-    hasProcessedReminder = await context.database
-      .transaction()
-      .execute(transaction => processNextReminder(context, transaction));
-  } while (hasProcessedReminder);
+  return runTransaction(context.database, async transaction => {
+    const reminder = await lockNextDueReminder(
+      transaction,
+      context.clock.now(),
+    );
+    if (!reminder) {
+      return false;
+    }
+    const { applianceId } = reminder;
+    await deleteUnloadReminder(transaction, applianceId);
+    if (reminder.lastKnownState === 'finished') {
+      await createNotifications(context, transaction, {
+        ...describeUnloadReminder(reminder.nickname),
+        applianceId,
+        kind: 'unloadReminder',
+        deduplicationKey: reminder.runId,
+        occurredAt: reminder.dueAt,
+      });
+    }
+    return true;
+  });
 }

@@ -109,9 +109,9 @@ export function claimDueOrders(
         .skipLocked(),
     )
     .updateTable('orders')
-    .set(expression => ({
+    .set(builder => ({
       nextAttemptAt: leaseEnd,
-      attemptCount: expression('attemptCount', '+', 1),
+      attemptCount: builder('attemptCount', '+', 1),
     }))
     .from(['due', 'appliances', 'users'])
     .whereRef('orders.id', '=', 'due.id')

@@ -7,7 +7,7 @@ import { orderRequestSchema, orderSchema } from './schemas.ts';
 import { requestManualOrder } from './service.ts';
 
 export const orderRoutes: FastifyPluginAsyncZod = async app => {
-  const { database, clock } = app.context;
+  const { context } = app;
 
   app.get(
     '/appliances/:id/orders',
@@ -21,7 +21,7 @@ export const orderRoutes: FastifyPluginAsyncZod = async app => {
         response: { 200: z.array(orderSchema) },
       },
     },
-    request => listOrders(database, request.appliance.id),
+    request => listOrders(context.database, request.appliance.id),
   );
 
   app.post(
@@ -50,7 +50,7 @@ export const orderRoutes: FastifyPluginAsyncZod = async app => {
     async (request, reply) => {
       const { session, body } = request;
       const grant = await findGrant(
-        app.context,
+        context,
         session.tokenHash,
         body.applianceId,
       );
@@ -58,12 +58,7 @@ export const orderRoutes: FastifyPluginAsyncZod = async app => {
         access: 'owner',
         feature: 'ordering',
       });
-      const order = await database
-        .transaction()
-        .execute(transaction =>
-          requestManualOrder(transaction, body, clock.now()),
-        );
-      return reply.status(202).send(order);
+      return reply.status(202).send(await requestManualOrder(context, body));
     },
   );
 };

@@ -1,5 +1,7 @@
 import { addMinutes } from 'date-fns';
+import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { publishApplianceChange } from '../events/messages.ts';
 import { findPurchaseSetting } from '../supplies/purchaseSettingRepository.ts';
@@ -27,7 +29,9 @@ async function ensureOrder(
   { automatic, now }: { automatic: boolean; now: Date },
 ): Promise<Order> {
   const activeOrder = await lockActiveOrder(transaction, setting);
-  if (activeOrder?.status === 'placed') return activeOrder;
+  if (activeOrder?.status === 'placed') {
+    return activeOrder;
+  }
   if (activeOrder?.status === 'pending') {
     // If the level went to `ok` and back while this order was in flight, it
     // also counts as the order for the new shortage.
@@ -63,26 +67,30 @@ async function ensureOrder(
   });
 }
 
-export async function requestManualOrder(
-  transaction: Database,
+export function requestManualOrder(
+  { database, clock }: ServerContext,
   key: TankKey,
-  now: Date,
 ): Promise<Order> {
-  const level = await lockTankLevel(transaction, key);
-  if (level !== 'low' && level !== 'empty') {
-    throw new ApiError(
-      'tankNotLow',
-      `The ${key.tank} level is ${level ?? 'unknown'}; expected low or empty`,
-    );
-  }
-  const setting = await findPurchaseSetting(transaction, key);
-  if (!setting?.isAutoReorderRetailer) {
-    throw new ApiError(
-      'purchaseSiteRequired',
-      `The ${key.tank} purchase site is not the auto-reorder retailer`,
-    );
-  }
-  return ensureOrder(transaction, setting, { automatic: false, now });
+  return runTransaction(database, async transaction => {
+    const level = await lockTankLevel(transaction, key);
+    if (level !== 'low' && level !== 'empty') {
+      throw new ApiError(
+        'tankNotLow',
+        `The ${key.tank} level is ${level ?? 'unknown'}; expected low or empty`,
+      );
+    }
+    const setting = await findPurchaseSetting(transaction, key);
+    if (!setting?.isAutoReorderRetailer) {
+      throw new ApiError(
+        'purchaseSiteRequired',
+        `The ${key.tank} purchase site is not the auto-reorder retailer`,
+      );
+    }
+    return ensureOrder(transaction, setting, {
+      automatic: false,
+      now: clock.now(),
+    });
+  });
 }
 
 /** Call on the transition to `empty`, with the tank's lock held. */
@@ -92,8 +100,12 @@ export async function requestAutomaticOrder(
   now: Date,
 ): Promise<void> {
   const setting = await findPurchaseSetting(transaction, key);
-  if (!setting?.autoReorder) return;
+  if (!setting?.autoReorder) {
+    return;
+  }
   // A sensor that alternates between `low` and `empty` must not repeat a failed order.
-  if (await hasAutomaticOrderSinceRefill(transaction, key)) return;
+  if (await hasAutomaticOrderSinceRefill(transaction, key)) {
+    return;
+  }
   await ensureOrder(transaction, setting, { automatic: true, now });
 }

@@ -2,14 +2,13 @@ import { addMinutes } from 'date-fns';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import type { PairingStatus } from '../../db/schema.generated.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import { generateToken, hashToken } from '../../utils/tokens.ts';
-import {
-  findApplianceBySerialNumber,
-  listMemberIds,
-} from '../appliances/repository.ts';
+import { findApplianceBySerialNumber } from '../appliances/repository.ts';
 import { unregisterAppliance } from '../appliances/service.ts';
 import type { HelloMessage, PairingResult } from '../device/protocol.ts';
+import { listMembers } from '../members/repository.ts';
 import { notifyFactoryReset } from '../notifications/service.ts';
 import {
   expireDevicePairings,
@@ -80,8 +79,8 @@ async function classifyPairing(
   if (!appliance) {
     return { status: 'connected' };
   }
-  const memberIds = await listMemberIds(transaction, appliance.id);
-  return memberIds.includes(userId)
+  const members = await listMembers(transaction, appliance.id);
+  return members.some(member => member.userId === userId)
     ? { status: 'reconnected', applianceId: appliance.id }
     : { status: 'otherHousehold' };
 }
@@ -100,7 +99,7 @@ export async function applyHello(
     return null;
   }
   const now = context.clock.now();
-  return context.database.transaction().execute(async transaction => {
+  return runTransaction(context.database, async transaction => {
     const pairing = pairingToken
       ? await lockPairing(transaction, { tokenHash: hashToken(pairingToken) })
       : undefined;

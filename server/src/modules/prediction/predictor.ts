@@ -43,7 +43,9 @@ export interface PredictionModel {
 }
 
 function getActiveMinutesAt(progress: RunProgress, time: Date): number {
-  if (progress.state === 'paused') return progress.activeMinutes;
+  if (progress.state === 'paused') {
+    return progress.activeMinutes;
+  }
   const elapsedMs = Math.max(
     0,
     differenceInMilliseconds(time, progress.takenAt),
@@ -155,7 +157,9 @@ export function predictRemainingMinutes(
 ): number | null {
   const checkpoint = progress.checkpoints.at(-1);
   const ratio = findDurationRatio(model, progress);
-  if (!checkpoint || ratio === null) return null;
+  if (!checkpoint || ratio === null) {
+    return null;
+  }
 
   // Counting down from the checkpoint keeps the finish time constant until the next one.
   const minutesSinceCheckpoint =

@@ -27,7 +27,7 @@ export async function enqueuePushes(
   transaction: Database,
   { userId, notificationId }: { userId: string; notificationId: string },
 ): Promise<void> {
-  if (!gateways.pushSender.isConfigured) {
+  if (!gateways.pushSender.isAvailable) {
     return;
   }
   for (const { sessionId } of await listPushSessions(transaction, userId)) {

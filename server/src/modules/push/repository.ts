@@ -1,5 +1,9 @@
 import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import type { PushToken } from './schemas.ts';
+
+/** Bounds the jobs that one notification enqueues inside a report's transaction. */
+export const MAX_PHONES_PER_USER = 10;
 
 /** Replaces the session's token, and takes `token` from any other session that holds it. */
 export function savePushToken(
@@ -7,7 +11,7 @@ export function savePushToken(
   sessionId: string,
   { platform, token }: PushToken,
 ): Promise<void> {
-  return database.transaction().execute(async transaction => {
+  return runTransaction(database, async transaction => {
     // Serializes concurrent registrations of one session, and its deletion.
     const session = await transaction
       .selectFrom('sessions')
@@ -39,12 +43,15 @@ export async function deletePushToken(
   await database.deleteFrom('pushTokens').where('token', '=', token).execute();
 }
 
+/** The most recently used sessions come first. */
 export function listPushSessions(database: Database, userId: string) {
   return database
     .selectFrom('sessions')
     .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
     .select('pushTokens.sessionId')
     .where('sessions.userId', '=', userId)
+    .orderBy('sessions.lastUsedAt', 'desc')
+    .limit(MAX_PHONES_PER_USER)
     .execute();
 }
 

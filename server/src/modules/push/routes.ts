@@ -11,7 +11,7 @@ export const pushRoutes: FastifyPluginAsyncZod = async app => {
       schema: {
         operationId: 'registerPushToken',
         summary: "Set this session's push token",
-        tags: ['Notifications'],
+        tags: ['notifications'],
         body: pushTokenSchema,
         response: { 204: noContentSchema },
       },
@@ -22,7 +22,7 @@ export const pushRoutes: FastifyPluginAsyncZod = async app => {
         request.session.id,
         request.body,
       );
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 };

@@ -37,13 +37,13 @@ export async function recordRunStart(
   );
 }
 
-/** Returns no transition for a run that had already ended. */
+/** Returns null for a run that had already ended. */
 export async function recordRunEnd(
   transaction: Database,
   appliance: ReportingAppliance,
   run: EndedRun,
   progress: RunProgress | null,
-): Promise<Transition[]> {
+): Promise<Transition | null> {
   const { runId, outcome } = run;
   const occurredAt = new Date(run.endedAt);
   const sample =
@@ -52,16 +52,14 @@ export async function recordRunEnd(
       : null;
   const storedRun = await endRun(transaction, appliance, run, sample);
   if (!storedRun) {
-    return [];
+    return null;
   }
   await publishApplianceChange(transaction, appliance.id, 'runs');
-  return [
-    {
-      type: 'runEnded',
-      runId,
-      courseId: storedRun.courseId,
-      outcome,
-      occurredAt,
-    },
-  ];
+  return {
+    type: 'runEnded',
+    runId,
+    courseId: storedRun.courseId,
+    outcome,
+    occurredAt,
+  };
 }

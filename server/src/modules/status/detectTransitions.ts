@@ -1,3 +1,4 @@
+import { min } from 'date-fns';
 import type { TimedReport } from './nextRecord.ts';
 import type { StatusRecord } from './record.ts';
 import { tankSchema } from './schemas.ts';
@@ -36,20 +37,13 @@ export function detectTransitions(
     transitions.push({
       type: 'reservationLost',
       reason,
-      occurredAt: new Date(lostAt),
+      occurredAt: min([lostAt, occurredAt]),
     });
   }
   for (const tank of tankSchema.options) {
     const level = report.tankLevels[tank];
-    const previousLevel = tracking.tankLevels[tank];
-    if (level !== null && level !== previousLevel) {
-      transitions.push({
-        type: 'tankLevelChanged',
-        tank,
-        previousLevel,
-        level,
-        occurredAt,
-      });
+    if (level !== null && level !== tracking.tankLevels[tank]) {
+      transitions.push({ type: 'tankLevelChanged', tank, level, occurredAt });
     }
   }
   return transitions;

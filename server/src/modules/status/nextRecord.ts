@@ -11,7 +11,7 @@ import type { ApplianceState } from './schemas.ts';
 /** A report whose time is known and not in the future. */
 export type TimedReport = Omit<Report, 'takenAt'> & { takenAt: Date };
 
-export function isRunActive(
+function isRunActive(
   state: ApplianceState | null,
 ): state is 'running' | 'paused' {
   return state === 'running' || state === 'paused';
@@ -56,7 +56,11 @@ export function findEndedRun(
   return (
     report.lastRun && {
       ...report.lastRun,
-      endedAt: report.lastRun.endedAt ?? endedAt,
+      // A time from a fast clock would pin the run to the top of Activity and delay its reminder.
+      endedAt:
+        report.lastRun.endedAt !== null && report.lastRun.endedAt < endedAt
+          ? report.lastRun.endedAt
+          : endedAt,
     }
   );
 }
@@ -97,14 +101,16 @@ function buildTracking(
 function buildFinishTimes(
   previous: StatusRecord,
   report: TimedReport,
-  { runProgress }: Tracking,
+  { runId, endedRunId, runProgress }: Tracking,
 ) {
   if (report.state !== 'running') {
     return { estimatedFinishAt: null, predictedFinishAt: null };
   }
   const { snapshot, predictionModel } = previous;
+  // A run without a runId must not inherit the progress and the model of the previous run.
+  const isTracked = runId !== endedRunId;
   const predictedMinutes =
-    predictionModel && runProgress && report.remainingMin !== null
+    isTracked && predictionModel && runProgress && report.remainingMin !== null
       ? predictRemainingMinutes(predictionModel, runProgress)
       : null;
   return {

@@ -14,13 +14,41 @@ import {
 } from './nextRecord.ts';
 import type { StatusRecord } from './record.ts';
 import { lockStatus, updateLockedStatus } from './repository.ts';
-import type { TransitionHandler } from './transitions.ts';
+import type {
+  ReportingAppliance,
+  Transition,
+  TransitionHandler,
+} from './transitions.ts';
 
 const TRANSITION_HANDLERS: TransitionHandler[] = [
   createTransitionNotifications,
   handleTankTransition,
   handleCareTransition,
 ];
+
+async function recordEndedRun(
+  transaction: Database,
+  appliance: ReportingAppliance,
+  { tracking, lastKnownState }: StatusRecord,
+  report: TimedReport,
+): Promise<Transition[]> {
+  const run = findEndedRun(tracking, report);
+  if (!run || run.runId === tracking.endedRunId) {
+    return [];
+  }
+  const progress = run.runId === tracking.runId ? tracking.runProgress : null;
+  const runEnded = await recordRunEnd(transaction, appliance, run, progress);
+  if (!runEnded) {
+    return [];
+  }
+  const isErrorMissed =
+    run.outcome === 'error' &&
+    report.state !== 'error' &&
+    lastKnownState !== 'error';
+  return isErrorMissed
+    ? [runEnded, { type: 'errorMissed', occurredAt: runEnded.occurredAt }]
+    : [runEnded];
+}
 
 /** Stores a report together with all its side effects, and returns the stored record. */
 export async function storeReportWithEffects(
@@ -35,7 +63,6 @@ export async function storeReportWithEffects(
   if (report.sequence <= record.sequence) {
     return record;
   }
-  const { tracking } = record;
   const now = context.clock.now();
 
   const execution = await recordExecutedCommands(
@@ -44,20 +71,14 @@ export async function storeReportWithEffects(
     reserver,
     now,
   );
-  const transitions = execution.transitions;
-
-  const endedRun = findEndedRun(tracking, report);
-  if (endedRun && endedRun.runId !== tracking.endedRunId) {
-    const progress =
-      endedRun.runId === tracking.runId ? tracking.runProgress : null;
-    transitions.push(
-      ...(await recordRunEnd(transaction, appliance, endedRun, progress)),
-    );
-  }
-  const predictionModel = hasNewRun(tracking, report)
+  const transitions = [
+    ...execution.transitions,
+    ...(await recordEndedRun(transaction, appliance, record, report)),
+    ...detectTransitions(record, report),
+  ];
+  const predictionModel = hasNewRun(record.tracking, report)
     ? await recordRunStart(context.catalog, transaction, appliance, report)
     : record.predictionModel;
-  transitions.push(...detectTransitions(record, report));
 
   const nextRecord = buildNextRecord({ ...record, predictionModel }, report);
   await updateLockedStatus(transaction, appliance.id, {

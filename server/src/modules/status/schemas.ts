@@ -142,7 +142,6 @@ export type ApplianceState = z.infer<typeof applianceStateSchema>;
 export type ApplianceStatus = z.infer<typeof applianceStatusSchema>;
 export type BlockReason = z.infer<typeof blockReasonSchema>;
 export type CommandType = z.infer<typeof commandTypeSchema>;
-export type Dose = z.infer<typeof doseSchema>;
 export type RunOutcome = z.infer<typeof runOutcomeSchema>;
 export type Tank = z.infer<typeof tankSchema>;
 export type TankLevel = z.infer<typeof tankLevelSchema>;

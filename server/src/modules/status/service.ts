@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../../context.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import type { Report } from '../device/reportSchema.ts';
 import { detectTransitions } from './detectTransitions.ts';
 import { buildNextRecord, type TimedReport } from './nextRecord.ts';
@@ -63,11 +64,9 @@ export async function ingestReport(
     ));
   const stored = isStored
     ? next
-    : await database
-        .transaction()
-        .execute(transaction =>
-          storeReportWithEffects(context, transaction, report),
-        );
+    : await runTransaction(database, transaction =>
+        storeReportWithEffects(context, transaction, report),
+      );
 
   if (!isStored || hasVisibleChange(previous.snapshot, stored.snapshot)) {
     eventBus.publish({ type: 'statusChanged', applianceId });

@@ -12,6 +12,8 @@ export type Transition = { occurredAt: Date } & (
       outcome: RunOutcome;
     }
   | { type: 'errorEntered'; errorCode: string | null }
+  /** A run ended in an error, and no stored report showed the `error` state. */
+  | { type: 'errorMissed' }
   | { type: 'reservationLost'; reason: LostReservation['reason'] }
   | {
       type: 'reservationChanged';
@@ -21,12 +23,7 @@ export type Transition = { occurredAt: Date } & (
       /** The new finish time, or null for a cancellation. */
       finishAt: Date | null;
     }
-  | {
-      type: 'tankLevelChanged';
-      tank: Tank;
-      previousLevel: TankLevel | null;
-      level: TankLevel;
-    }
+  | { type: 'tankLevelChanged'; tank: Tank; level: TankLevel }
 );
 
 export interface ReportingAppliance {
@@ -37,7 +34,7 @@ export interface ReportingAppliance {
   ownerUserId: string;
 }
 
-export interface TransitionEvent {
+interface TransitionEvent {
   appliance: ReportingAppliance;
   /** The sequence number of the report that caused the transition. */
   sequence: number;

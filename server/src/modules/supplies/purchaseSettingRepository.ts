@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { ApiError } from '../../errors.ts';
 import { buildProductUrl } from './productUrl.ts';
 import type {
   Product,
@@ -50,25 +49,6 @@ export async function savePurchaseSetting(
   key: TankKey,
   { siteId, productRef, autoReorder }: PurchaseSettingRequest,
 ): Promise<void> {
-  // The lock keeps an operator's import from changing the site before the commit.
-  const site = await transaction
-    .selectFrom('purchaseSites')
-    .select('retailerAccountUrl')
-    .where('id', '=', siteId)
-    .forShare()
-    .executeTakeFirst();
-  if (!site) {
-    throw new ApiError(
-      'unknownPurchaseSite',
-      `siteId "${siteId}" is not a purchase site`,
-    );
-  }
-  if (autoReorder && site.retailerAccountUrl === null) {
-    throw new ApiError(
-      'autoReorderUnavailable',
-      `autoReorder requires the auto-reorder retailer; siteId is "${siteId}"`,
-    );
-  }
   const retainedAutoReorder = sql<boolean>`purchase_settings.auto_reorder and purchase_settings.site_id = ${siteId}`;
   await transaction
     .insertInto('purchaseSettings')

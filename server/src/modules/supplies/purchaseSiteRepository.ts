@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import type { SiteDefinition } from './purchaseSiteFile.ts';
 import type { Product } from './schemas.ts';
 
@@ -15,6 +16,16 @@ export async function listPurchaseSites(database: Database) {
     ...row,
     isAutoReorderRetailer: row.retailerAccountUrl !== null,
   }));
+}
+
+/** The lock keeps an operator's import from changing the site before the commit. */
+export function lockPurchaseSite(transaction: Database, siteId: string) {
+  return transaction
+    .selectFrom('purchaseSites')
+    .select('retailerAccountUrl')
+    .where('id', '=', siteId)
+    .forShare()
+    .executeTakeFirst();
 }
 
 async function assertNoOtherRetailer(
@@ -44,10 +55,11 @@ export async function savePurchaseSites(
     ...sites.filter(site => !site.retailerAccountUrl),
     ...sites.filter(site => site.retailerAccountUrl),
   ];
-  await database.transaction().execute(async transaction => {
+  await runTransaction(database, async transaction => {
     for (const site of orderedSites) {
-      if (site.retailerAccountUrl)
+      if (site.retailerAccountUrl) {
         await assertNoOtherRetailer(transaction, site.id);
+      }
       const row = {
         ...site,
         retailerAccountUrl: site.retailerAccountUrl ?? null,
@@ -58,7 +70,9 @@ export async function savePurchaseSites(
         .values(row)
         .onConflict(conflict => conflict.column('id').doUpdateSet(row))
         .execute();
-      if (site.retailerAccountUrl) continue;
+      if (site.retailerAccountUrl) {
+        continue;
+      }
       await transaction
         .updateTable('purchaseSettings')
         .set({ autoReorder: false })

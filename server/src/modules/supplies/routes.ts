@@ -1,19 +1,15 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { applianceParamsSchema, noContentSchema } from '../../schemas.ts';
-import { publishUserChange } from '../events/messages.ts';
 import { tankSchema } from '../status/schemas.ts';
-import {
-  deletePurchaseSetting,
-  listPurchaseSettings,
-  savePurchaseSetting,
-} from './purchaseSettingRepository.ts';
+import { listPurchaseSettings } from './purchaseSettingRepository.ts';
 import { listPurchaseSites } from './purchaseSiteRepository.ts';
 import {
   purchaseSettingRequestSchema,
   purchaseSettingSchema,
   purchaseSiteSchema,
 } from './schemas.ts';
+import { removePurchaseSetting, updatePurchaseSetting } from './service.ts';
 
 const tankParamsSchema = applianceParamsSchema.extend({ tank: tankSchema });
 
@@ -67,17 +63,13 @@ export const supplyRoutes: FastifyPluginAsyncZod = async app => {
         response: { 200: z.array(purchaseSettingSchema) },
       },
     },
-    ({ params: { id: applianceId, tank }, body, session }) =>
-      database.transaction().execute(async transaction => {
-        await savePurchaseSetting(transaction, { applianceId, tank }, body);
-        await publishUserChange(
-          transaction,
-          session.userId,
-          'purchaseSettings',
-          applianceId,
-        );
-        return listPurchaseSettings(transaction, applianceId);
-      }),
+    ({ appliance: { id: applianceId }, params: { tank }, session, body }) =>
+      updatePurchaseSetting(
+        database,
+        session.userId,
+        { applianceId, tank },
+        body,
+      ),
   );
 
   app.delete(
@@ -92,14 +84,14 @@ export const supplyRoutes: FastifyPluginAsyncZod = async app => {
         response: { 204: noContentSchema },
       },
     },
-    async ({ params: { id: applianceId, tank }, session }, reply) => {
-      await deletePurchaseSetting(database, { applianceId, tank });
-      await publishUserChange(
-        database,
-        session.userId,
-        'purchaseSettings',
+    async (
+      { appliance: { id: applianceId }, params: { tank }, session },
+      reply,
+    ) => {
+      await removePurchaseSetting(database, session.userId, {
         applianceId,
-      );
+        tank,
+      });
       return reply.status(204).send();
     },
   );

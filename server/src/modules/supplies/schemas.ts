@@ -4,7 +4,7 @@ import { tankSchema } from '../status/schemas.ts';
 export const siteIdSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);
 
 /** Dots alone are excluded because a URL treats them as a path segment. */
-export const productRefSchema = z
+const productRefSchema = z
   .string()
   .trim()
   .min(1)

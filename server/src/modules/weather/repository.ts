@@ -18,7 +18,7 @@ export function findForecast(
   return database
     .selectFrom('forecasts')
     .selectAll()
-    .where(where => where.and(cell))
+    .where(builder => builder.and(cell))
     .executeTakeFirst();
 }
 
@@ -59,7 +59,7 @@ export async function saveForecast(
   await database
     .updateTable('forecasts')
     .set({ ...forecast, hours, isFetching: false })
-    .where(where => where.and(cell))
+    .where(builder => builder.and(cell))
     .execute();
 }
 
@@ -70,7 +70,7 @@ export async function releaseClaim(
   await database
     .updateTable('forecasts')
     .set({ isFetching: false })
-    .where(where => where.and(cell))
+    .where(builder => builder.and(cell))
     .execute();
 }
 

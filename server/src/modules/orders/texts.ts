@@ -1,3 +1,4 @@
+import type { NotificationText } from '../notifications/texts.ts';
 import type { ClaimedOrder } from './repository.ts';
 import type { OrderFailureReason } from './schemas.ts';
 
@@ -19,7 +20,7 @@ export function describePlacedOrder({
   tank,
   productName,
   siteName,
-}: ClaimedOrder) {
+}: ClaimedOrder): NotificationText {
   return {
     title: `${nickname}: ${tank} ordered`,
     body: `The tank ran out, so we ordered ${productName ?? tank} from ${siteName}.`,
@@ -29,7 +30,7 @@ export function describePlacedOrder({
 export function describeFailedOrder(
   { nickname, tank, siteName }: ClaimedOrder,
   failureReason: OrderFailureReason,
-) {
+): NotificationText {
   return {
     title: `${nickname}: ${tank} order failed`,
     body: `${siteName} ${FAILURE_EXPLANATIONS[failureReason]}`,
