@@ -30,3 +30,7 @@ it.each([
     ).toEqual(expectedStatuses);
   },
 );
+
+it('names a schema that only requests use without the Input suffix', () => {
+  expect(document.components.schemas).toHaveProperty('CommandRequest');
+});

@@ -5,10 +5,10 @@ import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
 } from 'fastify-type-provider-zod';
-import type { OpenAPIV3_1 } from 'openapi-types';
 import { ERROR_STATUSES, type ErrorCode } from '../errors.ts';
 import { errorSchema } from '../schemas.ts';
 import type { Access } from './access.ts';
+import { simplifySchemas } from './openApiSchemas.ts';
 
 const ACCESS_ERRORS: Record<Access, ErrorCode[]> = {
   public: [],
@@ -59,33 +59,6 @@ function describeErrorResponses(route: RouteOptions) {
   return responses;
 }
 
-type Document = ReturnType<typeof jsonSchemaTransformObject>;
-
-function listSchemaReferences(value: unknown): string[] {
-  return (
-    JSON.stringify(value).match(/(?<="#\/components\/schemas\/)\w+/g) ?? []
-  );
-}
-
-/** The transform emits an input and an output variant of every named schema, used or not. */
-function removeUnusedSchemas(document: Document): Document {
-  const { paths, components } = document as OpenAPIV3_1.Document;
-  const schemas = components?.schemas ?? {};
-  // Iterating over a Set also visits the entries that the loop adds.
-  const usedNames = new Set(listSchemaReferences(paths));
-  for (const name of usedNames) {
-    listSchemaReferences(schemas[name]).forEach(reference =>
-      usedNames.add(reference),
-    );
-  }
-  for (const name of Object.keys(schemas)) {
-    if (!usedNames.has(name)) {
-      delete schemas[name];
-    }
-  }
-  return document;
-}
-
 /** Builds the OpenAPI document from the route schemas, adding each route's security and errors. */
 export const openApiPlugin = fastifyPlugin(async app => {
   await app.register(swagger, {
@@ -112,6 +85,6 @@ export const openApiPlugin = fastifyPlugin(async app => {
       });
     },
     transformObject: document =>
-      removeUnusedSchemas(jsonSchemaTransformObject(document)),
+      simplifySchemas(jsonSchemaTransformObject(document)),
   });
 });
