@@ -15,13 +15,28 @@ export interface Queue {
 /** Throwing schedules a retry. A crash can run a job again, so handlers must be idempotent. */
 type JobHandler<Data> = (data: Data) => Promise<void>;
 
+interface JobPayload<Data> {
+  data: Data;
+  failureCount: number;
+}
+
 const POLL_INTERVAL_MS = 500;
 const BATCH_SIZE = 25;
 /** A slow job holds up its own batch only. */
 const CONCURRENT_BATCH_COUNT = 8;
-/** A job that a crashed instance held is retried after this time plus one maintenance interval. */
+/** A job that a crashed instance held is retried after this time plus at most two maintenance intervals. */
 const JOB_TIMEOUT_SECONDS = 45;
 const MAINTENANCE_INTERVAL_SECONDS = 15;
+/**
+ * pg-boss retries only timed-out jobs, and without delay. Its own backoff would also delay a
+ * retry after a crash, by hours if the job had failed before, so a failure sends a new job.
+ */
+const JOB_OPTIONS = { expireInSeconds: JOB_TIMEOUT_SECONDS, retryLimit: 10 };
+
+function getRetryDelaySeconds(queue: Queue, failureCount: number): number {
+  const jitterFactor = 1 + Math.random();
+  return queue.retryDelaySeconds * 2 ** failureCount * jitterFactor;
+}
 
 /** Background work: durable jobs in pg-boss, and periodic tasks. */
 export class JobQueue {
@@ -49,11 +64,9 @@ export class JobQueue {
     queue: Queue,
     data: object,
   ): Promise<void> {
-    await this.#boss.send(queue.name, data, {
-      retryLimit: queue.retryLimit,
-      retryDelay: queue.retryDelaySeconds,
-      retryBackoff: true,
-      expireInSeconds: JOB_TIMEOUT_SECONDS,
+    const payload: JobPayload<object> = { data, failureCount: 0 };
+    await this.#boss.send(queue.name, payload, {
+      ...JOB_OPTIONS,
       db: {
         executeSql: (text, values) =>
           transaction.executeQuery(CompiledQuery.raw(text, values)),
@@ -102,23 +115,35 @@ export class JobQueue {
     queue: Queue,
     handler: JobHandler<Data>,
   ): Promise<boolean> {
-    const jobs = await this.#boss.fetch<Data>(queue.name, {
+    const jobs = await this.#boss.fetch<JobPayload<Data>>(queue.name, {
       batchSize: BATCH_SIZE,
     });
-    await Promise.all(jobs.map(job => this.#runJob(job, handler)));
+    await Promise.all(jobs.map(job => this.#runJob(queue, job, handler)));
     return jobs.length === BATCH_SIZE;
   }
 
   async #runJob<Data>(
-    job: PgBoss.Job<Data>,
+    queue: Queue,
+    job: PgBoss.Job<JobPayload<Data>>,
     handler: JobHandler<Data>,
   ): Promise<void> {
+    const { data, failureCount } = job.data;
     try {
-      await handler(job.data);
-      await this.#boss.complete(job.name, job.id);
+      await handler(data);
     } catch (err) {
-      this.#logger.warn({ err, queue: job.name, jobId: job.id }, 'Job failed');
-      await this.#boss.fail(job.name, job.id);
+      const willRetry = failureCount < queue.retryLimit;
+      this.#logger.warn(
+        { err, queue: queue.name, jobId: job.id, failureCount, willRetry },
+        'Job failed',
+      );
+      if (willRetry) {
+        const payload = { data, failureCount: failureCount + 1 };
+        await this.#boss.send(queue.name, payload, {
+          ...JOB_OPTIONS,
+          startAfter: getRetryDelaySeconds(queue, failureCount),
+        });
+      }
     }
+    await this.#boss.complete(queue.name, job.id);
   }
 }

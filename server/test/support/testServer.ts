@@ -46,7 +46,7 @@ async function startInstance(options) {
     /** Skips the backoff of failed jobs and runs them again. */
     async retryJobs() {
       await context.pool.query(
-        `update pgboss.job set start_after = now() - interval '1 second' where state = 'retry'`,
+        `update pgboss.job set start_after = now() - interval '1 second' where state < 'active'`,
       );
       await context.jobQueue.runPeriodicTasks();
     },
