@@ -19,8 +19,8 @@ const REJECTION_MESSAGES: Record<string, string> = {
 };
 
 const INVALID_STATE_MESSAGES: Partial<Record<CommandType, string>> = {
-  start: 'Your washer isn’t ready for a new wash. Check its status on Home.',
-  reserve: 'Your washer isn’t ready for a new wash. Check its status on Home.',
+  start: 'Your washer isn’t ready for a new wash. Check its status.',
+  reserve: 'Your washer isn’t ready for a new wash. Check its status.',
   changeReserve:
     'It’s too late to change this. The wash has started or the reservation is gone.',
   cancelReserve:
@@ -34,6 +34,26 @@ const REFUSAL_CONSEQUENCES: Partial<Record<CommandType, string>> = {
   changeReserve: 'The reservation keeps its old time.',
   cancelReserve: 'The wash will still start as reserved.',
 };
+
+const COMMAND_NAMES: Record<CommandType, string> = {
+  start: 'Remote start',
+  reserve: 'Reservation',
+  changeReserve: 'Reservation change',
+  cancelReserve: 'Cancellation',
+  download: 'Course download',
+  doseSettings: 'Dosing change',
+  pause: 'Pause',
+  resume: 'Resume',
+  stop: 'Stop',
+};
+
+/** Names the command, for a failure that is shown away from the screen that sent it. */
+export function getCommandFailureTitle(
+  type: CommandType,
+  reason: string,
+): string {
+  return `${COMMAND_NAMES[type]} ${reason in UNCERTAIN_MESSAGES ? 'not confirmed' : 'failed'}`;
+}
 
 /** `reason` is an API error code, an appliance's rejection reason or a key of the tables above. */
 export function getCommandFailureMessage(

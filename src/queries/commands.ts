@@ -1,40 +1,54 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { connectionState } from '../api/connectionState';
 import type { CommandRequest, CommandType } from '../api/generated';
 import { getCommandFailureMessage } from './commandFailures';
-import { createCommandSender } from './commandSender';
+import { type CommandState, useCommandContext } from './CommandProvider';
 import { historyQueryOptions } from './history';
 import { useServerEvent } from './serverEvents';
 import { statusQueryOptions } from './status';
 
-type Failure = { type: CommandType; reason: string; wasSent: boolean };
+/** Their messages are obsolete as soon as the command is available again. */
+const TEMPORARY_REASONS = [
+  'remoteNotReady',
+  'applianceOffline',
+  'transferInProgress',
+];
 
 export type CommandController = ReturnType<typeof useCommand>;
 
+/** Sends a screen's commands. If the user leaves before the result, Home shows it instead. */
 export function useCommand(applianceId: string) {
   const queryClient = useQueryClient();
-  const sender = useMemo(() => createCommandSender(applianceId), [applianceId]);
+  const isFocused = useIsFocused();
+  const { sendCommand, detachedCommands, setDetachedCommand } =
+    useCommandContext();
+  const [state, setState] = useState<CommandState | null>(null);
   // A ref, because the second tap of a double tap can arrive before the next render.
-  const inFlightController = useRef<AbortController | null>(null);
-  const [pendingType, setPendingType] = useState<CommandType | null>(null);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const pendingRequest = useRef<CommandRequest | null>(null);
 
-  useEffect(() => () => inFlightController.current?.abort(), []);
+  const detachPendingRequest = useEffectEvent(() => {
+    if (!pendingRequest.current) return;
+    setDetachedCommand(applianceId, {
+      type: pendingRequest.current.type,
+      failureReason: null,
+    });
+    pendingRequest.current = null;
+    setState(null);
+  });
+  useEffect(() => () => detachPendingRequest(), [isFocused]);
 
   useServerEvent(event => {
-    if (event.type === 'command') sender.pollNow();
-    if (event.type !== 'status' || event.status.applianceId !== applianceId)
-      return;
-    // The door message, for one, is obsolete once the door is closed.
     if (
-      failure &&
-      !failure.wasSent &&
-      event.status.commandAvailability[failure.type].available
-    ) {
-      setFailure(null);
-    }
+      event.type === 'status' &&
+      event.status.applianceId === applianceId &&
+      state?.failureReason &&
+      TEMPORARY_REASONS.includes(state.failureReason) &&
+      event.status.commandAvailability[state.type].available
+    )
+      setState(null);
   });
 
   function getBlockReason(type: CommandType): string | null {
@@ -45,50 +59,52 @@ export function useCommand(applianceId: string) {
     return status?.commandAvailability[type].reason ?? null;
   }
 
-  function reportResult(result: Failure | null) {
-    setFailure(result);
+  function reportResult(isAccepted: boolean) {
     void notificationAsync(
-      result
-        ? NotificationFeedbackType.Error
-        : NotificationFeedbackType.Success,
+      isAccepted
+        ? NotificationFeedbackType.Success
+        : NotificationFeedbackType.Error,
     );
-    // A failure can also mean that the cached status is outdated.
+    // A failure can mean that the cached status is outdated, and a success can lack its events.
     void queryClient.invalidateQueries(statusQueryOptions(applianceId));
-    if (!result)
+    if (isAccepted)
       void queryClient.invalidateQueries(historyQueryOptions(applianceId));
   }
 
-  /** Resolves to true if the appliance accepted while the component was mounted. Never rejects. */
+  /** Resolves to true if the appliance accepted before the user left the screen. Never rejects. */
   async function send(request: CommandRequest): Promise<boolean> {
-    if (inFlightController.current) return false;
+    if (pendingRequest.current) return false;
     const { type } = request;
-    const blockReason = getBlockReason(type);
-    if (blockReason) {
-      reportResult({ type, reason: blockReason, wasSent: false });
+    pendingRequest.current = request;
+    setState({ type, failureReason: null });
+
+    const failureReason =
+      getBlockReason(type) ?? (await sendCommand(applianceId, request));
+    if (failureReason === 'aborted') return false;
+    const isAccepted = failureReason === null;
+    const nextState = isAccepted ? null : { type, failureReason };
+    reportResult(isAccepted);
+
+    if (pendingRequest.current !== request) {
+      setDetachedCommand(applianceId, nextState);
       return false;
     }
-
-    const controller = new AbortController();
-    inFlightController.current = controller;
-    setFailure(null);
-    setPendingType(type);
-    const reason = await sender.sendCommand(request, controller.signal);
-    inFlightController.current = null;
-    const isMounted = !controller.signal.aborted;
-    // A success is still reported, because it can be what unmounted the component, as with stop.
-    if (!isMounted && reason !== null) return false;
-
-    setPendingType(null);
-    reportResult(reason === null ? null : { type, reason, wasSent: true });
-    return isMounted && reason === null;
+    pendingRequest.current = null;
+    setState(nextState);
+    // A second attempt that succeeds makes the failure on Home obsolete.
+    if (isAccepted && detachedCommands[applianceId]?.type === type)
+      setDetachedCommand(applianceId, null);
+    return isAccepted;
   }
 
+  const pendingType = state && !state.failureReason ? state.type : null;
   return {
     send,
-    reset: () => setFailure(null),
+    reset: () => setState(current => (current?.failureReason ? null : current)),
     pendingType,
     isPending: pendingType !== null,
-    failureMessage:
-      failure && getCommandFailureMessage(failure.type, failure.reason),
+    failureMessage: state?.failureReason
+      ? getCommandFailureMessage(state.type, state.failureReason)
+      : null,
   };
 }

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { differenceInMinutes } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { estimateRun, type RunOptions } from '../api/generated';
 
@@ -9,13 +10,19 @@ export function useRunEstimate(
 ) {
   return useQuery({
     queryKey: ['runEstimate', applianceId, courseId, options],
-    queryFn: async () =>
-      (
-        await estimateRun({
-          path: { id: applianceId },
-          body: { courseId, options },
-        })
-      ).data,
+    async queryFn() {
+      const { data } = await estimateRun({
+        path: { id: applianceId },
+        body: { courseId, options },
+      });
+      // Zero unless the phone's clock is wrong; whole minutes leave out the request's latency.
+      const clockOffsetMinutes = differenceInMinutes(
+        data.serverTime,
+        Date.now(),
+        { roundingMethod: 'round' },
+      );
+      return { ...data, clockOffsetMinutes };
+    },
     placeholderData: keepPreviousData,
     // The reservation window moves with the server's clock.
     staleTime: 0,

@@ -6,8 +6,8 @@ import {
 } from 'date-fns';
 import { getCalendars } from 'expo-localization';
 
-/** A `Date` or an ISO 8601 instant from the API. Every function here uses the phone's zone. */
-type Instant = Date | string;
+/** A `Date`, epoch milliseconds or ISO 8601. Every function here uses the phone's zone. */
+type Instant = Date | number | string;
 
 const RELATIVE_DAY_NAMES: Record<number, string> = {
   [-1]: 'yesterday',

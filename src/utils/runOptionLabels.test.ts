@@ -1,24 +1,56 @@
-import { preventLineBreaks } from './preventLineBreaks';
-import { summarizeRunOptions } from './runOptionLabels';
+import { createCourse } from '../../test/support/factories/course';
+import {
+  summarizeChangedOptions,
+  summarizeRunOptions,
+} from './runOptionLabels';
 
-it('lists the known options in a fixed order, breaking lines only between them', () => {
-  const summary = summarizeRunOptions({
-    dryMinutes: 90,
-    rinseCount: 2,
-    waterLevel: 'medium',
+const normalizeSpaces = (text: string) => text.replaceAll(/\s/g, ' ');
+
+describe('summarizeRunOptions', () => {
+  it('lists the known options in a fixed order, breaking lines only after a separator', () => {
+    const summary = summarizeRunOptions({
+      dryMinutes: 90,
+      rinseCount: 2,
+      waterLevel: 'medium',
+    });
+
+    expect(summary.split(' ').map(normalizeSpaces)).toEqual([
+      'Medium water ·',
+      '2 rinses ·',
+      '1 h 30 min drying',
+    ]);
   });
 
-  expect(summary.split(' · ')).toEqual(
-    ['Medium water', '2 rinses', '1 h 30 min drying'].map(preventLineBreaks),
-  );
+  it('mentions a skipped spin but not skipped drying', () => {
+    const summary = summarizeRunOptions({ spinMinutes: 0, dryMinutes: 0 });
+
+    expect(normalizeSpaces(summary)).toBe('No spin');
+  });
+
+  it('returns an empty string for unknown options', () => {
+    expect(summarizeRunOptions(null)).toBe('');
+  });
 });
 
-it('mentions a skipped spin but not skipped drying', () => {
-  expect(summarizeRunOptions({ spinMinutes: 0, dryMinutes: 0 })).toMatch(
-    /^No\sspin$/,
-  );
-});
+describe('summarizeChangedOptions', () => {
+  const course = createCourse({
+    options: {
+      rinseCount: { values: [2, 3], default: 2 },
+      dryMinutes: { values: [0, 60], default: 60 },
+      autoDose: { values: [true, false], default: true },
+    },
+  });
 
-it('returns an empty string for unknown options', () => {
-  expect(summarizeRunOptions(null)).toBe('');
+  it.each([
+    [{ rinseCount: 2, dryMinutes: 60, autoDose: true }, ''],
+    [{ rinseCount: 3, dryMinutes: 60, autoDose: true }, '3 rinses'],
+    [
+      { rinseCount: 2, dryMinutes: 0, autoDose: false },
+      'No drying · Manual dosing',
+    ],
+  ])('summarizes %j as "%s"', (options, expected) => {
+    expect(normalizeSpaces(summarizeChangedOptions(course, options))).toBe(
+      expected,
+    );
+  });
 });

@@ -1,17 +1,7 @@
-import type { RunOptions } from '../api/generated';
+import type { Course, RunOptions } from '../api/generated';
 import { formatDuration } from './formatDuration';
 import { preventLineBreaks } from './preventLineBreaks';
-
-export type RunOptionKey = keyof RunOptions;
-
-export const RUN_OPTION_TITLES: Record<RunOptionKey, string> = {
-  waterLevel: 'Water level',
-  temperatureC: 'Temperature',
-  rinseCount: 'Rinses',
-  spinMinutes: 'Spin',
-  dryMinutes: 'Drying',
-  autoDose: 'Automatic dosing',
-};
+import { resolveRunOptions } from './runOptions';
 
 const WATER_LEVEL_LABELS: Record<string, string> = {
   auto: 'Auto',
@@ -34,22 +24,46 @@ export function formatPhaseMinutes(minutes: number): string {
   return minutes === 0 ? 'Off' : formatDuration(minutes);
 }
 
-/** "Medium water · 40°C · 2 rinses · 6 min spin". Empty when no option is known. */
-export function summarizeRunOptions(options: RunOptions | null): string {
+function listOptionLabels(options: RunOptions): string[] {
   const { waterLevel, temperatureC, rinseCount, spinMinutes, dryMinutes } =
-    options ?? {};
-  const parts: string[] = [];
+    options;
+  const labels: string[] = [];
   if (waterLevel !== undefined)
-    parts.push(`${formatWaterLevel(waterLevel)} water`);
+    labels.push(`${formatWaterLevel(waterLevel)} water`);
   if (temperatureC !== undefined)
-    parts.push(formatWashTemperature(temperatureC));
+    labels.push(formatWashTemperature(temperatureC));
   if (rinseCount !== undefined)
-    parts.push(rinseCount === 1 ? '1 rinse' : `${rinseCount} rinses`);
-  if (spinMinutes !== undefined) {
-    parts.push(
+    labels.push(rinseCount === 1 ? '1 rinse' : `${rinseCount} rinses`);
+  if (spinMinutes !== undefined)
+    labels.push(
       spinMinutes === 0 ? 'No spin' : `${formatDuration(spinMinutes)} spin`,
     );
-  }
-  if (dryMinutes) parts.push(`${formatDuration(dryMinutes)} drying`);
-  return parts.map(preventLineBreaks).join(' · ');
+  if (dryMinutes) labels.push(`${formatDuration(dryMinutes)} drying`);
+  return labels;
+}
+
+/** A line can break only after a separator. */
+function joinLabels(labels: string[]): string {
+  return labels.map(preventLineBreaks).join(`${preventLineBreaks(' ·')} `);
+}
+
+/** "Medium water · 40°C · 2 rinses · 6 min spin". Empty when no option is known. */
+export function summarizeRunOptions(options: RunOptions | null): string {
+  return joinLabels(listOptionLabels(options ?? {}));
+}
+
+/** Only what differs from the defaults of `course`. Empty when nothing does. */
+export function summarizeChangedOptions(
+  course: Course,
+  options: RunOptions,
+): string {
+  const defaults = resolveRunOptions(course);
+  const defaultLabels = listOptionLabels(defaults);
+  const labels = listOptionLabels(options).filter(
+    label => !defaultLabels.includes(label),
+  );
+  if (options.dryMinutes === 0 && defaults.dryMinutes) labels.push('No drying');
+  if (options.autoDose === !defaults.autoDose)
+    labels.push(options.autoDose ? 'Automatic dosing' : 'Manual dosing');
+  return joinLabels(labels);
 }

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns';
 import { useMemo, useSyncExternalStore } from 'react';
 
 const TICK_MS = 10_000;
@@ -11,8 +12,11 @@ function getTickTime() {
   return Math.floor(Date.now() / TICK_MS) * TICK_MS;
 }
 
-/** The current time, rounded down to 10 seconds. Re-renders the component as it changes. */
-export function useNow(): Date {
+/** The phone's time plus `offsetMinutes`, rounded down to 10 seconds. Re-renders as it changes. */
+export function useNow(offsetMinutes = 0): Date {
   const tickTime = useSyncExternalStore(subscribeToTicks, getTickTime);
-  return useMemo(() => new Date(tickTime), [tickTime]);
+  return useMemo(
+    () => addMinutes(tickTime, offsetMinutes),
+    [offsetMinutes, tickTime],
+  );
 }

@@ -6,13 +6,26 @@ import {
   findDial,
   pickFinishTime,
 } from '../support/runs';
-import { setTime } from '../support/time';
+import { advanceTime, setTime } from '../support/time';
+import { waitUntil } from '../support/waitUntil';
 
 async function openReservation() {
   const household = await createReservedHousehold();
-  await renderApp({ user: household.owner });
+  const app = await renderApp({ user: household.owner });
   await pressButton('Change');
-  return household;
+  return { ...household, app };
+}
+
+async function leaveUnansweredCancellation() {
+  const { appliance } = await openReservation();
+  await appliance.setBehavior({ commandMode: 'ignore' });
+  await pressButton('Cancel reservation');
+  await pressButton('Yes, cancel it');
+  await waitUntil(async () => (await appliance.listCommands()).length === 2);
+  await pressButton('Close');
+  await pressButton('Back');
+  await screen.findByText('Still waiting for your washer to answer');
+  return appliance;
 }
 
 it('shows 19:00 on Home after a change, and idle after a cancellation', async () => {
@@ -85,4 +98,51 @@ it('disables both actions while the appliance is offline', async () => {
   expect(
     screen.getByRole('button', { name: 'Cancel reservation' }),
   ).toBeDisabled();
+});
+
+it('stamps the reservation while there is no connection', async () => {
+  const { app } = await openReservation();
+
+  app.setNetworkConnected(false);
+
+  expect(await screen.findByText(/^Reserved as of 10:00\./)).toBeOnTheScreen();
+});
+
+it('reports on Home a cancellation that times out after the user left its screen', async () => {
+  await leaveUnansweredCancellation();
+
+  await advanceTime({ seconds: 31 });
+
+  expect(
+    await screen.findByText(/The wash may still start\.$/),
+  ).toBeOnTheScreen();
+  // The banner's title and the toast, which also shows on other screens.
+  expect(screen.getAllByText('Cancellation not confirmed')).toHaveLength(2);
+});
+
+it('removes the failure from Home when a second cancellation succeeds', async () => {
+  const appliance = await leaveUnansweredCancellation();
+  await advanceTime({ seconds: 31 });
+  await screen.findByRole('button', { name: 'Dismiss' });
+  await appliance.setBehavior({ commandMode: 'accept' });
+
+  await pressButton('Change');
+  await pressButton('Cancel reservation');
+  await pressButton('Yes, cancel it');
+
+  await findDial('Washer is Ready');
+  expect(
+    screen.queryByRole('button', { name: 'Dismiss' }),
+  ).not.toBeOnTheScreen();
+});
+
+it('leads from the settings of another course to the reservation that blocks it', async () => {
+  const { owner } = await createReservedHousehold();
+  await renderApp({ user: owner });
+  await pressButton('Choose course');
+  await pressButton(/^Quick,/);
+
+  await pressButton('View reservation');
+
+  expect(await screen.findByText('Reserved by you')).toBeOnTheScreen();
 });

@@ -154,3 +154,12 @@ it('does not re-render the links for a status event', async () => {
   await screen.findByLabelText('Door: Open');
   expect(renderLinks).not.toHaveBeenCalled();
 });
+
+it('counts down as reports arrive', async () => {
+  const { appliance } = await renderHome();
+  await appliance.startAtPanel('standard');
+
+  await advanceTime({ minutes: 5, seconds: 10 });
+
+  expect(await findDial('Done about 10:45, 40 min left')).toBeOnTheScreen();
+});

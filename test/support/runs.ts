@@ -40,7 +40,7 @@ export async function openRunSettings(
   courseName: string,
 ): Promise<TestApp> {
   const app = await renderApp({ user });
-  await findDial('Washer is Ready');
+  await screen.findByText('Start Remotely');
   await pressButton('Choose course');
   await pressButton(new RegExp(`^${courseName},`));
   return app;

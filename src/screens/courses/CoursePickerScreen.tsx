@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type {
   Course,
@@ -16,11 +17,10 @@ import {
 import { useAppliance } from '../../queries/appliances';
 import { useCourses } from '../../queries/courses';
 import { useCourseHistory } from '../../queries/history';
-import { useApplianceStatus } from '../../queries/status';
+import { statusQueryOptions } from '../../queries/status';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { hasFeature } from '../../utils/hasFeature';
-import { summarizeRunOptions } from '../../utils/runOptionLabels';
-import { areDefaultOptions } from '../../utils/runOptions';
+import { summarizeChangedOptions } from '../../utils/runOptionLabels';
 import { CourseList } from './CourseList';
 import { listUsedCourses } from './usedCourses';
 
@@ -48,8 +48,10 @@ export function CoursePickerScreen({
   const appliance = useAppliance(applianceId);
   const coursesQuery = useCourses(appliance.modelCode);
   const historyQuery = useCourseHistory(applianceId);
-  const downloadedCourseId =
-    useApplianceStatus(applianceId).data?.downloadedCourseId;
+  const { data: downloadedCourseId } = useQuery({
+    ...statusQueryOptions(applianceId),
+    select: status => status.downloadedCourseId,
+  });
   const [tab, setTab] = useState<Tab>('builtin');
   const isReserving = intent === 'reserve';
   const hasList = Boolean(
@@ -73,9 +75,8 @@ export function CoursePickerScreen({
             rows={listUsedCourses(history, courses).map(
               ({ course, options, count }) => ({
                 course,
-                subtitle: areDefaultOptions(course, options)
-                  ? course.summary
-                  : summarizeRunOptions(options),
+                subtitle:
+                  summarizeChangedOptions(course, options) || course.summary,
                 badge: {
                   label: count === 1 ? '1 time' : `${count} times`,
                   tone: 'neutral',

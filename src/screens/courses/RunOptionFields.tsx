@@ -13,7 +13,6 @@ import {
   formatPhaseMinutes,
   formatWashTemperature,
   formatWaterLevel,
-  RUN_OPTION_TITLES,
 } from '../../utils/runOptionLabels';
 
 type Props = {
@@ -78,12 +77,28 @@ function OptionChoice<Value extends string | number>({
 const AMOUNT_FIELDS = [
   {
     name: 'temperatureC',
+    label: 'Temperature',
     formatValue: formatWashTemperature,
     hasStepper: false,
   },
-  { name: 'rinseCount', formatValue: String, hasStepper: true },
-  { name: 'spinMinutes', formatValue: formatPhaseMinutes, hasStepper: true },
-  { name: 'dryMinutes', formatValue: formatPhaseMinutes, hasStepper: true },
+  {
+    name: 'rinseCount',
+    label: 'Rinses',
+    formatValue: String,
+    hasStepper: false,
+  },
+  {
+    name: 'spinMinutes',
+    label: 'Spin',
+    formatValue: formatPhaseMinutes,
+    hasStepper: true,
+  },
+  {
+    name: 'dryMinutes',
+    label: 'Drying',
+    formatValue: formatPhaseMinutes,
+    hasStepper: true,
+  },
 ] as const;
 
 function describeDosing(isOn: boolean, doses: Props['doses']): string {
@@ -107,7 +122,7 @@ export function RunOptionFields({ course, control, doses, disabled }: Props) {
           name="waterLevel"
           render={({ field }) => (
             <OptionChoice
-              label={RUN_OPTION_TITLES.waterLevel}
+              label="Water level"
               values={waterLevel.values}
               value={field.value}
               formatValue={formatWaterLevel}
@@ -128,7 +143,6 @@ export function RunOptionFields({ course, control, doses, disabled }: Props) {
             name={name}
             render={({ field }) => (
               <OptionChoice<number>
-                label={RUN_OPTION_TITLES[name]}
                 values={range.values}
                 value={field.value}
                 onChange={field.onChange}
@@ -145,7 +159,7 @@ export function RunOptionFields({ course, control, doses, disabled }: Props) {
           name="autoDose"
           render={({ field: { value = false, onChange } }) => (
             <ToggleRow
-              title={RUN_OPTION_TITLES.autoDose}
+              title="Automatic dosing"
               subtitle={describeDosing(value, doses)}
               value={value}
               onValueChange={onChange}

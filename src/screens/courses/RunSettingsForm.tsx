@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type {
@@ -25,14 +25,14 @@ import { useApplianceStatus } from '../../queries/status';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { hasFeature } from '../../utils/hasFeature';
-import { useIsDoubleTapPossible } from '../../utils/useIsDoubleTapPossible';
-import { FinishTimeSheet } from '../reservation/FinishTimeSheet';
-import { LabelConfirmation, LabelWarning } from './LabelWarning';
-import { RunOptionFields } from './RunOptionFields';
 import {
   createRunOptionsSchema,
   resolveRunOptions,
 } from '../../utils/runOptions';
+import { DoubleTapGuard } from '../reservation/DoubleTapGuard';
+import { FinishTimeSheet } from '../reservation/FinishTimeSheet';
+import { LabelConfirmation, LabelWarning } from './LabelWarning';
+import { RunOptionFields } from './RunOptionFields';
 import { RunSummary } from './RunSummary';
 import { StartObstacleBanner } from './StartObstacleBanner';
 
@@ -51,7 +51,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
   const { selectAppliance } = useSelectedAppliance();
   const { data: status } = useApplianceStatus(appliance.id);
   const command = useCommand(appliance.id);
-  const isDoubleTapPossible = useIsDoubleTapPossible();
+  const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { control, handleSubmit } = useForm<RunOptions>({
     values: resolveRunOptions(course, params.options),
@@ -67,9 +67,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
     const blockReason = status?.commandAvailability[type].reason;
     // With the door open the buttons stay enabled, so that a tap shows the door message.
     const isBlocked = Boolean(blockReason) && blockReason !== 'remoteNotReady';
-    return (
-      isBlocked || !isConnected || command.isPending || isDoubleTapPossible
-    );
+    return isBlocked || !isConnected || command.isPending;
   }
 
   async function sendRun(request: CommandRequest, confirmation: string) {
@@ -122,32 +120,35 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
             />
           )}
           {!isSheetOpen && <CommandFeedback command={command} />}
-          <ButtonRow>
-            {course.reservable && (
-              <Button
-                label="Reserve finish"
-                icon="time-outline"
-                variant={prefersReserve ? 'primary' : 'secondary'}
-                disabled={isDisabled('reserve')}
-                onPress={() => void handleSubmit(() => showSheet(true))()}
-              />
-            )}
-            {hasFeature(appliance, 'remoteStart') && (
-              <Button
-                label="Start now"
-                icon="play"
-                variant={prefersReserve ? 'secondary' : 'primary'}
-                loading={command.pendingType === 'start'}
-                disabled={isDisabled('start')}
-                onPress={() => void startRun()}
-              />
-            )}
-          </ButtonRow>
+          <DoubleTapGuard>
+            <ButtonRow>
+              {course.reservable && (
+                <Button
+                  label="Reserve finish"
+                  icon="time-outline"
+                  variant={prefersReserve ? 'primary' : 'secondary'}
+                  disabled={isDisabled('reserve')}
+                  onPress={() => void handleSubmit(() => showSheet(true))()}
+                />
+              )}
+              {hasFeature(appliance, 'remoteStart') && (
+                <Button
+                  label="Start now"
+                  icon="play"
+                  variant={prefersReserve ? 'secondary' : 'primary'}
+                  loading={command.pendingType === 'start'}
+                  disabled={isDisabled('start')}
+                  onPress={() => void startRun()}
+                />
+              )}
+            </ButtonRow>
+          </DoubleTapGuard>
         </>
       }
     >
       <OfflineBanner message="You can start this course when you’re back online." />
-      {isConnected && status && !command.isPending && (
+      {/* The user's own start is no obstacle, also not while this screen closes after it. */}
+      {isConnected && status && isFocused && !command.isPending && (
         <StartObstacleBanner status={status} />
       )}
       <RunSummary

@@ -23,8 +23,8 @@ export function RunSummary({
   options,
   plannedFinishAt,
 }: Props) {
-  const now = useNow();
   const { data: estimate } = useRunEstimate(applianceId, course.id, options);
+  const now = useNow(estimate?.clockOffsetMinutes);
 
   function describeFinish() {
     if (plannedFinishAt)

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ApplianceState, ApplianceStatus } from '../../api/generated';
 import { Banner } from '../../components/ui';
 
-type Obstacle = { title: string; message: string };
+type Obstacle = { title: string; message: string; actionLabel?: string };
 
 const BUSY: Obstacle = {
   title: 'A wash is in progress',
@@ -18,6 +19,7 @@ const STATE_OBSTACLES: Partial<Record<ApplianceState, Obstacle>> = {
   reserved: {
     title: 'A wash is already reserved',
     message: 'Cancel the reservation to run this course instead.',
+    actionLabel: 'View reservation',
   },
   finished: {
     title: 'The last load is still inside',
@@ -74,6 +76,15 @@ function describeObstacle({
 
 /** Renders only while the server reports that a start is blocked. */
 export function StartObstacleBanner({ status }: { status: ApplianceStatus }) {
+  const navigation = useNavigation();
   const obstacle = describeObstacle(status);
-  return obstacle && <Banner tone="warning" {...obstacle} />;
+  const openReservation = () =>
+    navigation.navigate('ReservationDetail', {
+      applianceId: status.applianceId,
+    });
+  return (
+    obstacle && (
+      <Banner tone="warning" {...obstacle} onAction={openReservation} />
+    )
+  );
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ApplianceState, ApplianceStatus } from '../../api/generated';
-import { Button, Note } from '../../components/ui';
-import { AdviceCard } from './AdviceCard';
+import { InstructionList } from '../../components/InstructionList';
+import { Note, SectionTitle } from '../../components/ui';
 
 const STEPS = [
   'Check that the washer is plugged in and has power.',
   'Check that your home Wi-Fi is working.',
-  'New router or password? Connect the washer again.',
+  'New router or password? Tap Change Wi-Fi.',
 ];
 
 const STATE_NOTES: Partial<Record<ApplianceState, string>> = {
@@ -23,15 +23,14 @@ export function ApplianceOfflineAdvice({
   const navigation = useNavigation();
   const note = state && STATE_NOTES[state];
   return (
-    <AdviceCard title="Get it back online" steps={STEPS}>
+    <>
       {note && <Note>{note}</Note>}
-      <Button
-        label="Change Wi-Fi"
-        icon="wifi-outline"
-        variant="secondary"
-        compact
-        onPress={() => navigation.navigate('ChangeWifi', { applianceId })}
+      <SectionTitle
+        title="Get it back online"
+        actionLabel="Change Wi-Fi"
+        onAction={() => navigation.navigate('ChangeWifi', { applianceId })}
       />
-    </AdviceCard>
+      <InstructionList instructions={STEPS} />
+    </>
   );
 }

@@ -81,7 +81,9 @@ export function RunActions({ appliance, status, offlineCause }: Props) {
         title="Stop this wash?"
         message="It can’t be resumed, and the laundry may be left wet and soapy."
         confirmLabel="Stop wash"
-        cancelLabel="Keep washing"
+        cancelLabel={
+          status.state === 'paused' ? 'Keep it paused' : 'Keep washing'
+        }
         destructive
         loading={command.isPending}
         onConfirm={() => void stopRun()}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Appliance, ApplianceStatus } from '../../api/generated';
-import { AppText } from '../../components/ui';
+import { InstructionList } from '../../components/InstructionList';
+import { ListGroup, ListRow, Note, SectionTitle } from '../../components/ui';
 import { describeApplianceError } from '../../utils/applianceErrors';
 import { formatDayAndTime } from '../../utils/formatTime';
-import { AdviceCard } from './AdviceCard';
+import { summarizeRunOptions } from '../../utils/runOptionLabels';
 import { IdleActions } from './IdleActions';
 import { MainActionCard, type OfflineCause } from './MainActionCard';
 import { RunActions } from './RunActions';
@@ -25,13 +26,46 @@ function ErrorActions({ status: { errorCode }, offlineCause }: Props) {
         message={explanation}
       />
       {/* A leak's advice matters most when the appliance has gone silent, so it stays while offline. */}
-      <AdviceCard title={offlineCause ? title : 'What to do'} steps={steps}>
-        {errorCode && (
-          <AppText variant="caption">
-            If you call for service, mention error {errorCode}.
-          </AppText>
-        )}
-      </AdviceCard>
+      <SectionTitle title={offlineCause ? title : 'What to do'} />
+      <InstructionList instructions={steps} />
+      {errorCode && (
+        <Note>If you call for service, mention error {errorCode}.</Note>
+      )}
+    </>
+  );
+}
+
+function ReservedActions({
+  status: { applianceId, reservedStartAt, options },
+  offlineCause,
+}: Props) {
+  const navigation = useNavigation();
+  const openReservation = () =>
+    navigation.navigate('ReservationDetail', { applianceId });
+  return (
+    <>
+      <MainActionCard
+        offlineCause={offlineCause}
+        title="Wash reserved"
+        message={
+          reservedStartAt
+            ? `Starts ${formatDayAndTime(reservedStartAt)}`
+            : 'Keep the door closed'
+        }
+        action={{
+          label: 'Change',
+          icon: 'create-outline',
+          onPress: openReservation,
+        }}
+      />
+      <ListGroup>
+        <ListRow
+          icon="time-outline"
+          title="Reservation"
+          subtitle={summarizeRunOptions(options)}
+          onPress={openReservation}
+        />
+      </ListGroup>
     </>
   );
 }
@@ -40,7 +74,7 @@ export function StateActions(props: Props) {
   const { appliance, status, offlineCause } = props;
   const navigation = useNavigation();
   const applianceId = appliance.id;
-  const { reservedStartAt, lastRun } = status;
+  const { lastRun } = status;
 
   switch (status.state) {
     case 'idle':
@@ -50,23 +84,7 @@ export function StateActions(props: Props) {
       // The key closes a Stop confirmation that was opened for an earlier run.
       return <RunActions key={status.runId} {...props} />;
     case 'reserved':
-      return (
-        <MainActionCard
-          offlineCause={offlineCause}
-          title="Wash reserved"
-          message={
-            reservedStartAt
-              ? `Starts ${formatDayAndTime(reservedStartAt)}`
-              : 'Keep the door closed'
-          }
-          action={{
-            label: 'Change',
-            icon: 'create-outline',
-            onPress: () =>
-              navigation.navigate('ReservationDetail', { applianceId }),
-          }}
-        />
-      );
+      return <ReservedActions {...props} />;
     case 'finished':
       return (
         <MainActionCard

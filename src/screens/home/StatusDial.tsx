@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText, Icon } from '../../components/ui';
 import { useTheme } from '../../context/ThemeContext';
@@ -19,17 +19,13 @@ const MAX_SHORT_VALUE_LENGTH = 6;
 type Props = {
   content: DialContent;
   isStale: boolean;
-  drumContent?: DrumContent | null;
-  isMoving?: boolean;
+  drumContent: DrumContent | null;
+  isMoving: boolean;
 };
 
-export function StatusDial({
-  content,
-  isStale,
-  drumContent,
-  isMoving = false,
-}: Props) {
+export function StatusDial({ content, isStale, drumContent, isMoving }: Props) {
   const { caption, value, detail, icon, progress = 0 } = content;
+  const [mainValue = value, dayPeriod] = value.split(' ');
   const { colors } = useTheme();
   const scale = Math.min(
     Math.max(useWindowDimensions().fontScale, 1),
@@ -82,9 +78,10 @@ export function StatusDial({
           variant="hero"
           color="onHeader"
           {...textProps}
-          style={value.length > MAX_SHORT_VALUE_LENGTH && styles.longValue}
+          style={mainValue.length > MAX_SHORT_VALUE_LENGTH && styles.longValue}
         >
-          {value}
+          {mainValue}
+          {dayPeriod && <Text style={styles.dayPeriod}> {dayPeriod}</Text>}
         </AppText>
         {detail && (
           <AppText variant="secondary" color="onHeader" {...textProps}>
@@ -138,5 +135,6 @@ const styles = StyleSheet.create({
     borderRadius: SIZE,
   },
   longValue: { fontSize: 27 },
+  dayPeriod: { fontSize: 16, letterSpacing: 0 },
   ring: { position: 'absolute' },
 });

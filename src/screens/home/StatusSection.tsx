@@ -1,30 +1,26 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { Appliance } from '../../api/generated';
-import { ListGroup, ListRow } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
 import { useCourses } from '../../queries/courses';
 import { useApplianceStatus } from '../../queries/status';
 import { spacing } from '../../theme';
-import { findCourse } from '../../utils/courseLabels';
 import { useNow } from '../../utils/useNow';
 import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { ApplianceOfflineAdvice } from './ApplianceOfflineAdvice';
-import { getDialContent, getDrumContent } from './dialContent';
+import { DetachedCommandBanner } from './DetachedCommandBanner';
 import { HomeHeader } from './HomeHeader';
-import { PhaseBar } from './PhaseBar';
 import { getStaleness } from './staleness';
 import { StateActions } from './StateActions';
-import { StatusDial } from './StatusDial';
-import { getStaleStatusLine, getStatusLine } from './statusLine';
-import { StatusPlaceholder } from './StatusPlaceholder';
-import { StatusTileRow } from './StatusTileRow';
-import { listStatusTiles } from './statusTiles';
+import { StatusDisplay } from './StatusDisplay';
+import {
+  getPlaceholderStatusLine,
+  getStaleStatusLine,
+  getStatusLine,
+} from './statusLine';
+import { PlaceholderActionCard, PlaceholderDisplay } from './StatusPlaceholder';
 
 /** The only part of Home that subscribes to the whole status. */
 export function StatusSection({ appliance }: { appliance: Appliance }) {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isConnected = useIsConnected();
   const now = useNow();
   const { data: courses } = useCourses(appliance.modelCode);
@@ -36,13 +32,20 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
     refetch,
   } = useApplianceStatus(appliance.id);
 
+  // Both branches have HomeHeader at the same position, so the first status does not remount it.
   if (!status)
     return (
-      <StatusPlaceholder
-        appliance={appliance}
-        error={error}
-        onRetry={() => void refetch()}
-      />
+      <>
+        <HomeHeader
+          appliance={appliance}
+          statusLine={getPlaceholderStatusLine(error)}
+        >
+          <PlaceholderDisplay hasFailed={error !== null} />
+        </HomeHeader>
+        <View style={styles.actions}>
+          <PlaceholderActionCard error={error} onRetry={() => void refetch()} />
+        </View>
+      </>
     );
 
   const staleness = getStaleness({
@@ -52,12 +55,12 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
     isRefetchUnresolved: isFetching || error !== null,
     now,
   });
-  const isStale = staleness !== null;
   const offlineCause =
     staleness && staleness.cause !== 'updating' ? staleness.cause : null;
-  const course = findCourse(courses, status.courseId);
-  const isInRun = status.state === 'running' || status.state === 'paused';
-  const isReserved = status.state === 'reserved';
+  const showsTimes =
+    status.state === 'running' ||
+    status.state === 'reserved' ||
+    status.state === 'finished';
 
   return (
     <>
@@ -69,21 +72,13 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
             : getStatusLine(status, courses)
         }
       >
-        <StatusDial
-          content={getDialContent(status, isStale, now)}
-          isStale={isStale}
-          drumContent={isInRun ? getDrumContent(status.phase) : null}
-          isMoving={status.state === 'running' && !isStale && isFocused}
+        <StatusDisplay
+          appliance={appliance}
+          status={status}
+          courses={courses}
+          isStale={staleness !== null}
+          now={now}
         />
-        {isInRun && status.phase && (
-          <PhaseBar
-            currentPhase={status.phase}
-            course={course}
-            options={status.options}
-            isStale={isStale}
-          />
-        )}
-        <StatusTileRow tiles={listStatusTiles(appliance, status, courses)} />
       </HomeHeader>
       <View style={styles.actions}>
         <StateActions
@@ -91,26 +86,11 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
           status={status}
           offlineCause={offlineCause}
         />
-        {isReserved && (
-          <ListGroup>
-            <ListRow
-              icon="time-outline"
-              title="Reservation"
-              subtitle="Settings, timing and who set it"
-              onPress={() =>
-                navigation.navigate('ReservationDetail', {
-                  applianceId: appliance.id,
-                })
-              }
-            />
-          </ListGroup>
-        )}
+        <DetachedCommandBanner applianceId={appliance.id} />
         {offlineCause === 'applianceOffline' && (
           <ApplianceOfflineAdvice status={status} />
         )}
-        {(isInRun || isReserved) && (
-          <TimeZoneNote applianceTimeZone={appliance.timeZone} />
-        )}
+        {showsTimes && <TimeZoneNote applianceTimeZone={appliance.timeZone} />}
       </View>
     </>
   );

@@ -3,7 +3,7 @@ import { getDialContent } from './dialContent';
 
 const NOW = new Date('2027-01-12T10:00:00Z');
 
-function getRunningDial(overrides = {}) {
+function getRunningDial(overrides = {}, now = NOW) {
   const status = createStatus({
     state: 'running',
     remainingMin: 30,
@@ -11,7 +11,7 @@ function getRunningDial(overrides = {}) {
     estimatedFinishAt: '2027-01-12T10:30:00Z',
     ...overrides,
   });
-  return getDialContent(status, false, NOW);
+  return getDialContent(status, false, now);
 }
 
 it('shows the estimated finish without a prediction', () => {
@@ -28,6 +28,22 @@ it('prefers the predicted finish to the estimate', () => {
   ).toMatchObject({
     value: '10:42',
     detail: '42 min left',
+  });
+});
+
+it('shows the same remaining time when the clock of the phone is past the finish', () => {
+  expect(getRunningDial({}, new Date('2027-01-12T11:00:00Z'))).toMatchObject({
+    value: '10:30',
+    detail: '30 min left',
+  });
+});
+
+it('does not call an idle appliance ready while its door is open', () => {
+  const status = createStatus({ state: 'idle', doorClosed: false });
+
+  expect(getDialContent(status, false, NOW)).toMatchObject({
+    caption: 'Door is',
+    value: 'Open',
   });
 });
 
@@ -53,6 +69,5 @@ it('shows no time for a run whose remaining time is unknown', () => {
   ).toEqual({
     caption: 'Washer is',
     value: 'Running',
-    progress: 0,
   });
 });

@@ -1,8 +1,4 @@
-import {
-  differenceInMilliseconds,
-  differenceInMinutes,
-  isSameDay,
-} from 'date-fns';
+import { differenceInMinutes, isSameDay } from 'date-fns';
 import type { ApplianceStatus, Phase } from '../../api/generated';
 import type { IconName } from '../../components/ui';
 import type { ColorName } from '../../theme';
@@ -16,6 +12,7 @@ import {
 
 export type DialContent = {
   caption: string;
+  /** One word, or a time whose "AM" or "PM" is set smaller. */
   value: string;
   detail?: string;
   icon?: IconName;
@@ -24,16 +21,35 @@ export type DialContent = {
   ringColor?: ColorName;
 };
 
-function formatTimeLeft(remainingMinutes: number | null): string | undefined {
-  return remainingMinutes
-    ? `${formatDuration(remainingMinutes)} left`
-    : undefined;
+/** The ring is never empty once begun, and only a reported finish fills it. */
+function getProgress(elapsed: number, total: number): number {
+  return Math.min(Math.max(elapsed / Math.max(total, 1), 0.01), 0.97);
 }
 
-function getRunProgress({ remainingMin, totalMin }: ApplianceStatus): number {
-  if (remainingMin === null || !totalMin) return 0;
-  // A full ring means finished, which only the appliance can report.
-  return Math.min(Math.max(1 - remainingMin / totalMin, 0.01), 0.97);
+/** Adds the prediction to the appliance's own countdown, so the phone's clock plays no part. */
+function getCountdown({
+  remainingMin,
+  totalMin,
+  estimatedFinishAt,
+  predictedFinishAt,
+}: ApplianceStatus) {
+  if (remainingMin === null) return {};
+  const delayMinutes =
+    predictedFinishAt && estimatedFinishAt
+      ? differenceInMinutes(predictedFinishAt, estimatedFinishAt, {
+          roundingMethod: 'round',
+        })
+      : 0;
+  const remainingMinutes = remainingMin + delayMinutes;
+  return {
+    detail:
+      remainingMinutes > 0
+        ? `${formatDuration(remainingMinutes)} left`
+        : undefined,
+    progress: totalMin
+      ? getProgress(totalMin - remainingMin, totalMin + delayMinutes)
+      : 0,
+  };
 }
 
 function describeLastRun(
@@ -48,37 +64,25 @@ function describeRun(
   isStale: boolean,
   now: Date,
 ): DialContent {
-  const progress = getRunProgress(status);
-  // Without current reports the run may have ended in any way, so nothing counts down.
-  if (isStale) {
-    return {
-      caption: 'Last seen',
-      value: 'Running',
-      detail: formatTimeLeft(status.remainingMin),
-      progress,
-    };
-  }
+  const countdown = getCountdown(status);
+  // Without current reports the run may have ended in any way, so no finish is promised.
+  if (isStale) return { caption: 'Last seen', value: 'Running', ...countdown };
 
   const finishAt = status.predictedFinishAt ?? status.estimatedFinishAt;
-  if (!finishAt) return { caption: 'Washer is', value: 'Running', progress };
-
-  const remainingMinutes = differenceInMinutes(finishAt, now, {
-    roundingMethod: 'round',
-  });
-  if (remainingMinutes <= 0)
+  if (!finishAt) return { caption: 'Washer is', value: 'Running' };
+  if (!countdown.detail)
     return {
       caption: 'Washer is',
       value: 'Running',
+      ...countdown,
       detail: 'Almost done',
-      progress,
     };
   return {
     caption: isSameDay(finishAt, now)
       ? 'Done about'
       : `Done ${formatDay(finishAt, now)}`,
     value: formatTime(finishAt),
-    detail: formatTimeLeft(remainingMinutes),
-    progress,
+    ...countdown,
   };
 }
 
@@ -95,16 +99,12 @@ function describeReservation(status: ApplianceStatus, now: Date): DialContent {
   if (!reservedStartAt) return content;
 
   const reservedAt = reservedBy?.reservedAt ?? now;
-  const waitMs = Math.max(
-    differenceInMilliseconds(reservedStartAt, reservedAt),
-    1,
-  );
   return {
     ...content,
     detail: `Starts ${formatTime(reservedStartAt)}`,
-    progress: Math.min(
-      Math.max(differenceInMilliseconds(now, reservedAt) / waitMs, 0.01),
-      0.97,
+    progress: getProgress(
+      differenceInMinutes(now, reservedAt),
+      differenceInMinutes(reservedStartAt, reservedAt),
     ),
   };
 }
@@ -119,16 +119,16 @@ export function getDialContent(
     case 'off':
       return { caption, value: 'Off', detail: describeLastRun(status, now) };
     case 'idle':
-      return { caption, value: 'Ready', detail: describeLastRun(status, now) };
+      return {
+        ...(status.doorClosed === false && !isStale
+          ? { caption: 'Door is', value: 'Open' }
+          : { caption, value: 'Ready' }),
+        detail: describeLastRun(status, now),
+      };
     case 'running':
       return describeRun(status, isStale, now);
     case 'paused':
-      return {
-        caption,
-        value: 'Paused',
-        detail: formatTimeLeft(status.remainingMin),
-        progress: getRunProgress(status),
-      };
+      return { caption, value: 'Paused', ...getCountdown(status) };
     case 'reserved':
       return describeReservation(status, now);
     case 'finished':

@@ -23,6 +23,12 @@ const RUN_STATE_LABELS: Partial<Record<ApplianceState, string>> = {
   finished: 'Finished',
 };
 
+export function getPlaceholderStatusLine(error: Error | null): StatusLine {
+  return error
+    ? { text: 'Status unavailable', dotColor: 'headerOffline' }
+    : { text: 'Connecting', dotColor: 'dialStale' };
+}
+
 export function getStaleStatusLine(
   { cause, asOf }: Staleness,
   now: Date,

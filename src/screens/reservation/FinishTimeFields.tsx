@@ -7,13 +7,13 @@ import { useTheme } from '../../context/ThemeContext';
 import type { TimePickerProps } from '../../services/timePicker';
 import { radii, spacing } from '../../theme';
 import { capitalize, formatDay, formatTime } from '../../utils/formatTime';
-import { resolveFinishTime } from './finishTime';
+import { applyPickedTime, type ReservationWindow } from './finishTime';
 
 type PickerMode = TimePickerProps['mode'];
 
 type Props = {
   finishAt: Date;
-  latestFinishAt: string;
+  window: ReservationWindow;
   now: Date;
   disabled: boolean;
   onChange: (finishAt: Date) => void;
@@ -21,7 +21,7 @@ type Props = {
 
 export function FinishTimeFields({
   finishAt,
-  latestFinishAt,
+  window,
   now,
   disabled,
   onChange,
@@ -77,9 +77,11 @@ export function FinishTimeFields({
           mode={pickerMode}
           value={finishAt}
           minimumDate={startOfDay(now)}
-          maximumDate={endOfDay(latestFinishAt)}
+          maximumDate={endOfDay(window.latestFinishAt)}
           colorScheme={isDark ? 'dark' : 'light'}
-          onChange={pickedAt => onChange(resolveFinishTime(pickedAt, now))}
+          onChange={pickedAt =>
+            onChange(applyPickedTime(pickedAt, finishAt, window, now))
+          }
           onClose={() => setPickerMode(null)}
         />
       )}

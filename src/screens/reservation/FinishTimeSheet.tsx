@@ -15,8 +15,8 @@ import type { CommandController } from '../../queries/commands';
 import { useCourseHistory } from '../../queries/history';
 import { useRunEstimate } from '../../queries/runEstimate';
 import { formatDayAndTime, formatTime } from '../../utils/formatTime';
-import { useIsDoubleTapPossible } from '../../utils/useIsDoubleTapPossible';
 import { useNow } from '../../utils/useNow';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import {
   findLastFinishAt,
   getFinishTimeError,
@@ -53,9 +53,8 @@ export function FinishTimeSheet({
   onClose,
 }: Props) {
   const { title, confirmPrefix } = PURPOSE_LABELS[purpose];
-  const isDoubleTapPossible = useIsDoubleTapPossible();
-  const now = useNow();
   const estimateQuery = useRunEstimate(appliance.id, courseId, options);
+  const now = useNow(estimateQuery.data?.clockOffsetMinutes);
   const { data: history = [] } = useCourseHistory(appliance.id);
   const [finishAt, setFinishAt] = useState(
     initialFinishAt ? new Date(initialFinishAt) : null,
@@ -123,12 +122,14 @@ export function FinishTimeSheet({
               message={`Starts ${formatDayAndTime(startAt, now)}`}
             />
           )}
-          <Button
-            label={`${confirmPrefix} ${formatTime(finishAt)}`}
-            loading={command.isPending}
-            disabled={error !== null || isUnchanged || isDoubleTapPossible}
-            onPress={() => onConfirm(finishAt)}
-          />
+          <DoubleTapGuard>
+            <Button
+              label={`${confirmPrefix} ${formatTime(finishAt)}`}
+              loading={command.isPending}
+              disabled={error !== null || isUnchanged}
+              onPress={() => onConfirm(finishAt)}
+            />
+          </DoubleTapGuard>
         </>
       }
     >
@@ -138,7 +139,7 @@ export function FinishTimeSheet({
       </AppText>
       <FinishTimeFields
         finishAt={finishAt}
-        latestFinishAt={window.latestFinishAt}
+        window={window}
         now={now}
         disabled={command.isPending}
         onChange={changeFinishAt}

@@ -18,15 +18,13 @@ import { useCourses } from '../../queries/courses';
 import { useApplianceStatus } from '../../queries/status';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { findCourse } from '../../utils/courseLabels';
-import { formatDayAndTime } from '../../utils/formatTime';
+import { formatDayAndTime, formatTimestamp } from '../../utils/formatTime';
 import { FinishTimeSheet } from './FinishTimeSheet';
 import { NoReservation } from './NoReservation';
 import { ReservationSummary } from './ReservationSummary';
 import { TimeZoneNote } from './TimeZoneNote';
 
 type SheetName = 'change' | 'cancel';
-
-const OFFLINE_CONSEQUENCE = 'The wash will still start as reserved.';
 
 export function ReservationDetailScreen({
   navigation,
@@ -93,14 +91,14 @@ export function ReservationDetailScreen({
       }
     >
       <OfflineBanner
-        message={`${OFFLINE_CONSEQUENCE} You can change or cancel it when you’re back online.`}
+        message={`Reserved as of ${formatTimestamp(statusQuery.dataUpdatedAt)}. The wash will still start. You can change or cancel it when you’re back online.`}
       />
       {isConnected && !status.online && (
         <Banner
           tone="warning"
           icon="cloud-offline"
           title="Your washer is offline"
-          message={`${OFFLINE_CONSEQUENCE} To cancel it now, open the washer’s door.`}
+          message="As long as it has power, the wash will still start. To cancel it now, open the washer’s door."
         />
       )}
       <ReservationSummary status={status} course={course} />
@@ -129,7 +127,7 @@ export function ReservationDetailScreen({
       <ConfirmSheet
         visible={sheetName === 'cancel'}
         title="Cancel this reservation?"
-        message="The wash won’t start, and the laundry stays in the washer."
+        message="Once it’s canceled, the wash won’t start and the laundry stays in the washer."
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep reservation"
         destructive

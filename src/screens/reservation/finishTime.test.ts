@@ -1,6 +1,7 @@
 import { addHours, addMinutes } from 'date-fns';
 import * as fc from 'fast-check';
 import {
+  applyPickedTime,
   getFinishTimeError,
   listQuickChoices,
   resolveFinishTime,
@@ -64,6 +65,24 @@ describe('resolveFinishTime', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+});
+
+describe('applyPickedTime', () => {
+  const tomorrowMorning = new Date('2027-01-12T07:00');
+  const pickTime = (time: string) =>
+    applyPickedTime(new Date(time), tomorrowMorning, buildWindow(), NOW);
+
+  it('takes the earliest finish when the time of day has passed on the picked day', () => {
+    expect(pickTime('2027-01-11T07:00')).toEqual(new Date('2027-01-11T11:00'));
+  });
+
+  it('moves to today when only today has the picked time of day in the window', () => {
+    expect(pickTime('2027-01-12T23:00')).toEqual(new Date('2027-01-11T23:00'));
+  });
+
+  it('keeps the day when neither day has the picked time of day in the window', () => {
+    expect(pickTime('2027-01-12T10:30')).toEqual(new Date('2027-01-12T10:30'));
   });
 });
 

@@ -8,6 +8,7 @@ import {
   isEqual,
   max,
   set,
+  subDays,
 } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { formatDayAndTime } from '../../utils/formatTime';
@@ -34,6 +35,27 @@ export function resolveFinishTime(pickedAt: Date, now: Date): Date {
   const finishAt = hasPassed ? addDays(pickedAt, 1) : pickedAt;
   // Rounds the instant, because a local time is ambiguous in the hour that a clock change repeats.
   return new Date(Math.round(finishAt.getTime() / STEP_MS) * STEP_MS);
+}
+
+/** The finish after the user changed the day or the time of day of `currentFinishAt` to `pickedAt`. */
+export function applyPickedTime(
+  pickedAt: Date,
+  currentFinishAt: Date,
+  window: ReservationWindow,
+  now: Date,
+): Date {
+  const finishAt = resolveFinishTime(pickedAt, now);
+  // A picked day is kept, so a time of day that has passed on it has to move.
+  if (!isSameDay(pickedAt, currentFinishAt))
+    return isBefore(pickedAt, now)
+      ? new Date(window.earliestFinishAt)
+      : finishAt;
+
+  const dayEarlierAt = subDays(finishAt, 1);
+  return isAfter(finishAt, window.latestFinishAt) &&
+    !isBefore(dayEarlierAt, window.earliestFinishAt)
+    ? dayEarlierAt
+    : finishAt;
 }
 
 /** The message for a `finishAt` outside `window`, or null. */

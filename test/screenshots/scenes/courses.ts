@@ -17,8 +17,16 @@ export const scenes: Scenes = {
     await app.press('History');
     await capture('emptyHistory');
 
-    for (const courseId of ['standard', 'towels', 'standard', 'quick']) {
-      await stack.sendCommand(owner, appliance, 'start', { courseId });
+    for (const payload of [
+      { courseId: 'standard' },
+      { courseId: 'towels', options: { temperatureC: 40 } },
+      {
+        courseId: 'standard',
+        options: { waterLevel: 'high', rinseCount: 3, spinMinutes: 12 },
+      },
+      { courseId: 'quick' },
+    ]) {
+      await stack.sendCommand(owner, appliance, 'start', payload);
       await appliance.setStatus({ state: 'idle', remoteEnabled: true });
     }
     await app.waitForText('Quick');
@@ -67,6 +75,19 @@ export const scenes: Scenes = {
 
     await stack.advanceTime({ seconds: 31 });
     await app.waitForText('didn’t answer in time');
+  },
+
+  async alreadyReserved({ stack, app }) {
+    const { owner, appliance } = await stack.createHousehold({
+      modelCode: 'SW-T500',
+    });
+    await appliance.setStatus({ state: 'reserved' });
+    await app.open({ user: owner });
+    await app.navigate('RunSettings', {
+      applianceId: appliance.id,
+      courseId: 'standard',
+    });
+    await app.waitForText('View reservation');
   },
 
   async notReservable({ stack, app, capture }) {

@@ -59,6 +59,29 @@ export const scenes: Scenes = {
     await app.waitForText('Time to unload');
   },
 
+  async predictedTwelveHour({ stack, app, page }) {
+    const { owner, appliance } = await stack.createHousehold();
+    // Three runs that take 20 minutes longer than the appliance's first estimate.
+    for (let runCount = 0; runCount < 3; runCount += 1) {
+      await appliance.startAtPanel('auto-wash-dry');
+      await stack.advanceTime({ minutes: 160 });
+      await appliance.setStatus({ remainingMin: 25 });
+      await stack.advanceTime({ minutes: 26 });
+      await appliance.setStatus({ state: 'idle' });
+    }
+    await appliance.startAtPanel('auto-wash-dry');
+    await stack.advanceTime({ minutes: 10 });
+    // expo-localization reads the browser's clock format from here.
+    await page.addInitScript(`{
+      const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+      Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+        return { ...resolvedOptions.call(this), hourCycle: 'h12' };
+      };
+    }`);
+    await app.open({ user: owner });
+    await app.waitForText('Timed from earlier washes');
+  },
+
   async stopped({ stack, app, capture }) {
     const { owner, appliance } = await stack.createHousehold();
     await appliance.setStatus({ state: 'off' });
@@ -89,6 +112,29 @@ export const scenes: Scenes = {
 
     await app.goOffline();
     await app.waitForText('Controls return');
+  },
+
+  async detachedCommand({ stack, app, capture }) {
+    const { owner, appliance } = await stack.createHousehold();
+    await stack.sendCommand(owner, appliance, 'reserve', {
+      courseId: 'standard',
+      finishAt: '2027-01-12T18:00:00Z',
+    });
+    await appliance.setBehavior({ commandMode: 'ignore' });
+    await app.open({ user: owner });
+    for (const label of [
+      'Change',
+      'Cancel reservation',
+      'Yes, cancel it',
+      'Close',
+      'Back',
+    ])
+      await app.press(label);
+    await app.waitForText('Still waiting');
+    await capture('pending');
+
+    await stack.advanceTime({ seconds: 31 });
+    await app.waitForText('may still start');
   },
 
   async applianceOffline({ stack, app }) {
