@@ -7,15 +7,16 @@ const RETRY_DEADLINE_MS = 120_000;
 const POLL_INTERVAL_MS = 1000;
 
 async function listJobsWithoutRetry({ pool }: Environment, jobs: JobAttempt[]) {
-  // pg-boss increments retry_count when it starts the retry.
+  // pg-boss increments retry_count when it starts the retry. A statement that was
+  // in flight at the crash can still end a job, which then needs no retry.
   const { rows } = await pool.query<Omit<JobAttempt, 'kind'>>(
-    `select id, retry_count + 1 as "attemptNumber" from pgboss.job
+    `select id, retry_count + 1 as "attemptNumber" from pgboss.job where state <> 'completed'
      union all
-     select id, attempt_count from orders`,
+     select id, attempt_count from orders where status = 'pending'`,
   );
   const attemptNumbers = new Map(rows.map(row => [row.id, row.attemptNumber]));
   return jobs.filter(
-    ({ id, attemptNumber }) => (attemptNumbers.get(id) ?? 0) <= attemptNumber,
+    ({ id, attemptNumber }) => attemptNumbers.get(id) === attemptNumber,
   );
 }
 

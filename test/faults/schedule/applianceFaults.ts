@@ -2,8 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { CommandLogEntry } from '../../../dev/simulator/commandLog.ts';
 import type { SimulatedAppliance } from '../../../dev/simulator/simulatedAppliance.ts';
+import type { Counters } from '../counters.ts';
 import type { Household } from '../environment/household.ts';
 import { drawItem, sleepBetween } from '../random.ts';
+import { submitCommand } from './commandWorkload.ts';
 import type { Fault } from './infrastructureFaults.ts';
 import { waitForOutcome } from './waitForOutcome.ts';
 
@@ -14,16 +16,17 @@ const REDELIVERY_DELAY_MS = 2000;
 async function delayNextCommand(
   appliance: SimulatedAppliance,
   delayMs: number,
+  requestCommand?: () => Promise<void>,
 ): Promise<CommandLogEntry> {
   const { memory } = appliance;
   const knownIds = new Set(memory.commandLog.map(entry => entry.commandId));
   const findNewEntry = () =>
     memory.commandLog.find(entry => !knownIds.has(entry.commandId));
   appliance.setBehavior({ commandMode: 'delay', delayMs });
-  await waitForOutcome(
-    `a command to ${memory.serialNumber}`,
-    () => findNewEntry() !== undefined,
-  );
+  await waitForOutcome(`a command to ${memory.serialNumber}`, async () => {
+    await requestCommand?.();
+    return findNewEntry() !== undefined;
+  });
   return findNewEntry()!;
 }
 
@@ -55,13 +58,24 @@ export function createRedeliveryFault(households: Household[]): Fault {
   };
 }
 
-export function createExpiryFault({ appliance }: Household): Fault {
+/** `household` must have no other workload, so that only the expiry prevents the start. */
+export function createExpiryFault(
+  household: Household,
+  counters: Counters,
+): Fault {
+  const { appliance } = household;
   return {
     name: 'appliance.stallPastExpiry',
-    async inject() {
-      const entry = await delayNextCommand(appliance, COMMAND_TIMEOUT_MS);
+    async inject(random) {
+      const entry = await delayNextCommand(
+        appliance,
+        COMMAND_TIMEOUT_MS,
+        async () => {
+          await submitCommand(household, 'start', random, counters);
+          await sleepBetween(random, 200, 1000);
+        },
+      );
       await sleep(Math.max(0, entry.expiresAt - Date.now()));
-      appliance.setBehavior({ commandMode: 'accept' });
     },
   };
 }

@@ -52,7 +52,7 @@ function createPayload(
   }
 }
 
-async function submitCommand(
+export async function submitCommand(
   household: Household,
   type: CommandType,
   random: Random,

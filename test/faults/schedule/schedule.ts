@@ -26,9 +26,9 @@ import { waitForOutcome } from './waitForOutcome.ts';
 type FaultGroup = { faults: Fault[]; maxPauseMs: number };
 
 function listFaultGroups(environment: Environment): FaultGroup[] {
-  const { households } = environment;
-  // Both command faults change an appliance's behavior, so they get separate appliances.
-  const expiryFault = createExpiryFault(households[0]!);
+  const { households, counters } = environment;
+  // The first appliance receives only the commands that are made to expire.
+  const expiryFault = createExpiryFault(households[0]!, counters);
   const redeliveryFault = createRedeliveryFault(households.slice(1));
   const disconnectFault = createDisconnectFault(households);
   return [
@@ -84,6 +84,7 @@ export async function runSchedule(
 ): Promise<void> {
   const { households, counters } = environment;
   const abortController = new AbortController();
+  const { signal } = abortController;
 
   async function runFaults() {
     households.forEach(({ reportFaults }) => (reportFaults.isEnabled = true));
@@ -107,15 +108,13 @@ export async function runSchedule(
 
   await Promise.all([
     runFaults(),
-    ...households.flatMap(household =>
-      [runCommandWorkload, runTankWorkload].map(runWorkload =>
-        runWorkload(
-          household,
-          forkRandom(random),
-          counters,
-          abortController.signal,
-        ),
+    ...households
+      .slice(1)
+      .map(household =>
+        runCommandWorkload(household, forkRandom(random), counters, signal),
       ),
+    ...households.map(household =>
+      runTankWorkload(household, forkRandom(random), counters, signal),
     ),
   ]);
 }
