@@ -3,7 +3,7 @@ import {
   type Route,
   useNavigation,
 } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useState } from 'react';
 
 import { Screen, SkeletonList } from '../components/ui';
 import { useAppliances } from '../queries/appliances';
@@ -19,8 +19,8 @@ export function ApplianceRouteGuard({ route, children }: Props) {
   const navigation = useNavigation();
   const { data: appliances, isFetching } = useAppliances();
   const applianceId = getApplianceId(route);
-  const hasAppliance =
-    appliances?.some(({ id }) => id === applianceId) ?? false;
+  const appliance = appliances?.find(({ id }) => id === applianceId);
+  const hasAppliance = appliance !== undefined;
 
   const [hadApplianceOnOpen] = useState(hasAppliance);
   // A link can name an appliance that only the pending response contains.
@@ -40,6 +40,7 @@ export function ApplianceRouteGuard({ route, children }: Props) {
     });
   }, [applianceId, hasAppliance, isLoading, navigation]);
 
-  if (hasAppliance) return children;
+  // A link or a notification can change `applianceId` in place, and open sheets and drafts must not follow.
+  if (appliance) return <Fragment key={appliance.id}>{children}</Fragment>;
   return <Screen>{isLoading && <SkeletonList />}</Screen>;
 }

@@ -25,7 +25,7 @@ export type Services = {
   weatherSource: WeatherSource;
 };
 
-export type ServiceConfig = { apiUrl: string; setupUrl: string };
+type ServiceConfig = { apiUrl: string; setupUrl: string };
 
 export function createServices({ apiUrl, setupUrl }: ServiceConfig): Services {
   return {

@@ -57,7 +57,7 @@ describe('status updates', () => {
     const renderLinks = jest.spyOn(homeLinks, 'HomeLinks');
     const { appliance } = await openHome();
     await appliance.setStatus({ doorClosed: false });
-    await screen.findByText('Open');
+    await screen.findAllByText('Open');
     const renderCount = renderLinks.mock.calls.length;
 
     await appliance.setStatus({ doorClosed: true });
@@ -137,6 +137,22 @@ describe('deep links', () => {
     await pressButton('Back');
 
     await waitFor(() => expect(app.getRouteName()).toBe('Home'));
+  });
+
+  test('opening the current screen for another appliance closes its confirmation', async () => {
+    const stack = await getStack();
+    const { owner, appliance } = await stack.createHousehold();
+    const other = await stack.createHousehold({ owner, nickname: 'Garage' });
+    const app = await renderApp({
+      user: owner,
+      url: `spinwell://appliances/${appliance.id}/settings`,
+    });
+    await pressButton('Unregister washer');
+
+    app.navigate('ApplianceSettings', { applianceId: other.appliance.id });
+
+    await screen.findByRole('button', { name: 'Garage' });
+    expect(screen.queryByRole('button', { name: 'Unregister' })).toBeNull();
   });
 
   test('a link to an unknown appliance opens Home', async () => {

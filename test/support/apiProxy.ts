@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { createServer, request as sendRequest } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export type RecordedRequest = { method: string; path: string; body: string };
+type RecordedRequest = { method: string; path: string; body: string };
 
 /** `refuse` resets every connection; `hang` accepts requests and never replies;
  * `dropPostResponses` forwards a POST and resets the connection instead of relaying its response. */
-export type ProxyMode = 'forward' | 'refuse' | 'hang' | 'dropPostResponses';
+type ProxyMode = 'forward' | 'refuse' | 'hang' | 'dropPostResponses';
 
 export type ApiProxy = Awaited<ReturnType<typeof startApiProxy>>;
 

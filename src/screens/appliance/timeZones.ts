@@ -3,7 +3,7 @@ import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 import { formatTimeZone } from '../../utils/formatTime';
 import { matchesSearch } from '../../utils/normalizeText';
 
-export type TimeZoneOption = {
+type TimeZoneOption = {
   id: string;
   city: string;
   description: string;

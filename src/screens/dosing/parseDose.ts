@@ -3,7 +3,7 @@ export interface DoseLimits {
   maxMl: number;
 }
 
-export type DoseParseResult = { mlPerLoad: number } | { error: string };
+type DoseParseResult = { mlPerLoad: number } | { error: string };
 
 const DOSE_PATTERN = /^(\d+(?:[.,]\d{0,2})?)\s*(?:ml\.?|millilit(?:er|re)s?)?$/;
 const OTHER_UNIT_PATTERN = /^[\d.,/\s]+[a-z]/;
