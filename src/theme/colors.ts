@@ -89,8 +89,3 @@ export const toneColorNames = {
   Tone,
   { foreground: ColorName; background: ColorName }
 >;
-
-export function getToneColors(colors: Colors, tone: Tone) {
-  const { foreground, background } = toneColorNames[tone];
-  return { foreground: colors[foreground], background: colors[background] };
-}

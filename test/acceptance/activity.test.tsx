@@ -1,7 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { SectionList } from 'react-native';
 
-import { pressButton, pressTab } from '../support/interactions';
+import { pressButton, pressControl, pressTab } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
   getStack,
@@ -36,7 +41,7 @@ async function openActivity(
 ) {
   const app = await renderApp({ user });
   await pressTab('Activity');
-  fireEvent.press(await screen.findByRole('tab', { name: tabName }));
+  await pressControl('tab', tabName);
   return app;
 }
 
@@ -72,12 +77,10 @@ describe('the notification list', () => {
     await openActivity(household.owner);
     await screen.findByLabelText('Activity, 1 unread');
 
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Mark all read' }),
-    );
+    await pressButton('Mark all read');
 
-    await waitFor(() =>
-      expect(screen.queryAllByLabelText(/unread/i)).toHaveLength(0),
+    await waitForElementToBeRemoved(() =>
+      screen.queryAllByLabelText(/unread/i),
     );
   });
 
@@ -86,9 +89,7 @@ describe('the notification list', () => {
     await completeRun(household);
     await openActivity(household.owner);
 
-    fireEvent.press(
-      await screen.findByRole('button', { name: /has finished/ }),
-    );
+    await pressButton(/has finished/);
 
     expect(
       await screen.findByRole('button', { name: 'Run again' }),
@@ -169,7 +170,7 @@ describe('the run list', () => {
     await completeRun(household);
     await openActivity(household.owner, 'Runs');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Energy' }));
+    await pressControl('radio', 'Energy');
     expect(
       screen.getByRole('img', { name: /^January: [\d.]+ kWh$/ }),
     ).toBeOnTheScreen();
@@ -183,7 +184,7 @@ describe('the run list', () => {
     const household = await createHousehold();
     await completeRun(household, { options: { rinseCount: 3 } });
     await openActivity(household.owner, 'Runs');
-    fireEvent.press(await screen.findByRole('button', { name: /^Standard/ }));
+    await pressButton(/^Standard/);
 
     await pressButton('Run again');
     await pressButton('Start now');
@@ -209,9 +210,7 @@ describe('the run list', () => {
     });
     await openActivity(owner, 'Runs');
 
-    fireEvent.press(
-      await screen.findByRole('button', { name: /^Other course/ }),
-    );
+    await pressButton(/^Other course/);
 
     expect(
       await screen.findByText(/doesn’t know this course/),

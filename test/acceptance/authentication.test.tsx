@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../support/interactions';
 import { getSignInStatus, submitForm } from '../support/accountForms';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
@@ -88,9 +89,7 @@ describe('sign-in', () => {
 describe('sign-up', () => {
   async function submitSignUp(email: string) {
     const app = await renderApp();
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Create an account' }),
-    );
+    await pressButton('Create an account');
     await submitForm('Create account', {
       Name: 'Sam',
       Email: email,

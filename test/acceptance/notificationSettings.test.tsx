@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import type { PushPermission } from '../../src/services/pushGateway';
 import { createFakePushGateway } from '../fakes/pushGateway';
+import { pressButton } from '../support/interactions';
 import { renderAppWithPush } from '../support/notifications';
 import { getStack } from '../support/stack/getStack';
 
@@ -71,9 +72,7 @@ test('a denied permission is explained with a link to the system settings', asyn
     .mockResolvedValue();
   await openSettings({ permission: 'denied' });
 
-  fireEvent.press(
-    await screen.findByRole('button', { name: 'Open phone settings' }),
-  );
+  await pressButton('Open phone settings');
 
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -89,21 +88,19 @@ test('the warning disappears on return from granting the permission in the syste
   await waitFor(() =>
     expect(
       screen.queryByText('Notifications are off on this phone'),
-    ).toBeNull(),
+    ).not.toBeOnTheScreen(),
   );
 });
 
 test('an undetermined permission can be requested from the screen', async () => {
   const { pushGateway } = await openSettings({ permission: 'undetermined' });
 
-  fireEvent.press(
-    await screen.findByRole('button', { name: 'Allow notifications' }),
-  );
+  await pressButton('Allow notifications');
 
   await waitFor(() =>
     expect(
       screen.queryByRole('button', { name: 'Allow notifications' }),
-    ).toBeNull(),
+    ).not.toBeOnTheScreen(),
   );
   expect(pushGateway.promptCount).toBe(1);
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 describe('onboarding', () => {
@@ -10,7 +11,7 @@ describe('onboarding', () => {
     fireEvent.scroll(await screen.findByLabelText('Introduction'), {
       nativeEvent: { contentOffset: { x: 2 * Dimensions.get('window').width } },
     });
-    fireEvent.press(await screen.findByRole('button', { name: 'Get started' }));
+    await pressButton('Get started');
 
     expect(
       await screen.findByRole('button', { name: 'Sign in' }),
@@ -19,7 +20,7 @@ describe('onboarding', () => {
 
   it('does not appear again after Skip and a restart', async () => {
     const app = await renderApp({ isFirstLaunch: true });
-    fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+    await pressButton('Skip');
     await screen.findByRole('button', { name: 'Sign in' });
 
     await app.restart();

@@ -37,9 +37,7 @@ describe('in the foreground', () => {
     const { pushGateway } = await renderAppWithPush(owner);
     await finishRun(appliance);
     const push = await waitForPush(pushGateway);
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Dismiss notice' }),
-    );
+    await pressButton('Dismiss notice');
 
     act(() => pushGateway.send({ ...push, token: pushGateway.token.token }));
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../support/interactions';
 import { chooseCity, launchWeatherApp, openWeather } from '../support/weather';
 
 describe('weather without location permission', () => {
@@ -28,9 +29,7 @@ describe('weather without location permission', () => {
     await launchWeatherApp({ location: { promptAnswer: 'blocked' } });
     await openWeather();
 
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Use my current location' }),
-    );
+    await pressButton('Use my current location');
 
     expect(await screen.findByText('Location access is off')).toBeOnTheScreen();
     expect(screen.getByLabelText('City or postcode')).toBeOnTheScreen();

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.sm,
     marginBottom: -spacing.md,
   },
   actionLabel: { flexShrink: 1 },

@@ -7,7 +7,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { getToneColors, radii, shadows, spacing, type Tone } from '../../theme';
+import {
+  radii,
+  shadows,
+  spacing,
+  toneColorNames,
+  type Tone,
+} from '../../theme';
 import { Touchable } from './Touchable';
 
 type Props = PropsWithChildren<{
@@ -29,7 +35,7 @@ export function Card({
   ...viewProps
 }: Props) {
   const { colors } = useTheme();
-  const tint = tone && getToneColors(colors, tone).background;
+  const tint = tone && colors[toneColorNames[tone].background];
   const cardStyle = [
     styles.card,
     {

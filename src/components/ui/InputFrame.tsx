@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 50,
     paddingVertical: spacing.sm,
+    paddingRight: spacing.sm,
     // The frame's border is the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -21,7 +21,7 @@ export function ListRow({
 }: Props) {
   const content = (
     <>
-      <RowContent {...contentProps} />
+      <RowContent {...contentProps} hasChevron={chevron} />
       {chevron && (
         <Icon
           name={role === 'link' ? 'open-outline' : 'chevron-forward'}

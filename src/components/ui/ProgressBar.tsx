@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { radii } from '../../theme';
+import { radii, toneColorNames, type Tone } from '../../theme';
 
 interface Props {
   /** From 0 to 1; a value outside that range is clamped. */
   progress: number;
   label: string;
+  tone?: Tone;
 }
 
-export function ProgressBar({ progress, label }: Props) {
+export function ProgressBar({ progress, label, tone = 'primary' }: Props) {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   return (
@@ -26,7 +27,7 @@ export function ProgressBar({ progress, label }: Props) {
           styles.fill,
           {
             width: `${percent}%`,
-            backgroundColor: colors.primary,
+            backgroundColor: colors[toneColorNames[tone].foreground],
           },
         ]}
       />

@@ -19,6 +19,7 @@ export interface RowContentProps {
 
 // Above this text scale a decorative icon would force words to break.
 const MAX_FONT_SCALE_WITH_ICON = 1.5;
+const MIN_INLINE_TEXT_WIDTH = 104;
 
 /** The icon, texts and details that every kind of row shares. */
 export function RowContent({
@@ -30,15 +31,17 @@ export function RowContent({
   leading,
   value,
   trailing,
-}: RowContentProps) {
+  hasChevron,
+}: RowContentProps & { hasChevron?: boolean }) {
   const isCompact = useIsCompactLayout();
-  const hasIconSpace =
-    useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const { fontScale } = useWindowDimensions();
+  const hasIconSpace = fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const isStacked = isCompact && (fontScale > 1 || Boolean(icon && hasChevron));
   return (
     <>
       {icon ? hasIconSpace && <IconBox icon={icon} tone={iconTone} /> : leading}
-      <View style={[styles.body, isCompact ? styles.stacked : styles.inline]}>
-        <View style={isCompact ? styles.stackedTexts : styles.inlineTexts}>
+      <View style={[styles.body, isStacked ? styles.stacked : styles.inline]}>
+        <View style={isStacked ? styles.stackedTexts : styles.inlineTexts}>
           <AppText variant="cardTitle" color={destructive ? 'danger' : 'text'}>
             {title}
           </AppText>
@@ -47,8 +50,8 @@ export function RowContent({
         {value ? (
           <AppText
             color="textSecondary"
-            align={isCompact ? 'left' : 'right'}
-            style={!isCompact && styles.inlineValue}
+            align={isStacked ? 'left' : 'right'}
+            style={!isStacked && styles.inlineValue}
           >
             {value}
           </AppText>
@@ -72,9 +75,15 @@ export const rowStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  inlineTexts: { flex: 1 },
-  inlineValue: { maxWidth: '60%' },
+  // A wide control, such as a stepper on a narrow phone, wraps below the texts.
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_INLINE_TEXT_WIDTH },
+  inlineValue: { maxWidth: '50%' },
   stacked: { alignItems: 'flex-start', gap: spacing.xs },
   stackedTexts: { alignSelf: 'stretch' },
 });

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { Footer } from './Footer';
+import { FormScrollView } from './FormScrollView';
 import { KeyboardFrame } from './KeyboardFrame';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -53,14 +54,13 @@ export function Screen({
       <ScreenHeader {...headerProps} />
       {top}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           style={styles.fill}
           contentContainerStyle={bodyStyle}
         >
           <View style={innerStyle}>{children}</View>
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fill, bodyStyle]}>
           <View style={[styles.fill, innerStyle]}>{children}</View>

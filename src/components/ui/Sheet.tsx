@@ -1,18 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  Animated,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Footer } from './Footer';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { KeyboardFrame } from './KeyboardFrame';
 import { useEntranceProgress } from './useEntranceProgress';
@@ -110,13 +104,12 @@ function SheetPanel({
           />
         </View>
         {scroll ? (
-          <ScrollView
+          <FormScrollView
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.content, styles.shrinking]}>{children}</View>
         )}

@@ -11,6 +11,7 @@ export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { FocusedStatusBar } from './FocusedStatusBar';
+export { FormScrollView } from './FormScrollView';
 export { FormTextField } from './FormTextField';
 export { HeaderGradient } from './HeaderGradient';
 export { Icon, type IconName } from './Icon';

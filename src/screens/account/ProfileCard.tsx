@@ -30,7 +30,11 @@ export function ProfileCard({
           <AppText variant="headerTitle" color="onHeader">
             {user.displayName}
           </AppText>
-          <AppText variant="secondary" color="onHeaderSecondary">
+          <AppText
+            variant="secondary"
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={1.4}
+          >
             {user.email}
           </AppText>
         </View>

@@ -1,16 +1,12 @@
 import { useState, type PropsWithChildren } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeroArtwork } from '../../components/illustrations';
 import {
   AppText,
   FocusedStatusBar,
+  FormScrollView,
   HeaderGradient,
   IconButton,
   KeyboardFrame,
@@ -47,9 +43,8 @@ export function AuthLayout({ title, subtitle, onBack, children }: Props) {
       <FocusedStatusBar style="light" />
       {/* Keeps the light status bar legible while the sheet scrolls up. */}
       <View style={{ height: insets.top, backgroundColor: colors.header }} />
-      <ScrollView
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) =>
           setViewportHeight(nativeEvent.layout.height)
         }
@@ -91,7 +86,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: Props) {
           </View>
           {children}
         </View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardFrame>
   );
 }

@@ -44,6 +44,8 @@ export function DownloadSheet({ course, download, onClose }: Props) {
       onClose={closeSheet}
       footer={
         <>
+          {!command.isPending && <ObstacleBanner download={download} />}
+          <CommandFeedback command={command} />
           <Button
             label={slotCourseName ? `Replace ${slotCourseName}` : 'Download'}
             loading={command.isPending}
@@ -66,8 +68,6 @@ export function DownloadSheet({ course, download, onClose }: Props) {
           message={`This replaces ${slotCourseName} on your washer. You can download it again at any time.`}
         />
       )}
-      {!command.isPending && <ObstacleBanner download={download} />}
-      <CommandFeedback command={command} />
     </Sheet>
   );
 }

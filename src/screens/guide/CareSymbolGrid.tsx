@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card } from '../../components/ui';
-import { spacing } from '../../theme';
+import { MAX_FONT_SCALE, spacing } from '../../theme';
 import type { CareSymbol } from '../../utils/care/careSymbolTypes';
 import { CareSymbolIcon } from './CareSymbolIcon';
 
@@ -12,6 +12,7 @@ interface Props {
 }
 
 const MIN_TILE_WIDTH = 80;
+const SYMBOL_SIZE = 48;
 
 export function CareSymbolGrid({ symbols, selectedSymbols, onPress }: Props) {
   const { width, fontScale } = useWindowDimensions();
@@ -35,7 +36,10 @@ export function CareSymbolGrid({ symbols, selectedSymbols, onPress }: Props) {
               onPress={() => onPress(symbol)}
               style={styles.tile}
             >
-              <CareSymbolIcon symbol={symbol} size={48} />
+              <CareSymbolIcon
+                symbol={symbol}
+                size={SYMBOL_SIZE * Math.min(fontScale, MAX_FONT_SCALE)}
+              />
               <AppText
                 variant="caption"
                 color={isSelected ? 'primary' : 'textSecondary'}

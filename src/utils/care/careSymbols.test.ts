@@ -31,6 +31,7 @@ it.each([
   ["don't iron", ['500']],
   ['don’t tumble', ['300']],
   ['crossed tub', ['100']],
+  ['handwash', ['110', '111']],
 ])('finds symbols for the query "%s"', (query, expectedIds) => {
   expect(searchSymbolIds(query)).toEqual(expectedIds);
 });

@@ -73,7 +73,7 @@ export function findCareSymbols(symbolIds: string[]): CareSymbol[] {
 }
 
 function getSearchText(group: CareSymbolGroup, symbol: CareSymbol): string {
-  const { isCrossed, barCount, dotCount } = symbol.marks;
+  const { isCrossed, hasHand, barCount, dotCount } = symbol.marks;
   return [
     group.title,
     group.keywords,
@@ -82,6 +82,7 @@ function getSearchText(group: CareSymbolGroup, symbol: CareSymbol): string {
     isCrossed ? "crossed out x don't dont" : '',
     barCount ? 'bars underlined gentle delicates' : '',
     dotCount ? 'dots' : '',
+    hasHand ? 'handwash hand-wash' : '',
   ].join(' ');
 }
 
