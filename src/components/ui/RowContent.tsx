@@ -48,11 +48,7 @@ export function RowContent({
           {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         </View>
         {value ? (
-          <AppText
-            color="textSecondary"
-            align={isStacked ? 'left' : 'right'}
-            style={!isStacked && styles.inlineValue}
-          >
+          <AppText color="textSecondary" style={styles.value}>
             {value}
           </AppText>
         ) : null}
@@ -75,15 +71,16 @@ export const rowStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  // A wide control, such as a stepper on a narrow phone, wraps below the texts.
+  // A long value or a wide control wraps below the texts.
   inline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_INLINE_TEXT_WIDTH },
-  inlineValue: { maxWidth: '50%' },
+  value: { flexShrink: 1 },
   stacked: { alignItems: 'flex-start', gap: spacing.xs },
   stackedTexts: { alignSelf: 'stretch' },
 });

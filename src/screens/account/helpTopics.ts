@@ -10,7 +10,7 @@ export const HELP_TOPICS: { title: string; entries: HelpEntry[] }[] = [
       {
         question: 'Why can’t I start a wash?',
         answer:
-          'Close the door, then switch on remote operation on the washer’s panel. For safety, opening the door switches it off again.',
+          'Close the door, then turn on remote operation on the washer’s panel. For safety, opening the door turns it off again.',
       },
       {
         question: 'Does a reservation need the internet?',

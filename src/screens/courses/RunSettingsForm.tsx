@@ -157,6 +157,12 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
         options={options}
         plannedFinishAt={plannedFinishAt}
       />
+      <RunOptionFields
+        course={course}
+        control={control}
+        doses={status?.doses}
+        disabled={command.isPending}
+      />
       {params.careSymbolIds && (
         <LabelConfirmation
           course={course}
@@ -164,12 +170,6 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
           careSymbolIds={params.careSymbolIds}
         />
       )}
-      <RunOptionFields
-        course={course}
-        control={control}
-        doses={status?.doses}
-        disabled={command.isPending}
-      />
       {options.autoDose && status?.tankLevels.detergent === 'empty' && (
         <Banner
           tone="warning"

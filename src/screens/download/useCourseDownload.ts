@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Appliance, ApplianceStatus, Course } from '../../api/generated';
-import { useToast } from '../../components/ui';
+import { type IconName, useToast } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
 import { useCommand } from '../../queries/commands';
 import { useCourses } from '../../queries/courses';
@@ -12,6 +12,7 @@ export type CourseDownload = ReturnType<typeof useCourseDownload>;
 interface DownloadObstacle {
   title: string;
   message: string;
+  icon?: IconName;
 }
 
 function describeUnavailableState({ state }: ApplianceStatus): string {
@@ -22,7 +23,7 @@ function describeUnavailableState({ state }: ApplianceStatus): string {
     case 'reserved':
       return 'Wait until the reserved wash has finished, or cancel it first.';
     case 'off':
-      return 'Switch it on first.';
+      return 'Turn it on first.';
     default:
       return 'Check its status on Home.';
   }
@@ -48,18 +49,20 @@ export function useCourseDownload(
   function findObstacle(): DownloadObstacle | null {
     if (!isConnected)
       return {
+        icon: 'cloud-offline',
         title: 'No connection',
         message: 'Downloading a course needs a connection.',
       };
     switch (status?.commandAvailability.download.reason) {
       case 'applianceOffline':
         return {
+          icon: 'cloud-offline',
           title: 'Your washer is offline',
           message: 'Check its power and your Wi-Fi. Downloads need it online.',
         };
       case 'invalidState':
         return {
-          title: 'Your washer can’t download now',
+          title: 'Can’t download right now',
           message: describeUnavailableState(status),
         };
       default:

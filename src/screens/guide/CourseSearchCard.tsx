@@ -21,7 +21,7 @@ export function CourseSearchCard() {
     if (hasNoAppliance)
       return 'Add your washer to find its best course for any load.';
     if (!appliances && isError)
-      return 'Your washers didn’t load. Check your connection.';
+      return 'Your washers didn’t load, so we can’t search their courses yet.';
     return 'Say what’s in the load, and we’ll find the best fit.';
   }
 

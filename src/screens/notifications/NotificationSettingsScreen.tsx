@@ -45,7 +45,7 @@ const TOGGLES: Toggle[] = [
   {
     key: 'error',
     title: 'Errors',
-    subtitle: 'Washer errors, lost reservations and going offline mid-wash',
+    subtitle: 'Also lost reservations and going offline',
     icon: 'warning-outline',
   },
   {
