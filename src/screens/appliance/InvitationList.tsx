@@ -77,7 +77,6 @@ function InvitationRow({ applianceId, invitation }: RowProps) {
   return (
     <>
       <ListRow
-        icon="key-outline"
         title={`Code ${codeLabel}`}
         subtitle={`Expires ${formatDayAndTime(invitation.expiresAt)}`}
         trailing={

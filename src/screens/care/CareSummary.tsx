@@ -40,6 +40,7 @@ export function CareSummary({ reminder, today }: Props) {
       <ProgressBar
         label={`Time since the ${name.toLowerCase()} was cleaned`}
         progress={1 - daysUntilDue / intervalDays}
+        tone={isDue ? 'warning' : 'primary'}
       />
       <View style={styles.dates}>
         {dates.map(({ label, date, align }) => (

@@ -43,7 +43,7 @@ export function SetupNetworkStep({
       <StepHeading
         illustration="pairing"
         title="Join the washer’s Wi-Fi"
-        message="So your phone can pass on your Wi-Fi details."
+        message="This lets your phone send your home Wi-Fi details to the washer."
       />
       <InstructionList
         instructions={[
