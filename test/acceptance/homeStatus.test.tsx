@@ -163,3 +163,14 @@ it('counts down as reports arrive', async () => {
 
   expect(await findDial('Done about 10:45, 40 min left')).toBeOnTheScreen();
 });
+
+it('says what a remote start needs, and keeps Start enabled, while remoteEnabled is false', async () => {
+  const { appliance } = await renderHome();
+
+  await appliance.setStatus({ remoteEnabled: false });
+
+  expect(
+    await screen.findByText('First turn on remote start at the washer'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+});

@@ -6,7 +6,7 @@ import { Note, SectionTitle } from '../../components/ui';
 const STEPS = [
   'Check that the washer is plugged in and has power.',
   'Check that your home Wi-Fi is working.',
-  'New router or password? Tap Change Wi-Fi.',
+  'New router or password? Change the washer’s Wi-Fi.',
 ];
 
 const STATE_NOTES: Partial<Record<ApplianceState, string>> = {

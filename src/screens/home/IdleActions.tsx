@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Appliance } from '../../api/generated';
 import { useCourses } from '../../queries/courses';
 import { useCourseHistory } from '../../queries/history';
 import { formatDuration } from '../../utils/formatDuration';
@@ -7,10 +6,9 @@ import { hasFeature } from '../../utils/hasFeature';
 import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { areDefaultOptions } from '../../utils/runOptions';
 import { listUsedCourses, type UsedCourse } from '../courses/usedCourses';
-import { MainActionCard, type OfflineCause } from './MainActionCard';
+import { MainActionCard, type StateActionsProps } from './MainActionCard';
+import { describeRemoteStep } from './remoteStep';
 import { Shortcut, ShortcutRow } from './Shortcuts';
-
-type Props = { appliance: Appliance; offlineCause: OfflineCause | null };
 
 function describeUsualCourse({ course, options }: UsedCourse): string {
   // The duration for other options would take a third request in sequence.
@@ -20,7 +18,11 @@ function describeUsualCourse({ course, options }: UsedCourse): string {
   return `Your usual: ${course.name}${duration}`;
 }
 
-export function IdleActions({ appliance, offlineCause }: Props) {
+export function IdleActions({
+  appliance,
+  status,
+  offlineCause,
+}: StateActionsProps) {
   const navigation = useNavigation();
   const { data: courses = [] } = useCourses(appliance.modelCode);
   const { data: history = [] } = useCourseHistory(appliance.id);
@@ -53,9 +55,10 @@ export function IdleActions({ appliance, offlineCause }: Props) {
           offlineCause={offlineCause}
           title="Start Remotely"
           message={
-            usualCourse
+            describeRemoteStep(status, 'start') ??
+            (usualCourse
               ? describeUsualCourse(usualCourse)
-              : 'Pick a course to begin'
+              : 'Pick a course to begin')
           }
           action={{
             label: 'Start',

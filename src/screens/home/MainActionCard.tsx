@@ -1,7 +1,14 @@
+import type { Appliance, ApplianceStatus } from '../../api/generated';
 import { ActionCard, type ActionCardProps } from './ActionCard';
 import type { Staleness } from './staleness';
 
-export type OfflineCause = Exclude<Staleness['cause'], 'updating'>;
+type OfflineCause = Exclude<Staleness['cause'], 'updating'>;
+
+export type StateActionsProps = {
+  appliance: Appliance;
+  status: ApplianceStatus;
+  offlineCause: OfflineCause | null;
+};
 
 const OFFLINE_TEXTS: Record<OfflineCause, { title: string; message: string }> =
   {

@@ -1,43 +1,40 @@
 import { useState } from 'react';
-import type { Appliance, ApplianceStatus } from '../../api/generated';
+import type { ApplianceStatus } from '../../api/generated';
 import { CommandFeedback } from '../../components/CommandFeedback';
 import { Button, ConfirmSheet } from '../../components/ui';
 import { useCommand } from '../../queries/commands';
 import { getPhaseActivity } from '../../utils/courseLabels';
 import { hasFeature } from '../../utils/hasFeature';
 import type { CardAction } from './ActionCard';
-import { MainActionCard, type OfflineCause } from './MainActionCard';
-
-type Props = {
-  appliance: Appliance;
-  status: ApplianceStatus;
-  offlineCause: OfflineCause | null;
-};
+import { MainActionCard, type StateActionsProps } from './MainActionCard';
+import { describeRemoteStep } from './remoteStep';
 
 const PAUSE = { type: 'pause', label: 'Pause', icon: 'pause' } as const;
 const RESUME = { type: 'resume', label: 'Resume', icon: 'play' } as const;
 
-function describeRun(
-  { state, phase, predictedFinishAt }: ApplianceStatus,
-  hasRunControl: boolean,
-) {
+function describeRun(status: ApplianceStatus, hasRunControl: boolean) {
+  const { state, phase, predictedFinishAt } = status;
   if (state === 'paused') {
     return {
       title: 'Paused',
       message: hasRunControl
-        ? 'Resume when you’re ready'
+        ? (describeRemoteStep(status, 'resume') ?? 'Resume when you’re ready')
         : 'Resume it at the washer’s panel',
     };
   }
   return {
     title: getPhaseActivity(phase),
     message: predictedFinishAt
-      ? 'Timed from earlier washes'
+      ? 'Finish time from past washes'
       : 'We’ll tell you when it’s done',
   };
 }
 
-export function RunActions({ appliance, status, offlineCause }: Props) {
+export function RunActions({
+  appliance,
+  status,
+  offlineCause,
+}: StateActionsProps) {
   const command = useCommand(appliance.id);
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const hasRunControl = hasFeature(appliance, 'runControl');

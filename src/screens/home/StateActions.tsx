@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Appliance, ApplianceStatus } from '../../api/generated';
 import { InstructionList } from '../../components/InstructionList';
-import { ListGroup, ListRow, Note, SectionTitle } from '../../components/ui';
+import { Note, SectionTitle } from '../../components/ui';
 import { describeApplianceError } from '../../utils/applianceErrors';
-import { formatDayAndTime } from '../../utils/formatTime';
-import { summarizeRunOptions } from '../../utils/runOptionLabels';
 import { IdleActions } from './IdleActions';
-import { MainActionCard, type OfflineCause } from './MainActionCard';
+import { MainActionCard, type StateActionsProps } from './MainActionCard';
+import { ReservedActions } from './ReservedActions';
 import { RunActions } from './RunActions';
 
-type Props = {
-  appliance: Appliance;
-  status: ApplianceStatus;
-  offlineCause: OfflineCause | null;
-};
-
-function ErrorActions({ status: { errorCode }, offlineCause }: Props) {
+function ErrorActions({
+  status: { errorCode },
+  offlineCause,
+}: StateActionsProps) {
   const { title, explanation, steps } = describeApplianceError(errorCode);
   return (
     <>
@@ -35,42 +30,7 @@ function ErrorActions({ status: { errorCode }, offlineCause }: Props) {
   );
 }
 
-function ReservedActions({
-  status: { applianceId, reservedStartAt, options },
-  offlineCause,
-}: Props) {
-  const navigation = useNavigation();
-  const openReservation = () =>
-    navigation.navigate('ReservationDetail', { applianceId });
-  return (
-    <>
-      <MainActionCard
-        offlineCause={offlineCause}
-        title="Wash reserved"
-        message={
-          reservedStartAt
-            ? `Starts ${formatDayAndTime(reservedStartAt)}`
-            : 'Keep the door closed'
-        }
-        action={{
-          label: 'Change',
-          icon: 'create-outline',
-          onPress: openReservation,
-        }}
-      />
-      <ListGroup>
-        <ListRow
-          icon="time-outline"
-          title="Reservation"
-          subtitle={summarizeRunOptions(options)}
-          onPress={openReservation}
-        />
-      </ListGroup>
-    </>
-  );
-}
-
-export function StateActions(props: Props) {
+export function StateActions(props: StateActionsProps) {
   const { appliance, status, offlineCause } = props;
   const navigation = useNavigation();
   const applianceId = appliance.id;
@@ -78,7 +38,7 @@ export function StateActions(props: Props) {
 
   switch (status.state) {
     case 'idle':
-      return <IdleActions appliance={appliance} offlineCause={offlineCause} />;
+      return <IdleActions {...props} />;
     case 'running':
     case 'paused':
       // The key closes a Stop confirmation that was opened for an earlier run.

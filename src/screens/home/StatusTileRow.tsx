@@ -24,11 +24,7 @@ export function StatusTileRow({ tiles }: { tiles: StatusTile[] }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[
-            styles.tile,
-            tileStyle,
-            value.length > MAX_SHORT_VALUE_LENGTH && styles.wideTile,
-          ]}
+          style={[styles.tile, tileStyle]}
         >
           <View style={styles.value}>
             {needsAttention && (
@@ -38,7 +34,10 @@ export function StatusTileRow({ tiles }: { tiles: StatusTile[] }) {
               variant="cardTitle"
               color="onHeader"
               align="center"
-              style={styles.valueText}
+              style={[
+                styles.valueText,
+                value.length > MAX_SHORT_VALUE_LENGTH && styles.longValue,
+              ]}
             >
               {value}
             </AppText>
@@ -62,7 +61,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.tile,
   },
-  wideTile: { flexGrow: 4 },
   value: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -70,4 +68,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   valueText: { flexShrink: 1 },
+  longValue: { fontSize: 13, letterSpacing: -0.3 },
 });

@@ -120,9 +120,8 @@ export function getDialContent(
       return { caption, value: 'Off', detail: describeLastRun(status, now) };
     case 'idle':
       return {
-        ...(status.doorClosed === false && !isStale
-          ? { caption: 'Door is', value: 'Open' }
-          : { caption, value: 'Ready' }),
+        caption,
+        value: status.doorClosed && status.remoteEnabled ? 'Ready' : 'Idle',
         detail: describeLastRun(status, now),
       };
     case 'running':

@@ -50,7 +50,7 @@ export function ReservationDetailScreen({
     if (!(await command.send(request))) return;
     setSheetName(null);
     showToast(confirmation);
-    if (request.type === 'cancelReserve') goHome();
+    if (request.type === 'cancelReserve') navigation.goBack();
   }
 
   if (status?.state !== 'reserved') {

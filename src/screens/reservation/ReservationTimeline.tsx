@@ -10,6 +10,7 @@ const TRACK_HEIGHT = 12;
 // The run stays wide enough to carry its two labels, however long the wait is.
 const MIN_RUN_SHARE = 0.42;
 const MAX_RUN_SHARE = 0.7;
+const MAX_LABEL_FONT_SCALE = 1.4;
 
 type Props = { now: Date; startAt: Date | string; finishAt: Date | string };
 
@@ -67,10 +68,19 @@ function Milestone({
       aria-label={`${label} ${time}`}
       style={align && styles.lastMilestone}
     >
-      <AppText variant="caption" align={align}>
+      <AppText
+        variant="caption"
+        align={align}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </AppText>
-      <AppText variant="label" align={align} tabular>
+      <AppText
+        variant="label"
+        align={align}
+        tabular
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {time}
       </AppText>
     </View>

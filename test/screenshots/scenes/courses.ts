@@ -19,7 +19,7 @@ export const scenes: Scenes = {
 
     for (const payload of [
       { courseId: 'standard' },
-      { courseId: 'towels', options: { temperatureC: 40 } },
+      { courseId: 'towels', options: { temperatureC: 60 } },
       {
         courseId: 'standard',
         options: { waterLevel: 'high', rinseCount: 3, spinMinutes: 12 },

@@ -26,7 +26,7 @@ export const scenes: Scenes = {
     await capture('ready');
 
     await appliance.setStatus({ doorClosed: false });
-    await app.waitForText('Open');
+    await app.waitForText('First close the door');
     await capture('doorOpen');
 
     await app.scrollToEnd();
@@ -79,7 +79,7 @@ export const scenes: Scenes = {
       };
     }`);
     await app.open({ user: owner });
-    await app.waitForText('Timed from earlier washes');
+    await app.waitForText('Finish time from past washes');
   },
 
   async stopped({ stack, app, capture }) {
