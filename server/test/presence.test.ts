@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { CLOSE_CODES } from '../src/modules/device/protocol.ts';
 import { openEventStream } from './support/eventStream.ts';
 import { createHousehold, getStatus } from './support/factories.ts';
@@ -105,4 +105,20 @@ it('asks for a reconnect with backoff when another instance marked the connectio
   await server.runPeriodicTasks();
 
   expect(await device.connection.closeCode).toBe(CLOSE_CODES.replaced);
+});
+
+it('keeps a connection when the announcement of an older one arrives late', async () => {
+  const { eventBus } = server.context;
+  const publish = vi.spyOn(eventBus, 'publish');
+  await device.connect();
+  const [announcement] = publish.mock.calls.find(
+    ([{ type }]) => type === 'deviceConnected',
+  );
+  await device.connect();
+
+  eventBus.emit('message', announcement);
+
+  expect(
+    await device.connection.exchange({ type: 'heartbeat' }, 'heartbeat'),
+  ).toBeDefined();
 });

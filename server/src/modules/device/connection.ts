@@ -36,6 +36,8 @@ function parseMessage(data: Buffer): DeviceMessage | undefined {
 /** One device's WebSocket. Its registration is fixed: a change closes it, and the device reconnects. */
 export class DeviceConnection {
   readonly id = randomUUID();
+  /** Orders a device's connections. It is not a product rule, so it reads the system clock. */
+  readonly openedAtMs = Date.now();
   readonly device: Device;
   lastSeenAt: Date;
   readonly #context: ServerContext;
@@ -178,7 +180,7 @@ export class DeviceConnection {
     eventBus.publish({
       type: 'deviceConnected',
       serialNumber,
-      connectionId: this.id,
+      openedAtMs: this.openedAtMs,
     });
     if (!row) {
       return;

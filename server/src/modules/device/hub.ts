@@ -155,7 +155,7 @@ export class DeviceHub {
       connection.close('registrationChanged');
     } else if (
       message.type === 'deviceConnected' &&
-      message.connectionId !== connection.id
+      message.openedAtMs > connection.openedAtMs
     ) {
       connection.close('replaced');
     }

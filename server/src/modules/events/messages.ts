@@ -16,7 +16,7 @@ export type BusMessage =
       applianceId: string;
       command: CommandMessage;
     }
-  | { type: 'deviceConnected'; serialNumber: string; connectionId: string }
+  | { type: 'deviceConnected'; serialNumber: string; openedAtMs: number }
   | { type: 'registrationChanged'; serialNumber: string };
 
 /**
