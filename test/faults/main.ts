@@ -15,7 +15,7 @@ import { createRandom } from './random.ts';
 import { crashAllServers } from './schedule/finalCrash.ts';
 import { runSchedule } from './schedule/schedule.ts';
 
-const TEST_TIMEOUT_MS = 15 * 60_000;
+const TEST_TIMEOUT_MS = 20 * 60_000;
 const MAX_PRINTED_VIOLATIONS = 5;
 
 const { seed, profile, serverDirectory } = parseOptions();

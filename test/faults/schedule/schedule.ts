@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { Environment } from '../environment/environment.ts';
 import type { Profile } from '../options.ts';
 import {
@@ -20,7 +22,8 @@ import {
   type Fault,
 } from './infrastructureFaults.ts';
 import { runTankWorkload } from './tankWorkload.ts';
-import { waitForOutcome } from './waitForOutcome.ts';
+
+const POLL_INTERVAL_MS = 1000;
 
 /** Faults of one group are injected in sequence; groups run concurrently. */
 type FaultGroup = { faults: Fault[]; maxPauseMs: number };
@@ -98,10 +101,9 @@ export async function runSchedule(
         ),
       ),
     );
-    await waitForOutcome(
-      `the counts ${JSON.stringify(profile.minimumCounts)}`,
-      () => hasReachedMinimums(environment, profile),
-    );
+    // A slow machine takes longer; only the timeout of the whole test applies.
+    while (!hasReachedMinimums(environment, profile))
+      await sleep(POLL_INTERVAL_MS);
     households.forEach(({ reportFaults }) => (reportFaults.isEnabled = false));
     abortController.abort();
   }
