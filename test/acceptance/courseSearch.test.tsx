@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { clearPersistedCache } from '../../src/queries/persistence';
+import { discardCachedResponses } from '../../src/queries/persistence';
 import { pressButton, pressControl, pressTab } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
@@ -74,7 +74,7 @@ it('becomes available on Retry after the appliance list failed to load', async (
   const { owner } = await (await getStack()).createHousehold();
   const app = await renderApp({ user: owner });
   await app.quit();
-  await clearPersistedCache();
+  await discardCachedResponses();
   app.setServerMode('refuse');
   await app.launch();
   await pressTab('Guide');
