@@ -2,6 +2,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { CLOSE_CODES } from '../src/modules/device/protocol.ts';
 import { openEventStream } from './support/eventStream.ts';
 import { createHousehold, getStatus } from './support/factories.ts';
+import { holdLocks, waitForBlockedQuery } from './support/locks.ts';
 import { startTestServer } from './support/testServer.ts';
 
 let server, household, device;
@@ -70,6 +71,22 @@ it('takes its appliances offline on shutdown', async () => {
   await peer.close();
 
   expect(await readStatus()).toMatchObject({ online: false });
+});
+
+it('publishes a disconnect that is still being stored at shutdown', async () => {
+  const peer = await server.startPeer();
+  await device.connect({}, peer);
+  const stream = await openEventStream(server, household.owner);
+  const locks = await holdLocks(
+    server,
+    'select from appliance_statuses for update',
+  );
+  await device.disconnect();
+  await waitForBlockedQuery(server);
+
+  await Promise.all([peer.close(), locks.commit()]);
+
+  await stream.waitForEvent({ type: 'status', status: { online: false } });
 });
 
 it('replaces the old connection on another instance and stays online', async () => {

@@ -37,6 +37,8 @@ export class DeviceHub {
   readonly #limitTask: LimitFunction;
   readonly #limitHandshake: LimitFunction;
   readonly #connections = new Map<string, DeviceConnection>();
+  readonly #backgroundTasks = new Set<Promise<unknown>>();
+  #isClosed = false;
   /** Every contact before this time is stored. */
   #presenceStoredAt = new Date(0);
 
@@ -73,7 +75,14 @@ export class DeviceHub {
       device,
       this.#limitTask,
     );
-    this.#connections.get(serialNumber)?.close('replaced');
+    if (this.#isClosed) {
+      return connection.close('shutdown');
+    }
+    const previous = this.#connections.get(serialNumber);
+    if (previous) {
+      previous.close('replaced');
+      this.#runInBackground(previous.waitUntilIdle());
+    }
     this.#connections.set(serialNumber, connection);
     socket.once('close', () => {
       if (this.#connections.get(serialNumber) === connection) {
@@ -104,13 +113,14 @@ export class DeviceHub {
     this.#publishStatusChanges(await markSilentDisconnected(database, cutoff));
   }
 
+  /** Resolves when no connection, open or closed, has database work left. */
   async close(): Promise<void> {
+    this.#isClosed = true;
     const connections = [...this.#connections.values()];
     this.#connections.clear();
     connections.forEach(connection => connection.close('shutdown'));
-    await this.#markOffline(connections).catch((err: unknown) =>
-      this.#logFailure(err),
-    );
+    this.#runInBackground(this.#markOffline(connections));
+    await Promise.all(this.#backgroundTasks);
   }
 
   async #refreshBatch(connections: DeviceConnection[]): Promise<void> {
@@ -185,12 +195,13 @@ export class DeviceHub {
     }
   }
 
-  #runInBackground(task: Promise<void>): void {
-    task.catch((err: unknown) => this.#logFailure(err));
-  }
-
   /** The silence timeout and the command timeout repair whatever a failed task left undone. */
-  #logFailure(err: unknown): void {
-    this.#context.logger.error({ err }, 'Device connection task failed');
+  #runInBackground(task: Promise<void>): void {
+    const trackedTask: Promise<unknown> = task
+      .catch((err: unknown) =>
+        this.#context.logger.error({ err }, 'Device connection task failed'),
+      )
+      .finally(() => this.#backgroundTasks.delete(trackedTask));
+    this.#backgroundTasks.add(trackedTask);
   }
 }
