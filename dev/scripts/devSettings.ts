@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-export const DEFAULT_DATABASE_URL =
-  'postgres://postgres:postgres@localhost:5432/spinwell_dev';
+import { DEFAULT_DATABASE_URL } from '../../server/tools/defaultDatabaseUrl.ts';
 
 const LOOPBACK_HOST = '127.0.0.1';
 

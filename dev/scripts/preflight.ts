@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 
-import { createDatabaseIfMissing } from './databases.ts';
+import { createDatabaseIfMissing } from './devDatabase.ts';
 import { SetupError, type DevSettings } from './devSettings.ts';
 
 const PORT_VARIABLES = {

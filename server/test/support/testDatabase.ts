@@ -2,7 +2,9 @@ import { inject } from 'vitest';
 import {
   createTemporaryDatabase,
   dropDatabase,
+  emptyDatabase,
   executeSql,
+  listDataTables,
 } from '../../tools/temporaryDatabase.ts';
 
 let databaseName;
@@ -17,22 +19,14 @@ async function createTestDatabase() {
   return name;
 }
 
-export async function listTableNames() {
-  const { rows } = await executeSql(
-    databaseName,
-    `select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`,
-  );
-  return [...rows.map(row => row.tablename), 'pgboss.job'];
+export function listTableNames() {
+  return listDataTables(databaseName);
 }
 
 /** Returns the name of the test file's own database, emptied. It is created on first use. */
 export async function resetTestDatabase() {
   databaseName ??= await createTestDatabase();
-  // One statement, so that foreign keys are checked after all the deletes.
-  const deletes = (await listTableNames()).map(
-    (table, index) => `delete_${index} as (delete from ${table})`,
-  );
-  await executeSql(databaseName, `with ${deletes.join(', ')} select`);
+  await emptyDatabase(databaseName);
   return databaseName;
 }
 

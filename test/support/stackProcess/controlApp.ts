@@ -2,6 +2,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 
 import type { ForecastBehavior } from '../../../dev/fakes/forecastSource.ts';
 import type { RetailerBehavior } from '../../../dev/fakes/retailer.ts';
+import { getDatabaseUrl } from '../../../server/tools/temporaryDatabase.ts';
 import { emptyTestDatabase } from './testDatabase.ts';
 import {
   startTestEnvironment,
@@ -9,7 +10,7 @@ import {
 } from './testEnvironment.ts';
 
 /** The routes behind stack/stackClient.ts, which is their only caller. */
-export function buildControlApp(databaseUrl: string): FastifyInstance {
+export function buildControlApp(databaseName: string): FastifyInstance {
   const app = Fastify();
   let environment: TestEnvironment | undefined;
 
@@ -21,8 +22,11 @@ export function buildControlApp(databaseUrl: string): FastifyInstance {
   app.post<{ Body: { corsOrigins: string[] } }>('/reset', async ({ body }) => {
     await environment?.close();
     environment = undefined;
-    await emptyTestDatabase(databaseUrl);
-    environment = await startTestEnvironment(databaseUrl, body.corsOrigins);
+    await emptyTestDatabase(databaseName);
+    environment = await startTestEnvironment(
+      getDatabaseUrl(databaseName),
+      body.corsOrigins,
+    );
     return environment.addresses;
   });
 

@@ -1,13 +1,12 @@
 import {
-  createDatabaseIfMissing,
+  createTemporaryDatabase,
   dropDatabase,
-} from '../../../dev/scripts/databases.ts';
+} from '../../../server/tools/temporaryDatabase.ts';
 import { buildControlApp } from './controlApp.ts';
-import { createTestDatabaseUrl, prepareTestDatabase } from './testDatabase.ts';
+import { prepareTestDatabase } from './testDatabase.ts';
 import { logger } from './testEnvironment.ts';
 
-const databaseUrl = createTestDatabaseUrl();
-await createDatabaseIfMissing(databaseUrl);
+const databaseName = await createTemporaryDatabase();
 
 let isExiting = false;
 
@@ -16,7 +15,7 @@ async function exitProcess(exitCode: number) {
   isExiting = true;
   // The forced drop ends the server's connections, which it would log as errors.
   logger.level = 'silent';
-  await dropDatabase(databaseUrl).finally(() => process.exit(exitCode));
+  await dropDatabase(databaseName).finally(() => process.exit(exitCode));
 }
 
 for (const eventName of ['disconnect', 'SIGINT', 'SIGTERM']) {
@@ -27,6 +26,6 @@ process.on('uncaughtException', error => {
   void exitProcess(1);
 });
 
-await prepareTestDatabase(databaseUrl);
-const app = buildControlApp(databaseUrl);
+await prepareTestDatabase(databaseName);
+const app = buildControlApp(databaseName);
 process.send?.(await app.listen({ host: '127.0.0.1', port: 0 }));
