@@ -2,6 +2,8 @@ const { availableParallelism } = require('node:os');
 
 // A zone with daylight saving time that equals UTC in winter.
 process.env.TZ = 'Europe/London';
+// The Node build of axios would send loopback requests to a proxy named in the environment.
+process.env.no_proxy = '*';
 
 const sharedConfig = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
