@@ -6,4 +6,4 @@ const config = createAppConfig({
   assetDirectory: '../src/assets',
 });
 
-module.exports = { ...config, platforms: [...config.platforms, 'web'] };
+module.exports = { ...config, platforms: ['ios', 'android', 'web'] };

@@ -1,6 +1,8 @@
+import type { RetailerBehavior } from '../../../dev/fakes/retailer';
+import type { Stack, TestAppliance } from '../../support/stack/stackClient';
 import type { Scenes } from '../scene';
 
-async function createLowHousehold(stack, { autoReorder = false } = {}) {
+async function createLowHousehold(stack: Stack, { autoReorder = false } = {}) {
   const household = await stack.createHousehold();
   const { owner, appliance } = household;
   await stack.sendCommand(owner, appliance, 'doseSettings', {
@@ -19,7 +21,11 @@ async function createLowHousehold(stack, { autoReorder = false } = {}) {
   return household;
 }
 
-async function completeRefillCycle(stack, appliance, retailerBehavior) {
+async function completeRefillCycle(
+  stack: Stack,
+  appliance: TestAppliance,
+  retailerBehavior: RetailerBehavior,
+) {
   await stack.setRetailerBehavior(retailerBehavior);
   await appliance.setStatus({ tankLevels: { detergent: 'empty' } });
   await stack.advanceTime({ minutes: 1 });
