@@ -3,7 +3,7 @@ import type {
   PushSender,
 } from '../../server/src/gateways/pushSender.ts';
 
-export interface DevPushSender extends PushSender {
+interface DevPushSender extends PushSender {
   sentPushes: PushMessage[];
 }
 

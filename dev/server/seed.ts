@@ -4,7 +4,6 @@ import {
   findDevice,
 } from '../../server/src/modules/device/repository.ts';
 import { importBundledLocations } from '../../server/src/modules/locations/bundledLocations.ts';
-import { hasCities } from '../../server/src/modules/locations/repository.ts';
 import { seedPurchaseSites } from '../fakes/purchaseSites.ts';
 import type { DevSettings } from '../scripts/devSettings.ts';
 import { createApplianceControl } from '../simulator/applianceControl.ts';
@@ -24,6 +23,14 @@ import { TEST_LOGINS } from './testLogins.ts';
 const OWNER_MODEL_CODE = 'SW-DD900';
 const SIMULATOR_START_TIMEOUT_MS = 60_000;
 
+async function hasRows(
+  database: ServerContext['database'],
+  table: 'cities' | 'users',
+) {
+  const rows = await database.selectFrom(table).select('id').limit(1).execute();
+  return rows.length > 0;
+}
+
 export async function seedReferenceData({
   database,
   catalog,
@@ -35,7 +42,7 @@ export async function seedReferenceData({
     }
   }
   await seedPurchaseSites(database);
-  if (!(await hasCities(database))) {
+  if (!(await hasRows(database, 'cities'))) {
     await importBundledLocations(database);
   }
 }
@@ -45,8 +52,7 @@ export async function seedAccounts(
   { database }: ServerContext,
   urls: DevSettings['localUrls'],
 ) {
-  if (await database.selectFrom('users').select('id').executeTakeFirst())
-    return;
+  if (await hasRows(database, 'users')) return;
 
   const control = createApplianceControl(
     urls.simulator,

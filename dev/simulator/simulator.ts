@@ -42,15 +42,10 @@ export class Simulator {
     );
   }
 
-  removeAllAppliances(): void {
-    for (const appliance of this.appliances.values())
-      appliance.connection.close();
-    this.appliances.clear();
-    this.applianceInSetupMode = null;
-  }
-
   close(): void {
     clearInterval(this.tickTimer);
-    this.removeAllAppliances();
+    for (const appliance of this.appliances.values()) {
+      appliance.connection.close();
+    }
   }
 }

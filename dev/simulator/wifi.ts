@@ -1,5 +1,5 @@
-export type WifiCredentials = { ssid: string; password: string };
-export type WifiErrorCode = 'networkNotFound' | 'wrongPassword';
+type WifiCredentials = { ssid: string; password: string };
+type WifiErrorCode = 'networkNotFound' | 'wrongPassword';
 
 /** The only network in range of the simulated appliances. */
 export const SIMULATED_WIFI: WifiCredentials = {

@@ -1,4 +1,4 @@
-export type ApplianceErrorDescription = {
+type ApplianceErrorDescription = {
   title: string;
   explanation: string;
   steps: string[];

@@ -50,7 +50,7 @@ export type CommandInput = {
   payload?: unknown;
 };
 
-export type CommandExecution =
+type CommandExecution =
   | { status: 'accepted'; machine: Machine }
   | { status: 'rejected'; reason: string };
 

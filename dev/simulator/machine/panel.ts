@@ -13,7 +13,7 @@ export const RUN_BUTTONS = [
   'cancelReservation',
 ] as const;
 
-export type RunButton = (typeof RUN_BUTTONS)[number];
+type RunButton = (typeof RUN_BUTTONS)[number];
 
 function assertState(machine: Machine, allowedStates: MachineState[]): void {
   if (!allowedStates.includes(machine.state)) {

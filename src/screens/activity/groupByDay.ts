@@ -1,6 +1,6 @@
 import { startOfDay } from 'date-fns';
 
-export interface DaySection<Item> {
+interface DaySection<Item> {
   /** The start of the day, as an ISO 8601 instant. */
   key: string;
   data: Item[];

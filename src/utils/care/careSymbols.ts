@@ -8,7 +8,7 @@ import {
 } from './finishingSymbols';
 import { BLEACHING_SYMBOLS, WASHING_SYMBOLS } from './washingSymbols';
 
-export interface CareSymbolGroup {
+interface CareSymbolGroup {
   category: CareCategory;
   title: string;
   /** Other words for the category and its base shape. */

@@ -115,4 +115,3 @@ export type Command = z.infer<typeof commandSchema>;
 export type CommandPayload = z.infer<typeof commandPayloadSchema>;
 export type CommandRequest = z.infer<typeof commandRequestSchema>;
 export type DoseSettingsPayload = z.infer<typeof doseSettingsPayloadSchema>;
-export type RejectionReason = z.infer<typeof rejectionReasonSchema>;

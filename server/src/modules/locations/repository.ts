@@ -40,16 +40,6 @@ export function findPostcodesByKeys(
     .execute();
 }
 
-export async function hasCities(database: Database): Promise<boolean> {
-  return (
-    (await database
-      .selectFrom('cities')
-      .select('id')
-      .limit(1)
-      .executeTakeFirst()) !== undefined
-  );
-}
-
 // Both imports send their rows as one JSON parameter: a statement takes only 65,535 parameters.
 
 export async function replaceCities(
