@@ -170,7 +170,7 @@ it('says what a remote start needs, and keeps Start enabled, while remoteEnabled
   await appliance.setStatus({ remoteEnabled: false });
 
   expect(
-    await screen.findByText('First turn on remote start at the washer'),
+    await screen.findByText('First turn on remote operation at the washer'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
 });

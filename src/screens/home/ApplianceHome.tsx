@@ -28,6 +28,7 @@ export function ApplianceHome({ appliance }: { appliance: Appliance }) {
   const hasCare = hasFeature(appliance, 'careNotice');
   const hasSupplies =
     hasFeature(appliance, 'autoDose') || hasFeature(appliance, 'ordering');
+  const layout = hasCare && hasSupplies && !isCompact ? 'tile' : 'row';
 
   return (
     // The header color stays behind the status bar and fills the gap of a pull to refresh.
@@ -60,9 +61,13 @@ export function ApplianceHome({ appliance }: { appliance: Appliance }) {
         <View style={styles.sections}>
           <WeatherStrip />
           {(hasCare || hasSupplies) && (
-            <View style={[styles.tiles, !isCompact && styles.inlineTiles]}>
-              {hasCare && <CareTile appliance={appliance} />}
-              {hasSupplies && <SupplyTile appliance={appliance} />}
+            <View
+              style={[styles.tiles, layout === 'tile' && styles.inlineTiles]}
+            >
+              {hasCare && <CareTile appliance={appliance} layout={layout} />}
+              {hasSupplies && (
+                <SupplyTile appliance={appliance} layout={layout} />
+              )}
             </View>
           )}
           <HomeLinks appliance={appliance} />

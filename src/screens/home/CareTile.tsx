@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Appliance } from '../../api/generated';
 import { formatDayCount } from '../care/careDates';
 import { CARE_PARTS } from '../care/careParts';
 import {
   type CareReminderView,
   useCareReminders,
 } from '../care/useCareReminders';
-import { UpkeepTile } from './UpkeepTile';
+import { type UpkeepProps, UpkeepTile } from './UpkeepTile';
 
 function describeReminders(reminders: CareReminderView[] | undefined) {
   if (!reminders?.length) {
@@ -36,11 +35,12 @@ function describeReminders(reminders: CareReminderView[] | undefined) {
   } as const;
 }
 
-export function CareTile({ appliance }: { appliance: Appliance }) {
+export function CareTile({ appliance, layout }: UpkeepProps) {
   const navigation = useNavigation();
   const { data: reminders } = useCareReminders(appliance);
   return (
     <UpkeepTile
+      layout={layout}
       destination="Care reminders"
       {...describeReminders(reminders)}
       onPress={() =>

@@ -5,7 +5,7 @@ import { StatusTileRow } from './StatusTileRow';
 
 const EMPTY_TILES = [
   { label: 'Door', value: '–' },
-  { label: 'Remote start', value: '–' },
+  { label: 'Remote', value: '–' },
 ];
 
 /** Has the layout of StatusDisplay, so that nothing moves when the first status arrives. */

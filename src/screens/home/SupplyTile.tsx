@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import type { Appliance, ApplianceStatus } from '../../api/generated';
+import type { ApplianceStatus } from '../../api/generated';
 import { statusQueryOptions } from '../../queries/status';
 import { hasFeature } from '../../utils/hasFeature';
 import {
@@ -10,7 +10,7 @@ import {
   TANK_NAMES,
   TANKS,
 } from '../../utils/tanks';
-import { UpkeepTile } from './UpkeepTile';
+import { type UpkeepProps, UpkeepTile } from './UpkeepTile';
 
 function describeLevels(levels: ApplianceStatus['tankLevels'] | undefined) {
   for (const level of ['empty', 'low'] as const) {
@@ -29,7 +29,7 @@ function describeLevels(levels: ApplianceStatus['tankLevels'] | undefined) {
   };
 }
 
-export function SupplyTile({ appliance }: { appliance: Appliance }) {
+export function SupplyTile({ appliance, layout }: UpkeepProps) {
   const navigation = useNavigation();
   const { data: levels } = useQuery({
     ...statusQueryOptions(appliance.id),
@@ -39,6 +39,7 @@ export function SupplyTile({ appliance }: { appliance: Appliance }) {
   const route = hasFeature(appliance, 'ordering') ? 'Supplies' : 'AutoDosing';
   return (
     <UpkeepTile
+      layout={layout}
       destination="Supplies"
       icon="water-outline"
       {...describeLevels(levels)}

@@ -1,9 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Card, Icon, type IconName } from '../../components/ui';
+import type { Appliance } from '../../api/generated';
+import {
+  AppText,
+  Badge,
+  Card,
+  Icon,
+  type IconName,
+  ListGroup,
+  ListRow,
+} from '../../components/ui';
 import { spacing, type Tone } from '../../theme';
 
+export interface UpkeepProps {
+  appliance: Appliance;
+  /** A tile shares its line with another; alone, it is a row like its neighbors. */
+  layout: 'tile' | 'row';
+}
+
 interface Props {
+  layout: UpkeepProps['layout'];
   /** The screen that the tile opens, for screen readers. */
   destination: string;
   icon: IconName;
@@ -14,6 +30,7 @@ interface Props {
 }
 
 export function UpkeepTile({
+  layout,
   destination,
   icon,
   title,
@@ -22,12 +39,24 @@ export function UpkeepTile({
   onPress,
 }: Props) {
   const summary = badge ? `${title}, ${badge.label}` : subtitle;
+  const accessibleName = `${destination}: ${summary}`;
+
+  if (layout === 'row') {
+    return (
+      <ListGroup>
+        <ListRow
+          aria-label={accessibleName}
+          icon={icon}
+          title={title}
+          subtitle={subtitle}
+          trailing={badge && <Badge {...badge} />}
+          onPress={onPress}
+        />
+      </ListGroup>
+    );
+  }
   return (
-    <Card
-      aria-label={`${destination}: ${summary}`}
-      onPress={onPress}
-      style={styles.tile}
-    >
+    <Card aria-label={accessibleName} onPress={onPress} style={styles.tile}>
       <View style={styles.header}>
         <Icon name={icon} size={24} color="primary" />
         {badge && <Badge {...badge} />}

@@ -7,6 +7,6 @@ export function describeRemoteStep(
 ): string | null {
   if (commandAvailability[type].reason !== 'remoteNotReady') return null;
   return doorClosed
-    ? 'First turn on remote start at the washer'
-    : 'First close the door and turn on remote start';
+    ? 'First turn on remote operation at the washer'
+    : 'First close the door and turn on remote operation';
 }

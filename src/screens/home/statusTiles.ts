@@ -80,7 +80,7 @@ export function listStatusTiles(
       needsAttention: blocksStart && !doorClosed,
     },
     {
-      label: 'Remote start',
+      label: 'Remote',
       value: formatFlag(remoteEnabled, 'On', 'Off'),
       needsAttention: blocksStart && !remoteEnabled,
     },
