@@ -148,6 +148,28 @@ it('disables Start now and gives the cause while another run is in progress', as
   expect(screen.getByRole('button', { name: 'Start now' })).toBeDisabled();
 });
 
+it('promises no finish time while another run blocks the start', async () => {
+  const { owner, appliance } = await createReadyHousehold();
+  await openRunSettings(owner, 'Standard');
+  await screen.findByText(/^Start now and it’s done/);
+
+  await appliance.startAtPanel('towels');
+
+  await screen.findByText('A wash is in progress');
+  expect(screen.queryByText(/^Start now and it’s done/)).toBeNull();
+});
+
+it('warns of an empty detergent tank until automatic dosing is turned off', async () => {
+  const { owner, appliance } = await createReadyHousehold();
+  await appliance.setStatus({ tankLevels: { detergent: 'empty' } });
+  await openRunSettings(owner, 'Standard');
+  await screen.findByText(/^The detergent tank is empty/);
+
+  await pressControl('switch', /^Automatic dosing/);
+
+  expect(screen.queryByText(/^The detergent tank is empty/)).toBeNull();
+});
+
 it('shows in History the options that differ from the defaults', async () => {
   const { stack, owner, appliance } = await createReadyHousehold();
   await stack.sendCommand(owner, appliance, 'start', {

@@ -62,6 +62,10 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
   const plannedFinishAt = course.reservable ? params.finishAt : undefined;
   const prefersReserve =
     course.reservable && Boolean(params.intent ?? plannedFinishAt);
+  const lacksDetergent =
+    options.autoDose && status?.tankLevels.detergent === 'empty';
+  // The footer of a small phone has no space for both banners.
+  const hasFeedback = command.isPending || Boolean(command.failureMessage);
 
   function isDisabled(type: 'start' | 'reserve') {
     const blockReason = status?.commandAvailability[type].reason;
@@ -119,6 +123,12 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
               careSymbolIds={params.careSymbolIds}
             />
           )}
+          {lacksDetergent && !hasFeedback && (
+            <Banner
+              tone="warning"
+              message="The detergent tank is empty. Refill it, or turn off automatic dosing and add detergent by hand."
+            />
+          )}
           {!isSheetOpen && <CommandFeedback command={command} />}
           <DoubleTapGuard>
             <ButtonRow>
@@ -156,6 +166,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
         course={course}
         options={options}
         plannedFinishAt={plannedFinishAt}
+        canStartNow={command.isPending || !isDisabled('start')}
       />
       <RunOptionFields
         course={course}
@@ -168,13 +179,6 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
           course={course}
           options={options}
           careSymbolIds={params.careSymbolIds}
-        />
-      )}
-      {options.autoDose && status?.tankLevels.detergent === 'empty' && (
-        <Banner
-          tone="warning"
-          title="The detergent tank is empty"
-          message="Refill it, or turn off automatic dosing and add detergent by hand."
         />
       )}
       {isConnected && status?.commandAvailability.start.available && (

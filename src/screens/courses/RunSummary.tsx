@@ -15,6 +15,7 @@ type Props = {
   course: Course;
   options: RunOptions;
   plannedFinishAt: string | undefined;
+  canStartNow: boolean;
 };
 
 export function RunSummary({
@@ -22,6 +23,7 @@ export function RunSummary({
   course,
   options,
   plannedFinishAt,
+  canStartNow,
 }: Props) {
   const { data: estimate } = useRunEstimate(applianceId, course.id, options);
   const now = useNow(estimate?.clockOffsetMinutes);
@@ -29,7 +31,7 @@ export function RunSummary({
   function describeFinish() {
     if (plannedFinishAt)
       return `Planned to finish ${formatDayAndTime(plannedFinishAt, now)}`;
-    if (!estimate) return course.summary;
+    if (!estimate || !canStartNow) return course.summary;
     const finishAt = addMinutes(now, estimate.durationMinutes);
     return `Start now and it’s done ${formatTimeWithPreposition(finishAt, now)}`;
   }
