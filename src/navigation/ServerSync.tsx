@@ -11,7 +11,7 @@ export function ServerSync() {
   // Cached now, so that the Account tab also opens offline.
   useAccount();
   useApplianceListSync(({ nickname }) =>
-    showToast(`${nickname} is no longer in your account`, 'primary'),
+    showToast(`${nickname} is no longer in your account`, 'neutral'),
   );
   useCareEditSync();
   return null;

@@ -79,7 +79,7 @@ export function PurchaseSiteForm({
           {formState.errors.productRef && (
             <Banner
               tone="danger"
-              message="Choose a product or check its code."
+              message="Choose a product, or enter a valid product code."
             />
           )}
           <ErrorBanner error={updateSetting.error} />
