@@ -5,7 +5,7 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useRequiredContext } from '../../context/useRequiredContext';
 import { spacing, toneColorNames, type Tone } from '../../theme';
@@ -26,9 +26,14 @@ type ShowToast = (message: string, tone?: Tone) => void;
 const TOAST_DURATION_MS = 4000;
 const ToastContext = createContext<ShowToast | null>(null);
 ToastContext.displayName = 'ToastContext';
+const ToastOffsetContext = createContext<((offset: number) => void) | null>(
+  null,
+);
+ToastOffsetContext.displayName = 'ToastOffsetContext';
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastContent | null>(null);
+  const [offset, setOffset] = useState(0);
   const showToast = useCallback<ShowToast>((message, tone = 'success') => {
     setToast(previous => ({ id: (previous?.id ?? 0) + 1, message, tone }));
   }, []);
@@ -41,8 +46,8 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast key={toast.id} {...toast} />}
+      <ToastOffsetContext value={setOffset}>{children}</ToastOffsetContext>
+      {toast && <Toast key={toast.id} {...toast} offset={offset} />}
     </ToastContext>
   );
 }
@@ -51,7 +56,15 @@ export function useToast() {
   return useRequiredContext(ToastContext);
 }
 
-function Toast({ message, tone }: ToastContent) {
+/** Returns the `onLayout` of another top overlay, below which toasts appear while it is mounted. */
+export function useToastOffset() {
+  const setOffset = useRequiredContext(ToastOffsetContext);
+  useEffect(() => () => setOffset(0), [setOffset]);
+  return (event: LayoutChangeEvent) =>
+    setOffset(event.nativeEvent.layout.height + spacing.xs);
+}
+
+function Toast({ message, tone, offset }: ToastContent & { offset: number }) {
   const { colors } = useTheme();
   useAnnouncement(message, { onMount: true });
 
@@ -59,7 +72,10 @@ function Toast({ message, tone }: ToastContent) {
     <TopOverlay
       style={[
         styles.toast,
-        { backgroundColor: colors[toneColorNames[tone].foreground] },
+        {
+          marginTop: offset,
+          backgroundColor: colors[toneColorNames[tone].foreground],
+        },
       ]}
     >
       <Icon name={toneIcons[tone]} color="onStatus" />

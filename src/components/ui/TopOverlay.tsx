@@ -3,6 +3,7 @@ import {
   Animated,
   StyleSheet,
   type StyleProp,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,10 +11,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, shadows, spacing } from '../../theme';
 import { useEntranceProgress } from './useEntranceProgress';
 
-type Props = PropsWithChildren<{ style: StyleProp<ViewStyle> }>;
+type Props = PropsWithChildren<{
+  style: StyleProp<ViewStyle>;
+  onLayout?: ViewProps['onLayout'];
+}>;
 
 /** A row that slides in at the top of the window, where no footer or keyboard covers it. */
-export function TopOverlay({ style, children }: Props) {
+export function TopOverlay({ style, onLayout, children }: Props) {
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
   const translateY = progress.interpolate({
@@ -24,6 +28,7 @@ export function TopOverlay({ style, children }: Props) {
   return (
     <Animated.View
       role="status"
+      onLayout={onLayout}
       style={[
         styles.overlay,
         {

@@ -35,7 +35,7 @@ export { Skeleton, SkeletonList } from './Skeleton';
 export { Stepper } from './Stepper';
 export { Tabs } from './Tabs';
 export { TextField } from './TextField';
-export { ToastProvider, useToast } from './Toast';
+export { ToastProvider, useToast, useToastOffset } from './Toast';
 export { ToggleRow } from './ToggleRow';
 export { TopOverlay } from './TopOverlay';
 export { Touchable } from './Touchable';

@@ -8,6 +8,7 @@ import {
   TopOverlay,
   Touchable,
   useAnnouncement,
+  useToastOffset,
 } from '../../components/ui';
 import { useTheme } from '../../context/ThemeContext';
 import type { PushNotification } from '../../services/pushGateway';
@@ -30,6 +31,7 @@ export function NotificationBanner({
 }: Props) {
   const { colors } = useTheme();
   const { icon, tone } = getKindPresentation(kind);
+  const updateToastOffset = useToastOffset();
   useAnnouncement(`${title}. ${body}`, { onMount: true });
 
   const dismiss = useEffectEvent(onDismiss);
@@ -40,6 +42,7 @@ export function NotificationBanner({
 
   return (
     <TopOverlay
+      onLayout={updateToastOffset}
       style={[
         styles.banner,
         { backgroundColor: colors.card, borderColor: colors.border },
