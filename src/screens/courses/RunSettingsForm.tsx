@@ -126,7 +126,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
           {lacksDetergent && !hasFeedback && (
             <Banner
               tone="warning"
-              message="The detergent tank is empty. Refill it, or turn off automatic dosing and add detergent by hand."
+              message="The detergent tank is empty. Refill it or add some by hand."
             />
           )}
           {!isSheetOpen && <CommandFeedback command={command} />}
