@@ -131,7 +131,7 @@ describe('appliance rows', () => {
     ['Laundry room settings', 'ApplianceSettings'],
     ['Notifications for Laundry room', 'NotificationSettings'],
     ['Add a washer', 'RegisterAppliance'],
-    ['Join with a code', 'JoinHousehold'],
+    ['Join a household', 'JoinHousehold'],
   ])('"%s" opens %s', async (buttonName, expectedRoute) => {
     const { app } = await openAccountTab();
 

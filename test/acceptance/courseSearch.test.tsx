@@ -15,7 +15,7 @@ async function openCourseSearch(modelCode?: string) {
   const { owner, appliance } = await stack.createHousehold({ modelCode });
   const app = await renderApp({ user: owner });
   await pressTab('Guide');
-  await pressButton('Course search');
+  await pressButton('Course Search');
   await screen.findByRole('button', { name: /^Standard,/ });
   return { app, appliance };
 }
@@ -82,7 +82,7 @@ it('becomes available on Retry after the appliance list failed to load', async (
   app.setServerMode('forward');
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  await pressButton('Course search');
+  await pressButton('Course Search');
 
   expect(await screen.findByText('Soil level')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ async function openHome({
 
 async function openDownloads(overrides?: Parameters<typeof openHome>[0]) {
   const result = await openHome(overrides);
-  await pressButton(/^Download Course/i);
+  await pressButton(/^Download a course/);
   return result;
 }
 

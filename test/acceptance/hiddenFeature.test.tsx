@@ -4,7 +4,7 @@ import { renderApp } from '../support/renderApp';
 import { createReadyHousehold, findDial } from '../support/runs';
 
 const BASIC_MODEL = { modelCode: 'SW-T300' };
-const FEATURE_BUTTONS = ['Reserve', 'Download course', 'Auto-dosing'];
+const FEATURE_BUTTONS = ['Reserve', 'Download a course', 'Auto-dosing'];
 
 it('has no Downloadable or App-only tab on a model without those features', async () => {
   const { owner } = await createReadyHousehold(BASIC_MODEL);

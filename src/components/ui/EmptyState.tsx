@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: spacing.xxl,
   },
-  texts: { maxWidth: 310, gap: spacing.xs },
+  texts: { maxWidth: 280, gap: spacing.xs },
   actions: { width: '100%', maxWidth: 260, gap: spacing.sm },
 });

@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.screen,
     paddingBottom: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.screen,

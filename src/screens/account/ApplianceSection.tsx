@@ -36,8 +36,8 @@ export function ApplianceSection() {
         />
         <ListRow
           icon="people-outline"
-          title="Join with a code"
-          subtitle="From the washer’s owner"
+          title="Join a household"
+          subtitle="With an invitation code"
           onPress={() => navigation.navigate('JoinHousehold')}
         />
       </ListGroup>

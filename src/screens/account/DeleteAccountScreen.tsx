@@ -87,8 +87,8 @@ export function DeleteAccountScreen() {
                   affectedAppliances={affectedAppliances}
                 />
                 <Note>
-                  Their runs, reminders and orders will be erased too. A running
-                  or reserved wash goes on.
+                  Runs, reminders and orders will be erased too. A running or
+                  reserved wash goes on.
                 </Note>
               </>
             )}

@@ -50,7 +50,7 @@ export const HELP_TOPICS: { title: string; entries: HelpEntry[] }[] = [
       {
         question: 'How do I share my washer?',
         answer:
-          'Create an invitation in the washer’s settings and send the code. The other person signs in with their own account and chooses Join with a code.',
+          'Create an invitation in the washer’s settings and send the code. The other person signs in with their own account and chooses Join a household.',
       },
       {
         question: 'Selling or buying a used washer?',

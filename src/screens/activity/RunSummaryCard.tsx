@@ -14,7 +14,7 @@ import {
 
 type Props = { run: Run; course: Course | undefined; nickname: string };
 
-const MIN_FIGURE_WIDTH = 76;
+const MIN_FIGURE_WIDTH = 64;
 
 export function RunSummaryCard({ run, course, nickname }: Props) {
   const { colors } = useTheme();
@@ -54,7 +54,7 @@ export function RunSummaryCard({ run, course, nickname }: Props) {
               style={[
                 styles.figure,
                 {
-                  flexBasis: MIN_FIGURE_WIDTH * fontScale,
+                  minWidth: MIN_FIGURE_WIDTH * fontScale,
                   backgroundColor: colors.background,
                 },
               ]}
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,
   },
 });

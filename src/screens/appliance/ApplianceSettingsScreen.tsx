@@ -39,7 +39,7 @@ const FEATURE_LINKS = [
   {
     feature: 'careNotice',
     routeName: 'CareReminders',
-    icon: 'funnel-outline',
+    icon: 'sparkles-outline',
     title: 'Care reminders',
   },
   {

@@ -90,7 +90,7 @@ function InvitationSheet({
           {code}
         </AppText>
       </Card>
-      <Note>The full code is shown only now.</Note>
+      <Note>You won’t see the full code again.</Note>
       {hasShareFailed && (
         <Banner
           tone="warning"

@@ -62,7 +62,7 @@ export function ResetPasswordScreen({
   return (
     <AuthLayout
       title="Check your email"
-      subtitle={`If ${email} has a Spinwell account, a code is on its way there.`}
+      subtitle={`If ${email} has a Spinwell account, a code is on its way.`}
       onBack={navigation.goBack}
     >
       <FormTextField

@@ -56,7 +56,7 @@ export function DownloadCourseScreen({
             />
           </ListGroup>
         )}
-        <Note>Your washer holds one downloaded course at a time.</Note>
+        <Note>Your washer holds one download at a time.</Note>
         <SectionTitle title="Available to download" />
         {courses
           .filter(

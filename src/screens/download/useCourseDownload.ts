@@ -58,7 +58,7 @@ export function useCourseDownload(
         return {
           icon: 'cloud-offline',
           title: 'Your washer is offline',
-          message: 'Check its power and your Wi-Fi. Downloads need it online.',
+          message: 'To download a course, check its power and your Wi-Fi.',
         };
       case 'invalidState':
         return {

@@ -42,7 +42,7 @@ export function CourseSearchCard() {
         <Button
           variant="accent"
           icon="search"
-          label="Course search"
+          label="Course Search"
           onPress={() =>
             navigation.navigate('CourseSearch', { applianceId: appliance.id })
           }
@@ -59,7 +59,7 @@ export function CourseSearchCard() {
       {!appliances && (
         <Button
           variant="accent"
-          label={isFetching ? 'Course search' : 'Retry'}
+          label={isFetching ? 'Course Search' : 'Retry'}
           loading={isFetching}
           onPress={refetch}
         />

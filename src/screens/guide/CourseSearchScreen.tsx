@@ -44,7 +44,7 @@ export function CourseSearchScreen({
   const [criteria, setCriteria] = useState<SearchCriteria>({});
 
   return (
-    <Screen title="Course search">
+    <Screen title="Course Search">
       <ListGroup>
         <CriterionRow
           title="Item"

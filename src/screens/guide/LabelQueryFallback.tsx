@@ -7,7 +7,7 @@ export function LabelQueryFallback({ query }: { query: UseQueryResult }) {
   if (!query.isError || query.isFetching) return <SkeletonList rowCount={1} />;
   return (
     <Banner
-      tone="warning"
+      tone="danger"
       title="Your courses didn’t load"
       message={getErrorMessage(query.error)}
       actionLabel="Retry"

@@ -24,7 +24,7 @@ const LINKS: Link[] = [
   {
     route: 'DownloadCourse',
     icon: 'download-outline',
-    title: 'Download course',
+    title: 'Download a course',
     subtitle: 'Add one for special fabrics',
     feature: 'download',
   },

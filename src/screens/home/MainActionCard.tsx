@@ -14,7 +14,7 @@ const OFFLINE_TEXTS: Record<OfflineCause, { title: string; message: string }> =
   {
     noConnection: {
       title: 'No connection',
-      message: 'Controls return once online',
+      message: 'Controls return when you’re online',
     },
     applianceOffline: {
       title: 'Your washer is offline',

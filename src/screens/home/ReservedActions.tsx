@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow } from '../../components/ui';
-import { useCourses } from '../../queries/courses';
-import { findCourse } from '../../utils/courseLabels';
 import { formatDayAndTime } from '../../utils/formatTime';
-import { summarizeChangedOptions } from '../../utils/runOptionLabels';
+import { summarizeRunOptions } from '../../utils/runOptionLabels';
 import { MainActionCard, type StateActionsProps } from './MainActionCard';
 
 export function ReservedActions({
   appliance,
-  status: { courseId, options, reservedStartAt },
+  status: { options, reservedStartAt },
   offlineCause,
 }: StateActionsProps) {
   const navigation = useNavigation();
-  const course = findCourse(useCourses(appliance.modelCode).data, courseId);
   const openReservation = () =>
     navigation.navigate('ReservationDetail', { applianceId: appliance.id });
 
@@ -36,11 +33,7 @@ export function ReservedActions({
         <ListRow
           icon="time-outline"
           title="Reservation"
-          subtitle={
-            course && options
-              ? summarizeChangedOptions(course, options) || 'Default settings'
-              : undefined
-          }
+          subtitle={summarizeRunOptions(options)}
           onPress={openReservation}
         />
       </ListGroup>

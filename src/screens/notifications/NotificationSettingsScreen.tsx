@@ -39,7 +39,7 @@ const TOGGLES: Toggle[] = [
   {
     key: 'unloadReminder',
     title: 'Unload reminder',
-    subtitle: 'Still inside after 30 minutes',
+    subtitle: 'If not unloaded in 30 minutes',
     icon: 'basket-outline',
   },
   {

@@ -35,8 +35,7 @@ const PAGES: PageContent[] = [
   {
     illustration: 'assistant',
     title: 'The right care for every load',
-    message:
-      'Match a care label to a course, and see when it’s a good day to dry outside.',
+    message: 'Match a care label to a course and see when to dry outside.',
   },
 ];
 

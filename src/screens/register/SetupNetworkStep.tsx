@@ -43,7 +43,7 @@ export function SetupNetworkStep({
       <StepHeading
         illustration="pairing"
         title="Join the washer’s Wi-Fi"
-        message="This lets your phone send your home Wi-Fi details to the washer."
+        message="This lets your phone send the washer your home network’s details."
       />
       <InstructionList
         instructions={[

@@ -12,7 +12,7 @@ export function NoReservation({ state, onGoHome }: Props) {
       title={hasStarted ? 'Your wash has started' : 'Nothing is reserved'}
       message={
         hasStarted
-          ? 'It’s too late to change or cancel the reservation. You can follow the wash on Home.'
+          ? 'It’s too late to change or cancel it, but you can follow it on Home.'
           : 'A reservation ends when its wash runs, when someone cancels it, or when the door is opened.'
       }
       actionLabel="Go to Home"

@@ -126,8 +126,7 @@ export function PurchaseSiteForm({
       )}
       {setting?.autoReorder && siteId === setting.siteId && (
         <Note>
-          Automatic reorder is on, and will order the product that you save
-          here.
+          Automatic reorder is on and will order the product that you save here.
         </Note>
       )}
       {setting && (
