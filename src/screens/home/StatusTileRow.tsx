@@ -55,19 +55,24 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
+    // Keeps the labels aligned when one value wraps.
+    justifyContent: 'flex-end',
     paddingVertical: 10,
     paddingHorizontal: spacing.xxs,
     borderWidth: 1,
     borderRadius: radii.tile,
   },
-  // Fills the tile, so that labels stay aligned when one value wraps.
   value: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
   },
   valueText: { flexShrink: 1 },
-  longValue: { fontSize: 13, lineHeight: 17, letterSpacing: -0.3 },
+  longValue: {
+    fontSize: 13,
+    lineHeight: 17,
+    letterSpacing: -0.3,
+    paddingVertical: spacing.xxs,
+  },
 });
