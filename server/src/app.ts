@@ -15,7 +15,9 @@ import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { Gateways, ServerContext } from './context.ts';
 import { createDatabase, createPool } from './db/database.ts';
+import { createPreparedDatabase } from './db/preparedDatabase.ts';
 import { JobQueue } from './jobs/jobQueue.ts';
+import { createAccessLoader } from './modules/access/repository.ts';
 import { loadCatalog } from './modules/catalog/catalog.ts';
 import { DeviceHub } from './modules/device/hub.ts';
 import { MAX_MESSAGE_BYTES } from './modules/device/protocol.ts';
@@ -52,7 +54,9 @@ function createContext({
   const pool = createPool(config.database, STATEMENT_TIMEOUT_MS);
   return {
     database: createDatabase(pool),
+    preparedDatabase: createPreparedDatabase(pool),
     pool,
+    accessLoader: createAccessLoader(pool),
     clock,
     gateways,
     logger,

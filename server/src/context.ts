@@ -7,6 +7,7 @@ import type { Mailer } from './gateways/mailer.ts';
 import type { PushSender } from './gateways/pushSender.ts';
 import type { RetailerClient } from './gateways/retailerClient.ts';
 import type { JobQueue } from './jobs/jobQueue.ts';
+import type { AccessLoader } from './modules/access/repository.ts';
 import type { Catalog } from './modules/catalog/catalog.ts';
 import type { EventBus } from './modules/events/eventBus.ts';
 
@@ -19,8 +20,11 @@ export interface Gateways {
 
 export interface ServerContext {
   database: Database;
-  /** The pool under `database`, for the hot queries that run as prepared statements. */
+  /** `database` with prepared statements, for frequent queries whose SQL text never varies. */
+  preparedDatabase: Database;
+  /** The pool under both, for the queries that are too frequent for a query builder. */
   pool: Pool;
+  accessLoader: AccessLoader;
   clock: Clock;
   gateways: Gateways;
   catalog: Catalog;

@@ -162,3 +162,20 @@ it(`refuses more than ${MAX_APPLIANCES_PER_USER} appliances per user`, async () 
 
   expect(response.body.code).toBe('applianceLimitReached');
 });
+
+it('authorizes each of many simultaneous requests by its own token', async () => {
+  const users = [
+    { token: 'unknown' },
+    household.owner,
+    await createUser(server),
+    await addSharedUser(server, household),
+  ];
+
+  const responses = await Promise.all(
+    users.map(user =>
+      server.request(user, 'GET', `${household.path}/invitations`),
+    ),
+  );
+
+  expect(responses.map(({ status }) => status)).toEqual([401, 200, 404, 403]);
+});

@@ -21,6 +21,8 @@ async function exitProcess(exitCode: number) {
 for (const eventName of ['disconnect', 'SIGINT', 'SIGTERM']) {
   process.on(eventName, () => exitProcess(0));
 }
+// Once the parent is gone, printing an error would raise the next one, without end.
+process.stderr.on('error', () => exitProcess(1));
 process.on('uncaughtException', error => {
   console.error(error);
   void exitProcess(1);

@@ -5,7 +5,7 @@ import { ApiError } from '../../errors.ts';
 import type { Feature, Model } from '../catalog/schemas.ts';
 import { presentStatus } from '../status/presenter.ts';
 import type { ApplianceStatus } from '../status/schemas.ts';
-import { findAccess, touchSession } from './repository.ts';
+import { touchSession } from './repository.ts';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
 /** `last_used_at` is written at most this often, so that reads stay reads. */
@@ -40,11 +40,11 @@ interface ApplianceRequirement {
 
 /** Returns null for an unknown or expired token. Nothing is cached. */
 export async function findGrant(
-  { pool, database, clock, catalog }: ServerContext,
+  { accessLoader, database, clock, catalog }: ServerContext,
   tokenHash: Buffer,
   applianceId: string | null,
 ): Promise<Grant | null> {
-  const row = await findAccess(pool, tokenHash, applianceId);
+  const row = await accessLoader.load({ tokenHash, applianceId });
   if (!row) {
     return null;
   }

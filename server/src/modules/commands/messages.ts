@@ -7,7 +7,7 @@ export function createDeviceMessage({
   type,
   expiresAt,
   payload,
-}: Command): CommandMessage {
+}: Pick<Command, 'id' | 'type' | 'expiresAt' | 'payload'>): CommandMessage {
   return {
     type: 'command',
     commandId: id,

@@ -1,6 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Commands } from '../../db/schema.generated.ts';
+import { buildNotifyCall, type BusMessage } from '../events/messages.ts';
 import type { Command } from './schemas.ts';
 
 const COMMAND_COLUMNS = [
@@ -21,16 +22,21 @@ function selectCommands(database: Database) {
   return database.selectFrom('commands').select(COMMAND_COLUMNS);
 }
 
-/** Returns undefined if the idempotency key is taken or the appliance has a pending command. */
+/**
+ * Publishes `message` with the same commit, so that a stored command is always relayed.
+ * Returns undefined if the idempotency key is taken or the appliance has a pending command.
+ */
 export function insertCommand(
   database: Database,
   values: Insertable<Commands>,
+  message: BusMessage,
 ): Promise<Command | undefined> {
   return database
     .insertInto('commands')
     .values(values)
     .onConflict(conflict => conflict.doNothing())
     .returning(COMMAND_COLUMNS)
+    .returning(buildNotifyCall(message).as('notified'))
     .executeTakeFirst();
 }
 

@@ -35,13 +35,13 @@ export async function expireOverdueCommands({
   }
 }
 
-async function storeNewCommand(
+async function issueCommand(
   context: ServerContext,
   { appliance, userId, idempotencyKey, request }: CommandSubmission,
   requestHash: Buffer,
 ): Promise<Command> {
-  const { database, catalog, clock } = context;
-  const { id: applianceId } = appliance;
+  const { preparedDatabase, catalog, clock } = context;
+  const { id: applianceId, serialNumber } = appliance;
   const now = clock.now();
   const values = {
     id: randomUUID(),
@@ -54,11 +54,17 @@ async function storeNewCommand(
     createdAt: now,
     expiresAt: addSeconds(now, COMMAND_TIMEOUT_SECONDS),
   };
-  let command = await insertCommand(database, values);
+  const message = {
+    type: 'commandIssued',
+    serialNumber,
+    applianceId,
+    command: createDeviceMessage(values),
+  } as const;
+  let command = await insertCommand(preparedDatabase, values, message);
   if (!command) {
     // An overdue command must not block this one until the periodic task runs.
     await expireOverdueCommands(context);
-    command = await insertCommand(database, values);
+    command = await insertCommand(preparedDatabase, values, message);
   }
   if (!command) {
     throw new ApiError(
@@ -70,14 +76,14 @@ async function storeNewCommand(
 }
 
 /** A repeated `idempotencyKey` returns the first command, even if the status would now refuse it. */
-async function storeCommand(
+export async function submitCommand(
   context: ServerContext,
   submission: CommandSubmission,
 ): Promise<Command> {
   const { appliance, userId, idempotencyKey, request } = submission;
   const requestHash = hashToken(JSON.stringify(request));
   try {
-    return await storeNewCommand(context, submission, requestHash);
+    return await issueCommand(context, submission, requestHash);
   } catch (error) {
     const key = { applianceId: appliance.id, userId, idempotencyKey };
     const earlier =
@@ -94,23 +100,6 @@ async function storeCommand(
     }
     return getCommand(context, appliance.id, earlier.id);
   }
-}
-
-/** Relays a repeated command again, in case its first instance failed between the insert and the relay. */
-export async function submitCommand(
-  context: ServerContext,
-  submission: CommandSubmission,
-): Promise<Command> {
-  const command = await storeCommand(context, submission);
-  if (command.status === 'pending') {
-    context.eventBus.publish({
-      type: 'commandIssued',
-      serialNumber: submission.appliance.serialNumber,
-      applianceId: command.applianceId,
-      command: createDeviceMessage(command),
-    });
-  }
-  return command;
 }
 
 export async function getCommand(
@@ -133,13 +122,13 @@ export async function getCommand(
 }
 
 export async function recordCommandResult(
-  { database, clock, eventBus }: ServerContext,
+  { preparedDatabase, clock, eventBus }: ServerContext,
   applianceId: string,
   { commandId, status, reason }: CommandResultMessage,
 ): Promise<void> {
   const result = { status, reason: status === 'rejected' ? reason : null };
   const command = await resolveCommand(
-    database,
+    preparedDatabase,
     applianceId,
     commandId,
     result,

@@ -159,14 +159,14 @@ export class DeviceConnection {
     if (this.#socket.readyState !== this.#socket.OPEN) {
       return;
     }
-    const { database, clock, eventBus } = this.#context;
+    const { database, preparedDatabase, clock, eventBus } = this.#context;
     const { serialNumber, firmware } = this.device;
     if (hello.firmware !== null && hello.firmware !== firmware) {
       await updateFirmware(database, serialNumber, hello.firmware);
     }
     const pairing = await applyHello(this.#context, serialNumber, hello);
     const row = await markConnected(
-      database,
+      preparedDatabase,
       serialNumber,
       this.id,
       clock.now(),
@@ -188,7 +188,9 @@ export class DeviceConnection {
     const { applianceId, ...record } = row;
     this.#registration = { applianceId, record };
     eventBus.publish({ type: 'statusChanged', applianceId });
-    for (const command of await listPendingCommands(database, [applianceId])) {
+    for (const command of await listPendingCommands(preparedDatabase, [
+      applianceId,
+    ])) {
       this.deliverCommand(createDeviceMessage(command));
     }
   }

@@ -62,7 +62,7 @@ export class DeviceHub {
   authenticate(credentials: DeviceCredentials): Promise<Device | undefined> {
     return this.#limitHandshake(
       findDevice,
-      this.#context.database,
+      this.#context.preparedDatabase,
       credentials,
     );
   }

@@ -19,6 +19,10 @@ export type BusMessage =
   | { type: 'deviceConnected'; serialNumber: string; openedAtMs: number }
   | { type: 'registrationChanged'; serialNumber: string };
 
+export function buildNotifyCall(message: BusMessage) {
+  return sql`pg_notify(${BUS_CHANNEL}, ${JSON.stringify(message)})`;
+}
+
 /**
  * Delivered if and when `database`'s transaction commits. Such commits take a global
  * lock, so frequent messages go through `EventBus.publish` instead.
@@ -27,9 +31,7 @@ export async function publishOnCommit(
   database: Database,
   message: BusMessage,
 ): Promise<void> {
-  await sql`select pg_notify(${BUS_CHANNEL}, ${JSON.stringify(message)})`.execute(
-    database,
-  );
+  await sql`select ${buildNotifyCall(message)}`.execute(database);
 }
 
 /** Tells all members of an appliance to refetch one of its resources. */

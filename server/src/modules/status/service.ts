@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import isEqual from 'fast-deep-equal';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import type { Report } from '../device/reportSchema.ts';
@@ -29,10 +29,7 @@ function hasSideEffects(
 }
 
 function hasVisibleChange(previous: Snapshot, next: Snapshot): boolean {
-  return (
-    next.remainingMin !== previous.remainingMin ||
-    !isDeepStrictEqual({ ...previous, updatedAt: next.updatedAt }, next)
-  );
+  return !isEqual({ ...previous, updatedAt: next.updatedAt }, next);
 }
 
 /**
