@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { create, isCancel } from 'axios';
 
 import { connectionState } from './connectionState';
@@ -30,10 +31,20 @@ export function configureApiClient({
     },
   });
   const isCurrentInstance = () => client.getConfig().axios === instance;
+  const requestsSentOnline = new WeakSet<object>();
+
+  instance.interceptors.request.use(config => {
+    if (onlineManager.isOnline()) requestsSentOnline.add(config);
+    return config;
+  });
 
   instance.interceptors.response.use(
     response => {
-      if (isCurrentInstance()) connectionState.set('connected');
+      // A response can be handled just after the network that carried it was lost.
+      const precedesNetworkLoss =
+        requestsSentOnline.has(response.config) && !onlineManager.isOnline();
+      if (isCurrentInstance() && !precedesNetworkLoss)
+        connectionState.set('connected');
       return response;
     },
     (cause: unknown) => {

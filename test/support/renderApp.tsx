@@ -91,7 +91,7 @@ export async function renderApp({
     /** Every request that left the phone for the server, in order. */
     requests: proxy.requests,
     getOpenStreamCount: proxy.getOpenStreamCount,
-    getRouteName: () => navigationRef.getCurrentRoute()?.name,
+    getRouteName: () => navigationRef.current?.getCurrentRoute()?.name,
     navigate: ((...args) =>
       act(() =>
         navigationRef.navigate(...args),
