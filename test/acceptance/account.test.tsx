@@ -79,6 +79,7 @@ describe('password change', () => {
   it('ignores the return key while a request is pending', async () => {
     const { app, owner } = await openAccountTab();
     await pressButton('Change password');
+    const releaseResponses = app.holdResponses();
     await submitForm('Save new password', {
       'Current password': owner.password,
       'New password': NEW_PASSWORD,
@@ -89,6 +90,7 @@ describe('password change', () => {
     });
 
     fireEvent(screen.getByLabelText('New password'), 'submitEditing');
+    releaseResponses();
 
     await screen.findByText('Password changed');
     expect(

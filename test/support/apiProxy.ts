@@ -16,6 +16,7 @@ export async function startApiProxy(apiUrl: string) {
   let mode: ProxyMode = 'forward';
   let openStreamCount = 0;
   let exemptPath: string | undefined;
+  let responsesReleased = Promise.resolve();
 
   const server = createServer((request, response) => {
     const { method = 'GET', url: path = '/', headers } = request;
@@ -28,14 +29,16 @@ export async function startApiProxy(apiUrl: string) {
     const upstream = sendRequest(
       `${apiUrl}${path}`,
       { method, headers },
-      upstreamResponse => {
+      async upstreamResponse => {
+        upstreamResponse.on('error', () => response.destroy());
+        await responsesReleased;
         if (mode === 'dropPostResponses' && method === 'POST')
           return response.destroy();
         response.writeHead(
           upstreamResponse.statusCode ?? 502,
           upstreamResponse.headers,
         );
-        upstreamResponse.on('error', () => response.destroy()).pipe(response);
+        upstreamResponse.pipe(response);
         if (path !== '/events' || response.destroyed) return;
         openStreamCount += 1;
         response.on('close', () => (openStreamCount -= 1));
@@ -56,6 +59,12 @@ export async function startApiProxy(apiUrl: string) {
       const isOutage = nextMode === 'refuse' || nextMode === 'hang';
       if (isOutage || mode === 'hang') server.closeAllConnections();
       mode = nextMode;
+    },
+    /** Keeps later responses from the app until the returned function is called. */
+    holdResponses() {
+      let releaseResponses = () => {};
+      responsesReleased = new Promise(resolve => (releaseResponses = resolve));
+      return releaseResponses;
     },
     close() {
       server.close();

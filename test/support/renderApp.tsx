@@ -102,6 +102,7 @@ export async function renderApp({
     },
     /** Makes the server unreachable while the phone still has a network. */
     setServerMode: proxy.setMode,
+    holdResponses: proxy.holdResponses,
     moveToBackground: () => act(() => phone.setAppState('background')),
     moveToForeground: () => act(() => phone.setAppState('active')),
     pressHardwareBack: () => act(() => phone.pressHardwareBack()),
