@@ -5,10 +5,11 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { registerPushToken } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
+import type { PushToken } from '../services/pushGateway';
 
 const PERMISSION_KEY = ['pushPermission'];
 const TOKEN_KEY = ['pushToken'];
@@ -59,11 +60,20 @@ export function usePushTokenRegistration(): void {
     [pushGateway, queryClient],
   );
 
+  const previousRequest = useRef<Promise<unknown>>(Promise.resolve());
+
+  /** One request at a time: otherwise the server could store a rotated token's predecessor last. */
+  async function sendToken(body: PushToken): Promise<number> {
+    const request = Promise.allSettled([previousRequest.current]).then(() =>
+      registerPushToken({ body }),
+    );
+    previousRequest.current = request;
+    return (await request).status;
+  }
+
   useQuery({
     queryKey: ['pushTokenRegistration', token],
-    queryFn: token
-      ? async () => (await registerPushToken({ body: token })).status
-      : skipToken,
+    queryFn: token ? () => sendToken(token) : skipToken,
     staleTime: millisecondsInDay,
     meta: DEVICE_STATE_META,
   });

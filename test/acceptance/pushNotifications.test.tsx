@@ -146,7 +146,7 @@ describe('the push token', () => {
     pushGateway.rotateToken();
     await waitFor(() =>
       expect(
-        app.requests.filter(({ path }) => path === '/push-token'),
+        app.answeredPaths.filter(path => path === '/push-token'),
       ).toHaveLength(2),
     );
     await finishRun(appliance);

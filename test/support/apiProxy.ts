@@ -13,6 +13,7 @@ export type ApiProxy = Awaited<ReturnType<typeof startApiProxy>>;
 /** A loopback proxy between the app and the server, which records requests and can fail them. */
 export async function startApiProxy(apiUrl: string) {
   const requests: RecordedRequest[] = [];
+  const answeredPaths: string[] = [];
   let mode: ProxyMode = 'forward';
   let openStreamCount = 0;
   let exemptPath: string | undefined;
@@ -34,6 +35,7 @@ export async function startApiProxy(apiUrl: string) {
         await responsesReleased;
         if (mode === 'dropPostResponses' && method === 'POST')
           return response.destroy();
+        answeredPaths.push(path);
         response.writeHead(
           upstreamResponse.statusCode ?? 502,
           upstreamResponse.headers,
@@ -52,6 +54,7 @@ export async function startApiProxy(apiUrl: string) {
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     requests,
+    answeredPaths,
     getOpenStreamCount: () => openStreamCount,
     /** In `hang` mode, requests for `exceptPath` are still forwarded. */
     setMode(nextMode: ProxyMode, { exceptPath }: { exceptPath?: string } = {}) {

@@ -16,8 +16,7 @@ export async function renderAppWithPush(
   const app = await renderApp({ user, services: { pushGateway } });
   await waitUntil(
     async () =>
-      app.requests.some(({ path }) => path === '/push-token') &&
-      app.getOpenStreamCount() > 0,
+      app.answeredPaths.includes('/push-token') && app.getOpenStreamCount() > 0,
     {
       description: 'the push token registration and the event stream',
     },

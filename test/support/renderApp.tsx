@@ -90,6 +90,8 @@ export async function renderApp({
     services,
     /** Every request that left the phone for the server, in order. */
     requests: proxy.requests,
+    /** The paths of the requests that the server has answered. */
+    answeredPaths: proxy.answeredPaths,
     getOpenStreamCount: proxy.getOpenStreamCount,
     getRouteName: () => navigationRef.current?.getCurrentRoute()?.name,
     navigate: ((...args) =>
