@@ -10,9 +10,11 @@ import {
 } from './support/accounts.ts';
 import { openEventStream } from './support/eventStream.ts';
 import { addSharedUser, createHousehold } from './support/factories.ts';
+import { holdLocks, waitForBlockedQuery } from './support/locks.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const NEW_PASSWORD = 'battery staple';
+const NEW_EMAIL = 'corrected@example.com';
 
 let server;
 let user;
@@ -26,6 +28,14 @@ function changePassword(currentPassword = CREDENTIALS.password) {
   return server.request(user, 'PUT', '/account/password', {
     currentPassword,
     newPassword: NEW_PASSWORD,
+  });
+}
+
+function changeEmail(overrides = {}) {
+  return server.request(user, 'PUT', '/account/email', {
+    email: NEW_EMAIL,
+    password: CREDENTIALS.password,
+    ...overrides,
   });
 }
 
@@ -70,6 +80,38 @@ describe('PATCH /account', () => {
       type: 'changed',
       resource: 'members',
       applianceId: household.applianceId,
+    });
+  });
+});
+
+describe('PUT /account/email', () => {
+  it('moves sign-in to the normalized address', async () => {
+    const { body } = await changeEmail({ email: ' Corrected@Example.com ' });
+
+    expect(body.email).toBe(NEW_EMAIL);
+    expect((await sendSignIn(server)).status).toBe(401);
+    expect((await sendSignIn(server, { email: NEW_EMAIL })).status).toBe(200);
+  });
+
+  it('frees the previous address for a sign-up', async () => {
+    await changeEmail();
+
+    expect((await sendSignUp(server)).status).toBe(201);
+  });
+
+  it('refuses a wrong password', async () => {
+    expect((await changeEmail({ password: 'wrong' })).body.code).toBe(
+      'wrongPassword',
+    );
+    expect((await sendSignIn(server)).status).toBe(200);
+  });
+
+  it("refuses another account's address", async () => {
+    await signUpUser(server, { email: NEW_EMAIL });
+
+    expect(await changeEmail()).toMatchObject({
+      status: 409,
+      body: { code: 'emailTaken' },
     });
   });
 });
@@ -162,3 +204,23 @@ describe('POST /account/deletion', () => {
     ).toMatchObject([{ userId: owner.id }]);
   });
 });
+
+it.each([
+  ['a password change', changePassword],
+  ['an email change', changeEmail],
+  ['a deletion', deleteAccount],
+])(
+  'refuses %s whose password is replaced during its verification',
+  async (_description, sendRequest) => {
+    const reset = await holdLocks(
+      server,
+      `update users set password_hash = 'replaced'`,
+    );
+    const response = sendRequest();
+    await waitForBlockedQuery(server);
+
+    await reset.commit();
+
+    expect((await response).body?.code).toBe('wrongPassword');
+  },
+);

@@ -40,6 +40,7 @@ const ACCESS_BY_OPERATION = {
   signOut: 'user',
   getAccount: 'user',
   updateAccount: 'user',
+  changeEmail: 'user',
   changePassword: 'user',
   deleteAccount: 'user',
   streamEvents: 'user',

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { sendPasswordReset } from '../src/modules/auth/passwordReset.ts';
 import { RATE_LIMITS } from '../src/modules/auth/rateLimits.ts';
 import {
   convertToFullWidth,
@@ -8,9 +9,11 @@ import {
   sendSignIn,
   signUpUser,
 } from './support/accounts.ts';
+import { holdLocks, waitForBlockedQuery } from './support/locks.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const NEW_PASSWORD = 'battery staple';
+const NEW_EMAIL = 'corrected@example.com';
 const UNKNOWN_EMAIL = 'unknown@example.com';
 
 let server;
@@ -80,6 +83,22 @@ describe('POST /auth/password-reset', () => {
     await server.retryJobs();
 
     expect((await confirmReset(readLatestCode())).status).toBe(200);
+  });
+
+  it('mails no code to an address that a concurrent email change replaces', async () => {
+    const emailChange = await holdLocks(
+      server,
+      `update users set email = '${NEW_EMAIL}'`,
+    );
+    const delivery = sendPasswordReset(server.context, {
+      email: CREDENTIALS.email,
+    });
+    await waitForBlockedQuery(server);
+
+    await emailChange.commit();
+    await delivery;
+
+    expect(server.gateways.mailer.sentMessages).toEqual([]);
   });
 
   it('reports an unconfigured mailer', async () => {
@@ -172,6 +191,18 @@ describe('POST /auth/password-reset/confirm', () => {
     });
 
     expect((await confirmReset(code)).body.code).toBe('invalidResetCode');
+  });
+
+  it('refuses a code from before an email change', async () => {
+    const code = await receiveCode();
+    await server.request(user, 'PUT', '/account/email', {
+      email: NEW_EMAIL,
+      password: CREDENTIALS.password,
+    });
+
+    expect((await confirmReset(code, { email: NEW_EMAIL })).body.code).toBe(
+      'invalidResetCode',
+    );
   });
 
   it('refuses the correct code after five wrong ones, until a new code is requested', async () => {

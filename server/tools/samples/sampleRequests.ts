@@ -89,6 +89,9 @@ export const SAMPLE_REQUESTS: Record<string, RequestBuilder> = {
     return { body: { email, code, password: SEED_PASSWORD } };
   },
   updateAccount: () => ({ body: { displayName: 'Renamed' } }),
+  changeEmail: () => ({
+    body: { email: `${randomUUID()}@example.com`, password: SEED_PASSWORD },
+  }),
   changePassword: () => ({
     body: { currentPassword: SEED_PASSWORD, newPassword: 'another password' },
   }),

@@ -53,6 +53,18 @@ export function lockUser(
     .executeTakeFirst();
 }
 
+export function lockUserByEmail(
+  transaction: Database,
+  email: string,
+): Promise<UserRow | undefined> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
 export function updateUser(
   database: Database,
   userId: string,

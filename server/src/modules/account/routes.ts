@@ -2,12 +2,14 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { noContentSchema } from '../../schemas.ts';
 import { findUser } from './repository.ts';
 import {
+  changeEmailSchema,
   changePasswordSchema,
   deleteAccountSchema,
   updateAccountSchema,
   userSchema,
 } from './schemas.ts';
 import {
+  changeEmail,
   changePassword,
   deleteAccount,
   renameUser,
@@ -48,6 +50,21 @@ export const accountRoutes: FastifyPluginAsyncZod = async app => {
     },
     request =>
       renameUser(context, request.session.userId, request.body.displayName),
+  );
+
+  app.put(
+    '/account/email',
+    {
+      config: { access: 'user', errors: ['wrongPassword', 'emailTaken'] },
+      schema: {
+        operationId: 'changeEmail',
+        summary: 'Change the email address and revoke a pending reset code',
+        tags,
+        body: changeEmailSchema,
+        response: { 200: userSchema },
+      },
+    },
+    request => changeEmail(context, request.session.userId, request.body),
   );
 
   app.put(

@@ -35,6 +35,11 @@ export const changePasswordSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
+export const changeEmailSchema = z.object({
+  email: emailSchema,
+  password: currentPasswordSchema,
+});
+
 export const deleteAccountSchema = z.object({
   password: currentPasswordSchema,
 });

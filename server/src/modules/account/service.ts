@@ -1,10 +1,13 @@
+import pg from 'pg';
 import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../errors.ts';
 import type { Session } from '../access/service.ts';
 import { unregisterAppliance } from '../appliances/service.ts';
 import { hashPassword, verifyPassword } from '../auth/passwords.ts';
 import { limitFailures } from '../auth/rateLimits.ts';
+import { deletePasswordReset } from '../auth/repository.ts';
 import { replacePassword } from '../auth/service.ts';
 import {
   publishApplianceChange,
@@ -27,18 +30,26 @@ export function requireUser(user: UserRow | undefined): UserRow {
   return user;
 }
 
-async function confirmPassword(
+/** Verifies `password`, then runs `execute` in a transaction that holds the user's lock. */
+function runWithPassword<Result>(
   context: ServerContext,
   userId: string,
   password: string,
-): Promise<void> {
-  await limitFailures(context, [['passwordCheckByUser', userId]], async () => {
+  execute: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return limitFailures(context, [['passwordCheckByUser', userId]], async () => {
     const { passwordHash } = requireUser(
       await findUser(context.database, userId),
     );
-    if (!(await verifyPassword(passwordHash, password))) {
-      throw new ApiError('wrongPassword', 'The current password is wrong');
-    }
+    const isMatch = await verifyPassword(passwordHash, password);
+    return runTransaction(context.database, async transaction => {
+      // A password reset can commit during the verification.
+      const lockedUser = requireUser(await lockUser(transaction, userId));
+      if (!isMatch || lockedUser.passwordHash !== passwordHash) {
+        throw new ApiError('wrongPassword', 'The current password is wrong');
+      }
+      return execute(transaction);
+    });
   });
 }
 
@@ -67,11 +78,34 @@ export async function changePassword(
     newPassword,
   }: { currentPassword: string; newPassword: string },
 ): Promise<void> {
-  await confirmPassword(context, session.userId, currentPassword);
-  const passwordHash = await hashPassword(newPassword);
-  await runTransaction(context.database, transaction =>
-    replacePassword(transaction, session.userId, passwordHash, session.id),
-  );
+  const { id: sessionId, userId } = session;
+  await runWithPassword(context, userId, currentPassword, async transaction => {
+    const passwordHash = await hashPassword(newPassword);
+    await replacePassword(transaction, userId, passwordHash, sessionId);
+  });
+}
+
+function rethrowEmailConflict(error: unknown): never {
+  throw error instanceof pg.DatabaseError &&
+    error.constraint === 'users_email_key'
+    ? new ApiError('emailTaken', 'An account with this email exists')
+    : error;
+}
+
+/** Also revokes a pending reset code, which went to the previous address. */
+export function changeEmail(
+  context: ServerContext,
+  userId: string,
+  { email, password }: { email: string; password: string },
+): Promise<UserRow> {
+  return runWithPassword(context, userId, password, async transaction => {
+    const user = await updateUser(transaction, userId, { email }).catch(
+      rethrowEmailConflict,
+    );
+    await deletePasswordReset(transaction, userId);
+    await publishUserChange(transaction, userId, 'account');
+    return requireUser(user);
+  });
 }
 
 /** Unregisters the appliances that the user owns. Foreign keys delete the rest of their data. */
@@ -80,9 +114,7 @@ export async function deleteAccount(
   userId: string,
   password: string,
 ): Promise<void> {
-  await confirmPassword(context, userId, password);
-  await runTransaction(context.database, async transaction => {
-    requireUser(await lockUser(transaction, userId));
+  await runWithPassword(context, userId, password, async transaction => {
     for (const { applianceId, role } of await listMemberships(
       transaction,
       userId,

@@ -5,7 +5,7 @@ import { ApiError } from '../../errors.ts';
 import type { MailMessage } from '../../gateways/mailer.ts';
 import type { Queue } from '../../jobs/jobQueue.ts';
 import { hashToken } from '../../utils/tokens.ts';
-import { findUserByEmail } from '../account/repository.ts';
+import { lockUserByEmail } from '../account/repository.ts';
 import { generateCode } from './codes.ts';
 import { hashPassword } from './passwords.ts';
 import {
@@ -74,17 +74,23 @@ export async function sendPasswordReset(
   { database, clock, gateways }: ServerContext,
   { email }: PasswordResetJob,
 ): Promise<void> {
-  const user = await findUserByEmail(database, email);
-  if (!user) {
-    return;
-  }
   const code = generateCode(CODE_ALPHABET, CODE_LENGTH);
-  await savePasswordReset(database, {
-    userId: user.id,
-    codeHash: hashToken(code),
-    expiresAt: addMinutes(clock.now(), CODE_LIFETIME_MINUTES),
+  const hasAccount = await runTransaction(database, async transaction => {
+    // Without the lock, a code for the previous address could outlive an email change.
+    const user = await lockUserByEmail(transaction, email);
+    if (!user) {
+      return false;
+    }
+    await savePasswordReset(transaction, {
+      userId: user.id,
+      codeHash: hashToken(code),
+      expiresAt: addMinutes(clock.now(), CODE_LIFETIME_MINUTES),
+    });
+    return true;
   });
-  await gateways.mailer.sendMail(createResetMessage(email, code));
+  if (hasAccount) {
+    await gateways.mailer.sendMail(createResetMessage(email, code));
+  }
 }
 
 export function confirmPasswordReset(
