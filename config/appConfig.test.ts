@@ -17,6 +17,15 @@ describe('release configuration', () => {
     });
   });
 
+  it('removes a trailing slash from both URLs', () => {
+    const { extra } = createReleaseConfig({
+      SPINWELL_API_URL: `${API_URL}/`,
+      SPINWELL_SETUP_URL: 'http://10.0.0.1/',
+    });
+
+    expect(extra).toEqual({ apiUrl: API_URL, setupUrl: 'http://10.0.0.1' });
+  });
+
   it.each([undefined, '', 'api.example.com', 'http://api.example.com'])(
     'rejects the API URL %p',
     apiUrl => {

@@ -1,5 +1,13 @@
 const { z } = require('zod');
 
+/**
+ * Request paths start with a slash and are appended to the URL.
+ * @param {string} url
+ */
+function removeTrailingSlashes(url) {
+  return url.replace(/\/+$/, '');
+}
+
 const environmentSchema = z.object({
   SPINWELL_API_URL: z.url({
     protocol: /^https$/,
@@ -25,8 +33,8 @@ function readReleaseSettings(environment) {
     throw new Error(`Invalid release configuration: ${problems.join('; ')}`);
   }
   return {
-    apiUrl: data.SPINWELL_API_URL,
-    setupUrl: data.SPINWELL_SETUP_URL,
+    apiUrl: removeTrailingSlashes(data.SPINWELL_API_URL),
+    setupUrl: removeTrailingSlashes(data.SPINWELL_SETUP_URL),
     googleServicesFile: data.SPINWELL_GOOGLE_SERVICES_FILE,
   };
 }
