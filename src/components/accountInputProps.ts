@@ -1,3 +1,5 @@
+import type { ReturnKeyTypeOptions } from 'react-native';
+
 import { MIN_PASSWORD_LENGTH } from '../utils/accountFields';
 import type { TextFieldProps } from './ui/TextField';
 
@@ -32,7 +34,7 @@ export const currentPasswordInputProps: TextFieldProps = {
 export const newPasswordInputProps: TextFieldProps = {
   label: 'New password',
   icon: 'lock-closed-outline',
-  hint: `At least ${MIN_PASSWORD_LENGTH} characters`,
+  hint: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
   isPassword: true,
   autoComplete: 'new-password',
   passwordRules: `minlength: ${MIN_PASSWORD_LENGTH};`,
@@ -51,11 +53,12 @@ export function getNextKeyProps(focusNextField: () => void) {
 export function getSubmitKeyProps(
   submitForm: () => void,
   { isPending }: { isPending: boolean },
+  returnKeyType: ReturnKeyTypeOptions = 'go',
 ) {
   return {
-    returnKeyType: 'go',
+    returnKeyType,
     onSubmitEditing() {
       if (!isPending) submitForm();
     },
-  } as const;
+  };
 }

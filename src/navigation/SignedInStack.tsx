@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useToast } from '../components/ui';
 import { CommandProvider } from '../queries/CommandProvider';
 import { AboutScreen } from '../screens/account/AboutScreen';
+import { ChangeEmailScreen } from '../screens/account/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditNameScreen } from '../screens/account/EditNameScreen';
@@ -60,6 +61,7 @@ export function SignedInStack() {
           component={WeatherLocationScreen}
         />
         <Stack.Screen name="EditName" component={EditNameScreen} />
+        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -6,6 +6,8 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  changeEmail,
+  type ChangeEmailData,
   changePassword,
   type ChangePasswordData,
   confirmPasswordReset,
@@ -76,6 +78,16 @@ export function useUpdateAccount() {
       queryClient.setQueryData(accountQueryOptions.queryKey, user);
       void queryClient.invalidateQueries({ queryKey: ['members'] });
     },
+  });
+}
+
+export function useChangeEmail() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (body: ChangeEmailData['body']) =>
+      (await changeEmail({ body })).data,
+    onSuccess: user =>
+      queryClient.setQueryData(accountQueryOptions.queryKey, user),
   });
 }
 

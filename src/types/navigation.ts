@@ -26,6 +26,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   EditName: undefined;
+  ChangeEmail: undefined;
   ChangePassword: undefined;
   Help: undefined;
   About: undefined;

@@ -1,6 +1,7 @@
 import {
   displayNameField,
   emailField,
+  invitationCodeField,
   newPasswordField,
   resetCodeField,
 } from './accountFields';
@@ -60,5 +61,18 @@ describe('resetCodeField', () => {
 
   it('rejects an incomplete code', () => {
     expect(resetCodeField.safeParse('1234').success).toBe(false);
+  });
+});
+
+describe('invitationCodeField', () => {
+  it.each([' k7qm 3xpd\n', 'Ｋ７ＱＭ－３ＸＰＤ', 'spinwell://join/K7QM-3XPD'])(
+    'normalizes %p',
+    code => {
+      expect(invitationCodeField.parse(code)).toBe('K7QM3XPD');
+    },
+  );
+
+  it('rejects an incomplete code', () => {
+    expect(invitationCodeField.safeParse('K7QM-3XP').success).toBe(false);
   });
 });

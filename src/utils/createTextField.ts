@@ -9,6 +9,6 @@ export function createTextField(maxLength: number, emptyMessage: string) {
     .min(1, emptyMessage)
     .refine(
       text => countGraphemes(text) <= maxLength,
-      `Use ${maxLength} characters or fewer`,
+      `Use ${maxLength} characters or fewer.`,
     );
 }

@@ -2,7 +2,7 @@ import { nicknameFormSchema } from './nickname';
 
 const isValid = nickname => nicknameFormSchema.safeParse({ nickname }).success;
 
-test.each(['a', 'e\u0301', '🧺', '👍🏽', '🇯🇵', '👨‍👩‍👧‍👦', '1️⃣'])(
+it.each(['a', 'e\u0301', '🧺', '👍🏽', '🇯🇵', '👨‍👩‍👧‍👦', '1️⃣'])(
   '%s counts as one character',
   character => {
     expect(isValid(character.repeat(20))).toBe(true);
@@ -10,6 +10,6 @@ test.each(['a', 'e\u0301', '🧺', '👍🏽', '🇯🇵', '👨‍👩‍👧�
   },
 );
 
-test('a nickname of only spaces is invalid', () => {
+it('a nickname of only spaces is invalid', () => {
   expect(isValid(' \u3000 ')).toBe(false);
 });

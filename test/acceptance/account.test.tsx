@@ -61,6 +61,48 @@ describe('display name', () => {
   });
 });
 
+describe('email change', () => {
+  async function submitEmailChange(email: string, password: string) {
+    await pressButton('Change email');
+    await submitForm('Save new email', {
+      'New email': email,
+      Password: password,
+    });
+  }
+
+  it('shows the new address on the Account tab', async () => {
+    const { owner } = await openAccountTab();
+
+    await submitEmailChange(' New@Example.com ', owner.password);
+
+    expect(
+      await screen.findByRole('button', { name: /new@example.com. Edit name/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports an address that another account has', async () => {
+    const { stack, owner } = await openAccountTab();
+    const otherUser = await stack.createUser();
+
+    await submitEmailChange(otherUser.email, owner.password);
+
+    expect(
+      await screen.findByText('Another account uses this email.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the new address after an incorrect password', async () => {
+    await openAccountTab();
+
+    await submitEmailChange('new@example.com', 'incorrect password');
+
+    await screen.findByText('That password isn’t right.');
+    expect(screen.getByLabelText('New email')).toHaveDisplayValue(
+      'new@example.com',
+    );
+  });
+});
+
 describe('password change', () => {
   it('replaces the password and keeps this phone signed in', async () => {
     const { app, owner } = await openAccountTab();

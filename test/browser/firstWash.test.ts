@@ -11,6 +11,7 @@ async function createAccount({ app }: BrowserSession) {
   await app.fill('Email', 'alex@example.com');
   await app.fill('Password', 'correct horse battery');
   await app.press('Create account');
+  await app.press('Yes, create account');
 }
 
 async function registerAppliance({ app, stack }: BrowserSession) {

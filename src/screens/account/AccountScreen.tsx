@@ -63,6 +63,11 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
       <SectionTitle title="Security" />
       <ListGroup>
         <ListRow
+          icon="mail-outline"
+          title="Change email"
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+        <ListRow
           icon="lock-closed-outline"
           title="Change password"
           onPress={() => navigation.navigate('ChangePassword')}

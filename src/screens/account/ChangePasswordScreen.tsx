@@ -64,14 +64,16 @@ export function ChangePasswordScreen({
     <Screen
       title="Change password"
       footer={
-        <Button
-          label="Save new password"
-          loading={changePassword.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorBanner error={changePassword.error} />
+          <Button
+            label="Save new password"
+            loading={changePassword.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
-      <ErrorBanner error={changePassword.error} />
       <FormTextField
         control={control}
         name="currentPassword"

@@ -1,27 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { getErrorCodeMessage } from '../../api/errors';
-import {
-  currentPasswordInputProps,
-  emailInputProps,
-  getNextKeyProps,
-  getSubmitKeyProps,
-} from '../../components/accountInputProps';
-import {
-  Banner,
-  Button,
-  ErrorBanner,
-  FormTextField,
-} from '../../components/ui';
+import { Banner, Button, ErrorBanner } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
 import { useSignIn } from '../../queries/account';
 import { spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { currentPasswordField, emailField } from '../../utils/accountFields';
 import { AuthLayout } from './AuthLayout';
+import { CredentialFields } from './CredentialFields';
 import { PromptLink } from './PromptLink';
 
 const formSchema = z.object({
@@ -32,11 +22,11 @@ const formSchema = z.object({
 export function SignInScreen({ navigation }: RootStackScreenProps<'SignIn'>) {
   const { isSessionExpired } = useAuth();
   const signIn = useSignIn();
-  const { control, getValues, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '', password: '' },
   });
-  const submitForm = handleSubmit(values => signIn.mutate(values));
+  const submitForm = form.handleSubmit(values => signIn.mutate(values));
 
   return (
     <AuthLayout
@@ -46,24 +36,17 @@ export function SignInScreen({ navigation }: RootStackScreenProps<'SignIn'>) {
       {isSessionExpired && signIn.isIdle && (
         <Banner message={getErrorCodeMessage('unauthenticated')} />
       )}
-      <FormTextField
-        control={control}
-        name="email"
-        {...emailInputProps}
-        {...getNextKeyProps(() => setFocus('password'))}
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        {...currentPasswordInputProps}
-        {...getSubmitKeyProps(submitForm, signIn)}
-      />
+      <FormProvider {...form}>
+        <CredentialFields isPending={signIn.isPending} onSubmit={submitForm} />
+      </FormProvider>
       <Button
         compact
         variant="text"
         label="Forgot password?"
         onPress={() =>
-          navigation.navigate('ForgotPassword', { email: getValues('email') })
+          navigation.navigate('ForgotPassword', {
+            email: form.getValues('email'),
+          })
         }
         style={styles.forgotPassword}
       />

@@ -1,16 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
+import { getErrorCode, getErrorMessage } from '../../api/errors';
 import {
-  emailInputProps,
   getNextKeyProps,
-  getSubmitKeyProps,
   nameInputProps,
-  newPasswordInputProps,
 } from '../../components/accountInputProps';
 import {
+  AppText,
+  Banner,
   Button,
+  Card,
+  ConfirmSheet,
   ErrorBanner,
   FormTextField,
   useDiscardGuard,
@@ -23,6 +27,7 @@ import {
   newPasswordField,
 } from '../../utils/accountFields';
 import { AuthLayout } from './AuthLayout';
+import { CredentialFields } from './CredentialFields';
 import { PromptLink } from './PromptLink';
 
 const formSchema = z.object({
@@ -33,12 +38,20 @@ const formSchema = z.object({
 
 export function SignUpScreen({ navigation }: RootStackScreenProps<'SignUp'>) {
   const signUp = useSignUp();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const { discardSheet } = useDiscardGuard(formState.isDirty);
-  const submitForm = handleSubmit(values => signUp.mutate(values));
+  const { discardSheet } = useDiscardGuard(form.formState.isDirty);
+  // The server does not verify the address, so the user confirms it before the request.
+  const [unconfirmedValues, setUnconfirmedValues] = useState<z.infer<
+    typeof formSchema
+  > | null>(null);
+
+  const submitForm = form.handleSubmit(values => {
+    Keyboard.dismiss();
+    setUnconfirmedValues(values);
+  });
 
   return (
     <AuthLayout
@@ -47,25 +60,32 @@ export function SignUpScreen({ navigation }: RootStackScreenProps<'SignUp'>) {
       onBack={navigation.goBack}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="displayName"
         {...nameInputProps}
-        {...getNextKeyProps(() => setFocus('email'))}
+        {...getNextKeyProps(() => form.setFocus('email'))}
       />
-      <FormTextField
-        control={control}
-        name="email"
-        {...emailInputProps}
-        {...getNextKeyProps(() => setFocus('password'))}
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        {...newPasswordInputProps}
-        label="Password"
-        {...getSubmitKeyProps(submitForm, signUp)}
-      />
-      <ErrorBanner error={signUp.error} />
+      <FormProvider {...form}>
+        <CredentialFields
+          isNewPassword
+          isPending={signUp.isPending}
+          onSubmit={submitForm}
+        />
+      </FormProvider>
+      {getErrorCode(signUp.error) === 'emailTaken' ? (
+        <Banner
+          tone="danger"
+          message={getErrorMessage(signUp.error)}
+          actionLabel="Reset its password"
+          onAction={() =>
+            navigation.navigate('ForgotPassword', {
+              email: form.getValues('email'),
+            })
+          }
+        />
+      ) : (
+        <ErrorBanner error={signUp.error} />
+      )}
       <Button
         label="Create account"
         loading={signUp.isPending}
@@ -76,6 +96,26 @@ export function SignUpScreen({ navigation }: RootStackScreenProps<'SignUp'>) {
         label="Sign in"
         onPress={navigation.goBack}
       />
+      {unconfirmedValues && (
+        <ConfirmSheet
+          visible
+          title="Is this your email?"
+          message="If you ever forget your password, the code to reset it goes to this address."
+          confirmLabel="Yes, create account"
+          cancelLabel="Edit email"
+          onConfirm={() => {
+            setUnconfirmedValues(null);
+            signUp.mutate(unconfirmedValues);
+          }}
+          onCancel={() => setUnconfirmedValues(null)}
+        >
+          <Card tone="primary">
+            <AppText variant="headerTitle" color="primary" align="center">
+              {unconfirmedValues.email}
+            </AppText>
+          </Card>
+        </ConfirmSheet>
+      )}
       {discardSheet}
     </AuthLayout>
   );

@@ -56,6 +56,18 @@ export const scenes: Scenes = {
     await app.waitForText('Name saved');
   },
 
+  async changeEmail({ stack, app, capture }) {
+    const { owner } = await createSharedHousehold(stack);
+    await stack.createUser({ email: 'taken@example.com' });
+    await app.open({ user: owner });
+    await app.navigate('ChangeEmail');
+    await capture('empty');
+    await app.fill('New email', 'taken@example.com');
+    await app.fill('Password', owner.password);
+    await app.press('Save new email');
+    await app.waitForText('Another account uses this email.');
+  },
+
   async changePassword({ stack, app, capture }) {
     const { owner } = await stack.createHousehold();
     await app.open({ user: owner });

@@ -15,7 +15,7 @@ export const scenes: Scenes = {
     await app.open();
     await capture('empty');
     await app.press('Sign in');
-    await app.waitForText('Enter your password');
+    await app.waitForText('Enter your password.');
     await capture('invalid');
     await app.fill('Email', 'sam@example.com');
     await app.fill('Password', 'incorrect password');
@@ -26,13 +26,22 @@ export const scenes: Scenes = {
     await app.press('Sign in');
   },
 
-  async signUp({ app, capture }) {
+  async signUp({ stack, app, capture }) {
+    await stack.createUser({ email: 'sam@example.com' });
     await app.open();
     await app.press('Create an account');
     await capture('empty');
     await app.fill('Name', 'Sam');
     await app.press('Create account');
     await capture('invalid');
+    await app.fill('Email', 'sam@example.com');
+    await app.fill('Password', 'a new password');
+    await app.press('Create account');
+    await app.waitForText('Is this your email?');
+    await capture('confirmation');
+    await app.press('Yes, create account');
+    await app.waitForText(/already exists/);
+    await capture('emailTaken');
     await app.press('Back');
     await app.waitForText('Discard your changes?');
   },
