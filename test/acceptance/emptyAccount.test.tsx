@@ -4,7 +4,7 @@ import { pressButton, pressTab, signIn } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
 
-test('signing in to an account without appliances opens Register Appliance', async () => {
+it('signing in to an account without appliances opens Register Appliance', async () => {
   const user = await (await getStack()).createUser();
   await renderApp();
 
@@ -14,7 +14,7 @@ test('signing in to an account without appliances opens Register Appliance', asy
   expect(await screen.findByText('Drum washer-dryers')).toBeVisible();
 });
 
-test('signing in to an account with an appliance opens Home', async () => {
+it('signing in to an account with an appliance opens Home', async () => {
   const { owner } = await (await getStack()).createHousehold();
   const app = await renderApp();
 
@@ -25,7 +25,7 @@ test('signing in to an account with an appliance opens Home', async () => {
   expect(app.getRouteName()).toBe('Home');
 });
 
-test('"Not now" leads to Home, where the other tabs are available', async () => {
+it('"Not now" leads to Home, where the other tabs are available', async () => {
   const app = await renderApp({ user: await (await getStack()).createUser() });
 
   await pressButton('Not now');

@@ -36,7 +36,7 @@ async function createInvitationCode() {
 const listAppliances = async user => (await user.api.get('/appliances')).data;
 
 describe('Appliance Settings', () => {
-  test('the owner renames the appliance', async () => {
+  it('the owner renames the appliance', async () => {
     const { owner } = await openScreen('ApplianceSettings');
 
     await pressButton(/Nickname/);
@@ -51,7 +51,7 @@ describe('Appliance Settings', () => {
     ]);
   });
 
-  test('a failed rename keeps the typed text', async () => {
+  it('a failed rename keeps the typed text', async () => {
     const { app } = await openScreen('ApplianceSettings');
     await pressButton(/Nickname/);
     await fillField('Nickname', 'Upstairs');
@@ -63,7 +63,7 @@ describe('Appliance Settings', () => {
     expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Upstairs');
   });
 
-  test('the owner finds a time zone by city and saves it', async () => {
+  it('the owner finds a time zone by city and saves it', async () => {
     const { owner } = await openScreen('TimeZone');
 
     await fillField('Search city or country', 'osaka');
@@ -76,7 +76,18 @@ describe('Appliance Settings', () => {
     ]);
   });
 
-  test('a shared user can neither rename nor unregister', async () => {
+  it('an unsaved time zone is discarded only after a confirmation', async () => {
+    await openScreen('TimeZone');
+    await fillField('Search city or country', 'osaka');
+    fireEvent.press(await screen.findByRole('radio', { name: /Tokyo/ }));
+    await screen.findByRole('radio', { name: /Tokyo/, checked: true });
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+
+  it('a shared user can neither rename nor unregister', async () => {
     await openScreen('ApplianceSettings', { role: 'shared' });
 
     expect(
@@ -87,7 +98,7 @@ describe('Appliance Settings', () => {
     ).toBeNull();
   });
 
-  test('a feature that the model lacks has no link', async () => {
+  it('a feature that the model lacks has no link', async () => {
     await openScreen('ApplianceSettings', { modelCode: 'SW-T300' });
 
     expect(
@@ -96,7 +107,7 @@ describe('Appliance Settings', () => {
     expect(screen.queryByText('Auto-dosing')).toBeNull();
   });
 
-  test('unregistering closes the screen and removes the appliance', async () => {
+  it('unregistering closes the screen and removes the appliance', async () => {
     const { owner, app } = await openScreen('ApplianceSettings');
 
     await pressButton('Unregister washer');
@@ -106,7 +117,7 @@ describe('Appliance Settings', () => {
     expect(await listAppliances(owner)).toEqual([]);
   });
 
-  test('the unregister confirmation names the shared users and a run in progress', async () => {
+  it('the unregister confirmation names the shared users and a run in progress', async () => {
     const { appliance } = await openScreen('ApplianceSettings');
     await appliance.startAtPanel('standard');
 
@@ -120,7 +131,7 @@ describe('Appliance Settings', () => {
 });
 
 describe('invitations', () => {
-  test('the share sheet receives the new code', async () => {
+  it('the share sheet receives the new code', async () => {
     const share = jest
       .spyOn(Share, 'share')
       .mockResolvedValue({ action: 'sharedAction' });
@@ -135,7 +146,7 @@ describe('invitations', () => {
     });
   });
 
-  test('a revoked invitation is deleted', async () => {
+  it('a revoked invitation is deleted', async () => {
     const { owner, path } = await openScreen('Members');
     await pressButton('Invite someone');
     await pressButton('Done');
@@ -147,7 +158,7 @@ describe('invitations', () => {
     expect((await owner.api.get(`${path}/invitations`)).data).toEqual([]);
   });
 
-  test('an empty account joins with a code typed in lower case', async () => {
+  it('an empty account joins with a code typed in lower case', async () => {
     const code = await createInvitationCode();
     await renderApp({ user: await (await getStack()).createUser() });
 
@@ -159,7 +170,43 @@ describe('invitations', () => {
     expect(screen.getByText('Laundry room')).toBeVisible();
   });
 
-  test('an invitation link fills in the code', async () => {
+  it('the whole shared message is accepted in place of the code', async () => {
+    const share = jest
+      .spyOn(Share, 'share')
+      .mockResolvedValue({ action: 'sharedAction' });
+    const { app } = await openScreen('Members');
+    await pressButton('Invite someone');
+    await pressButton('Share invitation');
+    const [{ message }] = share.mock.lastCall!;
+    await app.quit();
+    await renderApp({ user: await (await getStack()).createUser() });
+
+    await pressButton(/I have an invitation code/);
+    await fillField('Invitation code', message!);
+    await pressButton('Join');
+
+    expect(await screen.findByText('Ready')).toBeVisible();
+  });
+
+  it('the return key is ignored while a join request is pending', async () => {
+    const app = await renderApp({
+      user: await (await getStack()).createUser(),
+      url: `spinwell://join/${await createInvitationCode()}`,
+    });
+    const releaseResponses = app.holdResponses();
+    await pressButton('Join');
+    await screen.findByRole('button', { name: 'Join', busy: true });
+
+    fireEvent(screen.getByLabelText('Invitation code'), 'submitEditing');
+    releaseResponses();
+
+    await screen.findByText('You’ve joined the household');
+    expect(
+      app.requests.filter(({ path }) => path === '/invitations/accept'),
+    ).toHaveLength(1);
+  });
+
+  it('an invitation link fills in the code', async () => {
     const code = await createInvitationCode();
 
     await renderApp({
@@ -172,7 +219,7 @@ describe('invitations', () => {
     );
   });
 
-  test('an unknown code shows an error beside the field', async () => {
+  it('an unknown code shows an error beside the field', async () => {
     await renderApp({
       user: await (await getStack()).createUser(),
       url: 'spinwell://join/ABCD-EFGH',
@@ -185,7 +232,7 @@ describe('invitations', () => {
 });
 
 describe('members', () => {
-  test('the owner removes a shared user', async () => {
+  it('the owner removes a shared user', async () => {
     const { member } = await openScreen('Members');
 
     await pressButton('Remove Sam');
@@ -195,7 +242,7 @@ describe('members', () => {
     expect(await listAppliances(member)).toEqual([]);
   });
 
-  test('a shared user leaves', async () => {
+  it('a shared user leaves', async () => {
     const { member, app } = await openScreen('Members', { role: 'shared' });
 
     await pressButton('Leave household');
@@ -205,7 +252,7 @@ describe('members', () => {
     expect(await listAppliances(member)).toEqual([]);
   });
 
-  test('removal by the owner closes the open screens and deletes the cached data', async () => {
+  it('removal by the owner closes the open screens and deletes the cached data', async () => {
     const { owner, member, appliance, app, path } = await openScreen(
       'ApplianceSettings',
       { role: 'shared' },

@@ -1,7 +1,9 @@
 import { inspect } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { type NetInfoState, useNetInfo } from '@react-native-community/netinfo';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createApplianceProvisioner } from '../../src/services/applianceProvisioner';
 import { fillField, pressButton } from '../support/interactions';
@@ -39,7 +41,7 @@ const findNicknameStep = () => screen.findByText('Step 4 of 4');
 const findWaitingStep = () =>
   screen.findByLabelText('Reaching Spinwell, in progress');
 
-test('the four steps register the appliance with its nickname and the time zone of the phone', async () => {
+it('the four steps register the appliance with its nickname and the time zone of the phone', async () => {
   const { user, app } = await startRegistration();
 
   await connectAppliance();
@@ -54,7 +56,7 @@ test('the four steps register the appliance with its nickname and the time zone 
   ]);
 });
 
-test('no Wi-Fi password reaches the server, storage or the console', async () => {
+it('no Wi-Fi password reaches the server, storage or the console', async () => {
   const consoleSpies = ['log', 'info', 'warn', 'error'].map(level =>
     jest.spyOn(console, level),
   );
@@ -79,7 +81,7 @@ test('no Wi-Fi password reaches the server, storage or the console', async () =>
 });
 
 describe('going back from the Wi-Fi form', () => {
-  test('returns to the models at once while it is empty', async () => {
+  it('returns to the models at once while it is empty', async () => {
     await startRegistration();
 
     await pressButton('Back');
@@ -87,7 +89,7 @@ describe('going back from the Wi-Fi form', () => {
     expect(await screen.findByText('Which washer is yours?')).toBeVisible();
   });
 
-  test('keeps the typed text if the user declines to discard it', async () => {
+  it('keeps the typed text if the user declines to discard it', async () => {
     const { app } = await startRegistration();
     await fillField('Wi-Fi name', 'Attic');
 
@@ -97,7 +99,7 @@ describe('going back from the Wi-Fi form', () => {
     expect(screen.getByLabelText('Wi-Fi name')).toHaveDisplayValue('Attic');
   });
 
-  test('returns to the models after a confirmation', async () => {
+  it('returns to the models after a confirmation', async () => {
     await startRegistration();
     await fillField('Wi-Fi password', 'secret');
 
@@ -108,7 +110,39 @@ describe('going back from the Wi-Fi form', () => {
   });
 });
 
-test('a wrong password can be corrected while the phone has no internet', async () => {
+describe('mobile data', () => {
+  const isAndroid = Platform.OS === 'android';
+
+  async function openSetupNetworkStep(type: string) {
+    jest.mocked(useNetInfo).mockReturnValue({ type } as NetInfoState);
+    await startRegistration();
+    await enterCredentials();
+  }
+
+  it('gets a warning before the first attempt, on Android only', async () => {
+    await openSetupNetworkStep('cellular');
+
+    expect(screen.queryByText(/is using mobile data/) !== null).toBe(isAndroid);
+  });
+
+  it('gets no warning while the phone uses Wi-Fi', async () => {
+    await openSetupNetworkStep('wifi');
+
+    expect(screen.queryByText(/is using mobile data/)).not.toBeOnTheScreen();
+  });
+
+  it('gets a reminder once the appliance has the credentials, on Android only', async () => {
+    const { appliance } = await startRegistration();
+    await appliance.setOnline(false);
+
+    await connectAppliance();
+    await findWaitingStep();
+
+    expect(screen.queryByText(/mobile data back on/) !== null).toBe(isAndroid);
+  });
+});
+
+it('a wrong password can be corrected while the phone has no internet', async () => {
   const { app } = await startRegistration();
   await enterCredentials({ password: 'not-the-password' });
   app.setServerMode('refuse');
@@ -123,7 +157,7 @@ test('a wrong password can be corrected while the phone has no internet', async 
   expect(await findNicknameStep()).toBeVisible();
 });
 
-test('the SSID keeps its spaces, also after a failure', async () => {
+it('the SSID keeps its spaces, also after a failure', async () => {
   await startRegistration();
   await connectAppliance({ ssid: 'Home Wi-Fi ' });
   await screen.findByText('Network not found');
@@ -135,7 +169,7 @@ test('the SSID keeps its spaces, also after a failure', async () => {
   );
 });
 
-test('pairing times out after 120 s and succeeds on a retry', async () => {
+it('pairing times out after 120 s and succeeds on a retry', async () => {
   const { appliance } = await startRegistration();
   await appliance.setOnline(false);
   await connectAppliance();
@@ -151,7 +185,7 @@ test('pairing times out after 120 s and succeeds on a retry', async () => {
   expect(await findNicknameStep()).toBeVisible();
 });
 
-test('pairing continues after a timeout that was caused by a phone without internet', async () => {
+it('pairing continues after a timeout that was caused by a phone without internet', async () => {
   const { app } = await startRegistration();
   await enterCredentials();
   app.setServerMode('refuse');
@@ -165,7 +199,7 @@ test('pairing continues after a timeout that was caused by a phone without inter
   expect(await findNicknameStep()).toBeVisible();
 });
 
-test('an appliance of another household can be registered after a factory reset', async () => {
+it('an appliance of another household can be registered after a factory reset', async () => {
   const stack = await getStack();
   const { appliance } = await stack.createHousehold();
   await appliance.pressButton('network');
@@ -182,7 +216,7 @@ test('an appliance of another household can be registered after a factory reset'
   expect(await findNicknameStep()).toBeVisible();
 });
 
-test('a first request that the local network prompt blocks is retried', async () => {
+it('a first request that the local network prompt blocks is retried', async () => {
   const { provision } = createApplianceProvisioner((await getStack()).setupUrl);
   const applianceProvisioner = {
     provision: jest.fn(provision).mockResolvedValueOnce('unreachable'),
@@ -194,7 +228,7 @@ test('a first request that the local network prompt blocks is retried', async ()
   expect(await findNicknameStep()).toBeVisible();
 });
 
-test('an appliance that never answers is reported as unreachable', async () => {
+it('an appliance that never answers is reported as unreachable', async () => {
   const { appliance } = await startRegistration();
   await appliance.setPower(false);
   await connectAppliance();
@@ -205,7 +239,7 @@ test('an appliance that never answers is reported as unreachable', async () => {
   expect(await screen.findByText('Can’t reach the washer')).toBeVisible();
 });
 
-test('a model other than the chosen one is named before registration', async () => {
+it('a model other than the chosen one is named before registration', async () => {
   await startRegistration({ modelCode: 'SW-T300' });
 
   await connectAppliance();
@@ -215,7 +249,7 @@ test('a model other than the chosen one is named before registration', async () 
   ).toBeVisible();
 });
 
-test('the hardware back button asks before it stops pairing', async () => {
+it('the hardware back button asks before it stops pairing', async () => {
   const { appliance, app } = await startRegistration();
   await appliance.setOnline(false);
   await connectAppliance();
@@ -227,7 +261,7 @@ test('the hardware back button asks before it stops pairing', async () => {
   expect(await screen.findByText('Press the network button')).toBeVisible();
 });
 
-test('Change Wi-Fi keeps the registration', async () => {
+it('Change Wi-Fi keeps the registration', async () => {
   const { owner, appliance } = await (await getStack()).createHousehold();
   const app = await renderApp({ user: owner });
   app.navigate('ApplianceSettings', { applianceId: appliance.id });
@@ -243,7 +277,7 @@ test('Change Wi-Fi keeps the registration', async () => {
   ]);
 });
 
-test('Change Wi-Fi fails when another appliance pairs', async () => {
+it('Change Wi-Fi fails when another appliance pairs', async () => {
   const stack = await getStack();
   const { owner, appliance } = await stack.createHousehold();
   await (await stack.createAppliance()).pressButton('network');

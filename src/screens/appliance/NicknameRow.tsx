@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '../../api/errors';
 import type { Appliance } from '../../api/generated';
+import { getSubmitKeyProps } from '../../components/accountInputProps';
 import {
   Button,
   FormTextField,
@@ -64,8 +65,7 @@ export function NicknameRow({ appliance }: { appliance: Appliance }) {
           hint={NICKNAME_HINT}
           autoFocus
           autoComplete="off"
-          returnKeyType="done"
-          onSubmitEditing={() => submitForm()}
+          {...getSubmitKeyProps(submitForm, update, 'done')}
         />
       </Sheet>
     </>

@@ -11,6 +11,7 @@ import {
   RadioRow,
   Screen,
   SearchField,
+  useDiscardGuard,
   useToast,
 } from '../../components/ui';
 import { useAppliance, useUpdateAppliance } from '../../queries/appliances';
@@ -30,6 +31,7 @@ export function TimeZoneScreen({
   const showToast = useToast();
   const [query, setQuery] = useState('');
   const [selectedId, setSelectedId] = useState(savedId);
+  const { discardSheet, allowLeave } = useDiscardGuard(selectedId !== savedId);
   const phoneId = getCalendars()[0].timeZone ?? savedId;
   const options = useMemo(
     () => searchTimeZones(query, [savedId, phoneId]),
@@ -42,6 +44,7 @@ export function TimeZoneScreen({
       {
         onSuccess() {
           showToast(`Time zone set to ${formatTimeZone(selectedId)}`);
+          allowLeave();
           navigation.goBack();
         },
       },
@@ -106,6 +109,7 @@ export function TimeZoneScreen({
           />
         )}
       />
+      {discardSheet}
     </Screen>
   );
 }

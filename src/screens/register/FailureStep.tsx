@@ -8,6 +8,7 @@ import { StepHeading } from './StepHeading';
 import { type StepPosition, StepScreen } from './StepScreen';
 import type { FlowFailure } from './usePairingFlow';
 import { useStepBack } from './useStepBack';
+import { getSsidAdvice } from './wifiCredentials';
 
 type FailureText = {
   illustration: IllustrationName;
@@ -34,7 +35,7 @@ function describeFailure(failure: FlowFailure, ssid: string): FailureText {
         title: 'Network not found',
         message: `The washer can’t see “${ssid}”.`,
         instructions: [
-          'Check the name. Capitals and spaces count, even a space at the end.',
+          getSsidAdvice(ssid),
           'Make sure your Wi-Fi reaches the washer.',
         ],
       };
@@ -44,11 +45,11 @@ function describeFailure(failure: FlowFailure, ssid: string): FailureText {
         title: 'Can’t reach the washer',
         message: 'Your phone got no answer from the washer.',
         instructions: [
-          'Check that the network light blinks. If not, hold the network button again.',
-          'Check that your phone is on the Wi-Fi that starts with “Spinwell”.',
           Platform.OS === 'android'
             ? 'Turn off mobile data and any VPN until the washer is connected.'
             : 'In your phone’s settings, allow Spinwell to use the local network.',
+          'Check that the network light blinks. If not, hold the network button again.',
+          'Check that your phone is on the Wi-Fi that starts with “Spinwell”.',
         ],
       };
     case 'timeout':

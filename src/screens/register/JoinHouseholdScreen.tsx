@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getErrorMessage } from '../../api/errors';
+import { getSubmitKeyProps } from '../../components/accountInputProps';
 import {
   Button,
   FormTextField,
@@ -12,17 +13,10 @@ import {
 } from '../../components/ui';
 import { useAcceptInvitation } from '../../queries/members';
 import type { RootStackScreenProps } from '../../types/navigation';
+import { invitationCodeField } from '../../utils/accountFields';
 import { StepHeading } from './StepHeading';
 
-const MAX_CODE_LENGTH = 32;
-
-const invitationFormSchema = z.object({
-  code: z
-    .string()
-    .trim()
-    .min(1, 'Enter the code from your invitation')
-    .max(MAX_CODE_LENGTH, 'Enter only the code, such as ABCD-EFGH'),
-});
+const invitationFormSchema = z.object({ code: invitationCodeField });
 
 export function JoinHouseholdScreen({
   navigation,
@@ -70,8 +64,7 @@ export function JoinHouseholdScreen({
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="join"
-        onSubmitEditing={() => submitForm()}
+        {...getSubmitKeyProps(submitForm, acceptance, 'join')}
       />
       <Note>
         No code yet? The owner can make one in the washer’s settings, under

@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { getErrorCode } from '../../api/errors';
 import type { Model, Pairing } from '../../api/generated';
+import { getSubmitKeyProps } from '../../components/accountInputProps';
 import {
   Banner,
   Button,
@@ -104,8 +105,7 @@ export function NicknameStep({
         label="Nickname"
         hint={NICKNAME_HINT}
         autoComplete="off"
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        {...getSubmitKeyProps(submitForm, registration, 'done')}
       />
       <ChipGroup label="Suggested nicknames">
         {SUGGESTED_NICKNAMES.map(nickname => (

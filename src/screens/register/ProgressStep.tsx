@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -23,6 +23,11 @@ const STOP_CONFIRMATION = {
   confirmLabel: 'Stop',
   cancelLabel: 'Keep waiting',
 };
+
+const RECONNECT_ADVICE =
+  Platform.OS === 'android'
+    ? 'Turn mobile data back on. If your phone is still on the washer’s Wi-Fi, switch back to your usual network.'
+    : 'If your phone is still on the washer’s Wi-Fi, switch back to your usual network.';
 
 type Props = {
   position: StepPosition;
@@ -81,7 +86,7 @@ export function ProgressStep({
         <Banner
           tone={isConnected ? 'primary' : 'warning'}
           icon="wifi-outline"
-          message="If your phone is still on the washer’s Wi-Fi, switch back to your usual network."
+          message={RECONNECT_ADVICE}
         />
       )}
       {confirmSheet}

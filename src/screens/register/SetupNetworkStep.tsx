@@ -1,11 +1,25 @@
+import { useNetInfo } from '@react-native-community/netinfo';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { InstructionList } from '../../components/InstructionList';
-import { Button, Note } from '../../components/ui';
+import { Banner, Button } from '../../components/ui';
 import { StepHeading } from './StepHeading';
 import { type StepPosition, StepScreen } from './StepScreen';
 import { useStepBack } from './useStepBack';
+
+// Android sends requests over mobile data while the Wi-Fi network has no internet.
+const ANDROID_INSTRUCTIONS = [
+  'Turn off mobile data until the washer is connected.',
+  'Join the Wi-Fi that starts with “Spinwell”. It has no internet, so choose to stay connected if asked.',
+  'Come back here and tap Connect washer.',
+];
+
+const IOS_INSTRUCTIONS = [
+  'In your phone’s settings, join the Wi-Fi that starts with “Spinwell”. It has no internet.',
+  'Come back here and tap Connect washer.',
+  'If your phone asks to find devices on your local network, choose Allow.',
+];
 
 type Props = {
   position: StepPosition;
@@ -24,6 +38,7 @@ export function SetupNetworkStep({
 }: Props) {
   const { goBack } = useStepBack(onBack);
   const isAndroid = Platform.OS === 'android';
+  const isOnMobileData = useNetInfo().type === 'cellular';
 
   return (
     <StepScreen
@@ -32,6 +47,13 @@ export function SetupNetworkStep({
       footer={
         <>
           {errorBanner}
+          {isAndroid && isOnMobileData && (
+            <Banner
+              tone="warning"
+              icon="cellular-outline"
+              message="Your phone is using mobile data. Turn it off to reach the washer."
+            />
+          )}
           <Button
             label="Connect washer"
             loading={isSubmitting}
@@ -46,11 +68,7 @@ export function SetupNetworkStep({
         message="This lets your phone send the washer your home network’s details."
       />
       <InstructionList
-        instructions={[
-          'Open your phone’s Wi-Fi settings.',
-          'Join the network that starts with “Spinwell”. It won’t have internet.',
-          'Come back here and tap Connect washer.',
-        ]}
+        instructions={isAndroid ? ANDROID_INSTRUCTIONS : IOS_INSTRUCTIONS}
       />
       {/* iOS has no public link to its Wi-Fi settings. */}
       {isAndroid && (
@@ -61,11 +79,6 @@ export function SetupNetworkStep({
           onPress={() => Linking.sendIntent('android.settings.WIFI_SETTINGS')}
         />
       )}
-      <Note>
-        {isAndroid
-          ? 'Turn off mobile data for this step, and choose to stay connected if your phone asks.'
-          : 'If your phone asks to find devices on your local network, choose Allow.'}
-      </Note>
     </StepScreen>
   );
 }

@@ -2,6 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import {
+  getNextKeyProps,
+  getSubmitKeyProps,
+} from '../../components/accountInputProps';
 import { Button, FormTextField, Note } from '../../components/ui';
 import type { WifiCredentials } from '../../services/applianceProvisioner';
 import { StepHeading } from './StepHeading';
@@ -72,9 +76,7 @@ export function WifiStep({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...getNextKeyProps(() => setFocus('password'))}
       />
       <FormTextField
         control={control}
@@ -84,8 +86,7 @@ export function WifiStep({
         hint="Leave it empty if your network has no password."
         isPassword
         autoComplete="off"
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+        {...getSubmitKeyProps(submitForm, { isPending: isSubmitting })}
       />
       <Note icon="shield-checkmark-outline">
         Your password goes straight to the washer. It never reaches our servers.
