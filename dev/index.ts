@@ -5,6 +5,7 @@ import { Appearance, Platform } from 'react-native';
 import { App } from '../App';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { createServices, type Services } from '../src/services/services';
+import { applyBrowserFontScale } from './fakes/browserFontScale';
 import { createBrowserPushGateway } from './fakes/browserPushGateway';
 import { createBrowserTimePicker } from './fakes/browserTimePicker';
 import { createBrowserTokenStore } from './fakes/browserTokenStore';
@@ -16,6 +17,7 @@ const ENVIRONMENT_SETTINGS = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
   setupUrl: process.env.EXPO_PUBLIC_SETUP_URL ?? 'http://localhost:3100',
   entitlements: process.env.EXPO_PUBLIC_ENTITLEMENTS ?? 'unlocked',
+  fontScale: '1',
 };
 
 /** In the browser, a query parameter of the same name overrides the environment. */
@@ -45,6 +47,7 @@ if (isBrowser || isRunningInExpoGo())
 if (isBrowser) {
   services.timePicker = createBrowserTimePicker();
   services.tokenStore = createBrowserTokenStore();
+  applyBrowserFontScale(Number(getSetting('fontScale')));
   // react-native-web lacks this function.
   Object.assign(Appearance, { setColorScheme() {} });
   // The screenshot runner opens routes through this reference.

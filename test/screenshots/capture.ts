@@ -2,9 +2,13 @@ import path from 'node:path';
 
 import type { Page } from 'playwright-core';
 
-import { VIEWPORTS, type Options, type Size, type Theme } from './options';
-
-export const OUTPUT_DIRECTORY = 'screenshots';
+import {
+  getOutputDirectory,
+  VIEWPORTS,
+  type Options,
+  type Size,
+  type Theme,
+} from './options';
 
 const LAYOUT_DURATION_MS = 150;
 
@@ -34,7 +38,7 @@ export async function captureVariants(
   for (const size of options.size) {
     for (const theme of options.theme) {
       const fileName = `${stateName}.${theme}.${size}.png`;
-      const filePath = path.join(OUTPUT_DIRECTORY, area, fileName);
+      const filePath = path.join(getOutputDirectory(options), area, fileName);
       await setAppearance(page, theme, size);
       await page.screenshot({ path: filePath });
       screenshots.push({ area, stateName, theme, size, filePath });

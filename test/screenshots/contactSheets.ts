@@ -3,10 +3,8 @@ import path from 'node:path';
 
 import type { Browser } from 'playwright-core';
 
-import { OUTPUT_DIRECTORY, type Screenshot } from './capture';
+import type { Screenshot } from './capture';
 import { VIEWPORTS, type Size } from './options';
-
-export const SHEET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'sheets');
 
 const GRIDS: Record<Size, { columnCount: number; rowCount: number }> = {
   '390': { columnCount: 5, rowCount: 2 },
@@ -35,6 +33,7 @@ async function createSheetHtml(screenshots: Screenshot[], size: Size) {
 export async function writeContactSheets(
   browser: Browser,
   screenshots: Screenshot[],
+  sheetDirectory: string,
 ): Promise<string[]> {
   const groups = new Map<string, { size: Size; members: Screenshot[] }>();
   for (const screenshot of screenshots) {
@@ -51,7 +50,7 @@ export async function writeContactSheets(
   for (const [name, { size, members }] of groups) {
     const capacity = GRIDS[size].columnCount * GRIDS[size].rowCount;
     for (let index = 0; index * capacity < members.length; index += 1) {
-      const sheetPath = path.join(SHEET_DIRECTORY, `${name}.${index + 1}.png`);
+      const sheetPath = path.join(sheetDirectory, `${name}.${index + 1}.png`);
       const sheetMembers = members.slice(
         index * capacity,
         (index + 1) * capacity,

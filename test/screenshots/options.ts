@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
@@ -14,12 +15,20 @@ const optionsSchema = z.object({
   theme: z.array(z.enum(['light', 'dark'])).default(['light', 'dark']),
   size: z.array(z.enum(['390', '320', 'tall'])).default(['390', '320']),
   scale: z.coerce.number().positive().max(3).default(1),
+  'font-scale': z.coerce.number().min(0.8).max(3.6).default(1),
   workers: z.coerce.number().int().positive().default(2),
 });
 
 export type Options = z.infer<typeof optionsSchema>;
 export type Theme = Options['theme'][number];
 export type Size = Options['size'][number];
+
+/** Another font scale gets its own directory, so that it replaces no regular screenshot. */
+export function getOutputDirectory({ 'font-scale': fontScale }: Options) {
+  return fontScale === 1
+    ? 'screenshots'
+    : path.join('screenshots', `font-scale-${fontScale}`);
+}
 
 /** A list option may be repeated, or hold values separated by commas. */
 function parseOptions(args: string[]): Options {
@@ -32,6 +41,7 @@ function parseOptions(args: string[]): Options {
       theme: listOption,
       size: listOption,
       scale: { type: 'string' },
+      'font-scale': { type: 'string' },
       workers: { type: 'string' },
     },
   });

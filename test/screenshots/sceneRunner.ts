@@ -4,8 +4,7 @@ import type { Browser, Page } from 'playwright-core';
 
 import type { BrowserSession } from '../support/browser/browserSession';
 import { startSessionPool } from '../support/browser/sessionPool';
-import { OUTPUT_DIRECTORY } from './capture';
-import type { Options } from './options';
+import { getOutputDirectory, type Options } from './options';
 import type { Scene } from './scene';
 
 export type SceneState = { area: string; stateName: string };
@@ -22,6 +21,7 @@ async function runScene<Result>(
   { area, name, setUp }: Scene,
   { stack, app, page, pageErrors }: BrowserSession,
   { inspectState }: SceneHandlers<Result>,
+  outputDirectory: string,
 ): Promise<Result[]> {
   const results: Result[] = [];
 
@@ -41,7 +41,7 @@ async function runScene<Result>(
     await captureState(name);
     console.log(`ok      ${area}/${name}`);
   } catch (error) {
-    const failurePath = path.join(OUTPUT_DIRECTORY, area, `${name}.failed.png`);
+    const failurePath = path.join(outputDirectory, area, `${name}.failed.png`);
     const stackTrace = (pageErrors[0] ?? (error as Error)).stack;
     console.error(`FAILED  ${area}/${name} (${failurePath})\n${stackTrace}`);
     process.exitCode = 1;
@@ -59,6 +59,7 @@ export async function runScenes<Result>(
   const pool = await startSessionPool({
     size: workerCount,
     deviceScaleFactor: options.scale,
+    fontScale: options['font-scale'],
   });
   const resultsByScene: Result[][] = [];
   // The workers share one iterator, so each scene goes to one of them.
@@ -67,7 +68,7 @@ export async function runScenes<Result>(
   async function runWorker() {
     for (const [index, scene] of pendingScenes) {
       resultsByScene[index] = await pool.withSession(session =>
-        runScene(scene, session, handlers),
+        runScene(scene, session, handlers, getOutputDirectory(options)),
       );
     }
   }

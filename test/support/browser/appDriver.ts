@@ -30,7 +30,11 @@ function createStorageEntries({ user, isFirstLaunch }: OpenOptions) {
   };
 }
 
-export function createAppDriver(page: Page, stack: Stack, appUrl: string) {
+export function createAppDriver(
+  page: Page,
+  stack: Stack,
+  { appUrl, fontScale }: { appUrl: string; fontScale: number },
+) {
   const { waitUntilIdle, ...requestControl } = createRequestControl(page);
   // Screens below the top one stay in the document, under `aria-hidden`.
   const foreground = page.locator(':visible:not([aria-hidden="true"] *)');
@@ -55,6 +59,7 @@ export function createAppDriver(page: Page, stack: Stack, appUrl: string) {
       const url = new URL(options.path ?? '/', appUrl);
       url.searchParams.set('apiUrl', stack.apiUrl);
       url.searchParams.set('setupUrl', stack.setupUrl);
+      url.searchParams.set('fontScale', String(fontScale));
       await page.goto(url.href);
       await page.waitForFunction(() => spinwellNavigation.isReady());
       await waitUntilIdle();

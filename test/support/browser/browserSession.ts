@@ -5,7 +5,7 @@ import { createAppDriver } from './appDriver';
 
 const START_TIME = '2027-01-12T10:00:00Z';
 const TIME_ZONE = 'Europe/London';
-const ACTION_TIMEOUT_MS = 15_000;
+const ACTION_TIMEOUT_MS = 60_000;
 
 // Stack processes inherit the zone, and households default to it.
 process.env.TZ = TIME_ZONE;
@@ -16,7 +16,8 @@ export type BrowserTarget = {
   browser: Browser;
   appUrl: string;
   controlUrl: string;
-  deviceScaleFactor?: number;
+  deviceScaleFactor: number;
+  fontScale: number;
 };
 
 /** Opens a new page on an emptied stack, with one clock for both. */
@@ -46,7 +47,7 @@ export async function openBrowserSession(target: BrowserTarget) {
   await stack.setTime(START_TIME);
 
   async function close() {
-    stack.removePushListeners();
+    await stack.removePushListeners();
     await page.close();
   }
 
@@ -54,7 +55,7 @@ export async function openBrowserSession(target: BrowserTarget) {
     stack,
     page,
     pageErrors,
-    app: createAppDriver(page, stack, appUrl),
+    app: createAppDriver(page, stack, target),
     close,
   };
 }

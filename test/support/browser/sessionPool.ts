@@ -7,6 +7,7 @@ import { startWebApp } from './webApp';
 export async function startSessionPool({
   size = 1,
   deviceScaleFactor = 1,
+  fontScale = 1,
 } = {}) {
   const browser = await launchChromium();
   const [webApp, stacks] = await Promise.all([
@@ -34,6 +35,7 @@ export async function startSessionPool({
           appUrl: webApp.url,
           controlUrl: stack.controlUrl,
           deviceScaleFactor,
+          fontScale,
         });
         return await run(session);
       } finally {
