@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { AxiosError } from 'axios';
 
 import { configureApiClient } from './client';
 import { connectionState } from './connectionState';
@@ -27,13 +28,27 @@ beforeEach(() => {
   });
 });
 
-test('stays disconnected after a response to a request from before the network loss', async () => {
+it('stays disconnected after a response to a request from before the network loss', async () => {
   await sendRequest(loseNetwork);
 
   expect(connectionState.get()).toBe('disconnected');
 });
 
-test('reconnects when a request succeeds although the phone reports no network', async () => {
+it('stays disconnected after a refusal of a request from before the network loss', async () => {
+  const request = listModels({
+    adapter: async config => {
+      loseNetwork();
+      const data = { code: 'notFound', message: '' };
+      throw new AxiosError('', undefined, config, {}, { status: 404, data });
+    },
+  });
+
+  await expect(request).rejects.toMatchObject({ code: 'notFound' });
+
+  expect(connectionState.get()).toBe('disconnected');
+});
+
+it('reconnects when a request succeeds although the phone reports no network', async () => {
   loseNetwork();
 
   await sendRequest();

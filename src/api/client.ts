@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { create, isCancel } from 'axios';
+import { create, isAxiosError, isCancel } from 'axios';
 
 import { connectionState } from './connectionState';
 import { toApiError } from './errors';
@@ -33,6 +33,13 @@ export function configureApiClient({
   const isCurrentInstance = () => client.getConfig().axios === instance;
   const requestsSentOnline = new WeakSet<object>();
 
+  function handleServerReply(requestConfig: object) {
+    // A response can be handled just after the network that carried it was lost.
+    const precedesNetworkLoss =
+      requestsSentOnline.has(requestConfig) && !onlineManager.isOnline();
+    if (!precedesNetworkLoss) connectionState.set('connected');
+  }
+
   instance.interceptors.request.use(config => {
     if (onlineManager.isOnline()) requestsSentOnline.add(config);
     return config;
@@ -40,22 +47,19 @@ export function configureApiClient({
 
   instance.interceptors.response.use(
     response => {
-      // A response can be handled just after the network that carried it was lost.
-      const precedesNetworkLoss =
-        requestsSentOnline.has(response.config) && !onlineManager.isOnline();
-      if (isCurrentInstance() && !precedesNetworkLoss)
-        connectionState.set('connected');
+      if (isCurrentInstance()) handleServerReply(response.config);
       return response;
     },
     (cause: unknown) => {
       if (isCancel(cause)) throw cause;
       const error = toApiError(cause);
-      if (isCurrentInstance()) {
-        const isServerDown =
-          error.code === 'noConnection' || error.code === 'serviceUnavailable';
-        connectionState.set(isServerDown ? 'disconnected' : 'connected');
-        if (token && error.code === 'unauthenticated') onSessionExpired();
-      }
+      if (!isCurrentInstance()) throw error;
+
+      if (error.code === 'noConnection' || error.code === 'serviceUnavailable')
+        connectionState.set('disconnected');
+      else if (isAxiosError(cause) && cause.config)
+        handleServerReply(cause.config);
+      if (token && error.code === 'unauthenticated') onSessionExpired();
       throw error;
     },
   );

@@ -7,7 +7,7 @@ function createAxiosError(response) {
   return new AxiosError('Request failed', undefined, config, {}, response);
 }
 
-test('a 403 response gives the role message', () => {
+it('gives the role message for a 403 response', () => {
   const error = createAxiosError({
     status: 403,
     data: { code: 'ownerOnly', message: 'role is shared' },
@@ -17,18 +17,18 @@ test('a 403 response gives the role message', () => {
   );
 });
 
-test('a request without a response is a connection failure', () => {
+it('treats a request without a response as a connection failure', () => {
   expect(toApiError(createAxiosError(undefined)).code).toBe('noConnection');
 });
 
-test('a 401 page from a proxy is a connection failure, not an expired session', () => {
+it('treats a 401 page from a proxy as a connection failure, not an expired session', () => {
   expect(
     toApiError(createAxiosError({ status: 401, data: '<html>' })).code,
   ).toBe('noConnection');
 });
 
-test.each(['addedLater', 'constructor'])(
-  'the unknown code %s gives the generic message',
+it.each(['addedLater', 'constructor'])(
+  'gives the generic message for the unknown code %s',
   code => {
     const error = createAxiosError({
       status: 422,
@@ -40,7 +40,7 @@ test.each(['addedLater', 'constructor'])(
   },
 );
 
-test('the mapped error does not contain the bearer token', () => {
+it('keeps the bearer token out of the mapped error', () => {
   expect(JSON.stringify(toApiError(createAxiosError(undefined)))).not.toContain(
     'secret-token',
   );
