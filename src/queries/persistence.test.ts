@@ -41,7 +41,7 @@ async function restoreCache() {
   );
 }
 
-test('a paged list is stored with its first page only', async () => {
+it('stores a paged list with its first page only', async () => {
   await saveCache({
     runs: { pages: ['first', 'second'], pageParams: [null, 'cursor'] },
   });
@@ -51,7 +51,7 @@ test('a paged list is stored with its first page only', async () => {
   });
 });
 
-test('a cache of another format version restores only the user choices', async () => {
+it('restores only the user choices from another format version', async () => {
   await saveCache({ ...USER_CHOICES, appliances: [] });
   const cache = JSON.parse(await AsyncStorage.getItem(QUERY_CACHE_KEY));
   await AsyncStorage.setItem(
@@ -62,10 +62,22 @@ test('a cache of another format version restores only the user choices', async (
   expect(await restoreCache()).toEqual(USER_CHOICES);
 });
 
-test('discardCachedResponses keeps the user choices', async () => {
+it('keeps the user choices in discardCachedResponses', async () => {
   await saveCache({ ...USER_CHOICES, appliances: [] });
 
   await discardCachedResponses();
 
   expect(await restoreCache()).toEqual(USER_CHOICES);
+});
+
+it('removes the cache after the writes that were queued before the removal', async () => {
+  const options = createOptions();
+  const writes = [
+    persistQueryClientSave(options),
+    persistQueryClientSave(options),
+  ];
+
+  await Promise.all([...writes, options.persister.removeClient()]);
+
+  expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toBeNull();
 });

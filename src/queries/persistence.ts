@@ -63,7 +63,7 @@ function keepUserChoices(cache: PersistedClient): StoredCache {
 }
 
 export function createCachePersister(): Persister {
-  return createAsyncStoragePersister({
+  const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
     key: QUERY_CACHE_KEY,
     throttleTime: 0,
@@ -78,6 +78,18 @@ export function createCachePersister(): Persister {
         : keepUserChoices(cache);
     },
   });
+  let pendingWrites = Promise.resolve();
+
+  return {
+    ...persister,
+    persistClient(cache) {
+      const write = persister.persistClient(cache);
+      pendingWrites = pendingWrites.then(() => write);
+      return write;
+    },
+    // The library removes at once, so a queued write would bring the data back after sign-out.
+    removeClient: () => pendingWrites.then(persister.removeClient),
+  };
 }
 
 export async function discardCachedResponses(): Promise<void> {
