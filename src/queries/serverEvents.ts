@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { ServerEvent } from '../api/generated';
@@ -21,10 +21,30 @@ export function useServerEvent(handler: ServerEventHandler): void {
   }, []);
 }
 
+/**
+ * `invalidateQueries` restarts a request in flight only if its query is active and has data. Any
+ * other response may predate the change, so its query is invalidated again after it.
+ */
+function refetchChangedQueries(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+) {
+  const fetchingQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' });
+  for (const query of fetchingQueries) {
+    if (query.isActive() && query.state.data !== undefined) continue;
+    const invalidateQuery = () =>
+      queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    void query.promise?.then(invalidateQuery, invalidateQuery);
+  }
+  void queryClient.invalidateQueries(filters);
+}
+
 function updateCache(queryClient: QueryClient, event: ServerEvent) {
   switch (event.type) {
     case 'ready':
-      void queryClient.invalidateQueries({
+      refetchChangedQueries(queryClient, {
         predicate: ({ meta, state }) =>
           !meta?.ignoresEvents || state.status === 'error',
       });
@@ -33,10 +53,10 @@ function updateCache(queryClient: QueryClient, event: ServerEvent) {
       storeStatus(queryClient, event.status);
       break;
     case 'notification':
-      void queryClient.invalidateQueries({ queryKey: ['notifications'] });
+      refetchChangedQueries(queryClient, { queryKey: ['notifications'] });
       break;
     case 'changed':
-      void queryClient.invalidateQueries({
+      refetchChangedQueries(queryClient, {
         queryKey: [event.resource],
         // A key without an appliance id, such as the appliance list, covers every appliance.
         predicate: ({ queryKey }) =>
