@@ -11,6 +11,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 function handleAppStateChange(appState: AppStateStatus) {
   // iOS reports `inactive` under system dialogs, while the app is still visible.
   focusManager.setFocused(appState !== 'background');
+  // iOS does not report a network change that happened in the background.
+  if (appState === 'active') void NetInfo.refresh();
 }
 
 /** Reports the phone's network and foreground state to React Query and the connection state. */
