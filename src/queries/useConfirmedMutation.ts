@@ -31,7 +31,8 @@ export function useConfirmedMutation<Variables>(
 
   return {
     openSheet() {
-      mutation.reset();
+      // A reset would enable the confirm button while the first request is pending.
+      if (!mutation.isPending) mutation.reset();
       setIsVisible(true);
     },
     sheetProps: {
