@@ -25,3 +25,6 @@ export const shadows = {
 } as const;
 
 export const MIN_TOUCH_TARGET = 44;
+
+/** Without the top safe-area inset. */
+export const MIN_HEADER_HEIGHT = 52;

@@ -7,7 +7,7 @@ interface Props {
   compact?: boolean;
 }
 
-export function OfflineState({
+function OfflineState({
   onRetry,
   compact,
 }: Pick<Props, 'onRetry' | 'compact'>) {

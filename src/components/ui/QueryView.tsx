@@ -1,6 +1,6 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ErrorState, OfflineState } from './ErrorState';
+import { ErrorState } from './ErrorState';
 import { SkeletonList } from './Skeleton';
 
 interface Props<Data> {
@@ -15,7 +15,7 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Cached data takes precedence over a failed or paused refetch. */
+/** Cached data takes precedence over a failed refetch. */
 export function QueryView<Data>({
   query,
   skeleton = <SkeletonList />,
@@ -24,15 +24,11 @@ export function QueryView<Data>({
 }: Props<Data>) {
   if (query.data !== undefined) return children(query.data);
 
-  const refetchQuery = () => query.refetch();
-  if (query.fetchStatus === 'paused') {
-    return <OfflineState onRetry={refetchQuery} compact={compact} />;
-  }
   if (query.error && query.fetchStatus === 'idle') {
     return (
       <ErrorState
         error={query.error}
-        onRetry={refetchQuery}
+        onRetry={() => query.refetch()}
         compact={compact}
       />
     );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { MIN_TOUCH_TARGET, spacing } from '../../theme';
+import { MIN_HEADER_HEIGHT, MIN_TOUCH_TARGET, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -71,7 +71,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1 },
   row: {
-    minHeight: 52,
+    minHeight: MIN_HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,

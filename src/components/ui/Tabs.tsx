@@ -1,14 +1,10 @@
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { SelectOption } from './SegmentedControl';
 import { Touchable } from './Touchable';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface Props<Value> {
   options: readonly SelectOption<Value>[];
@@ -16,62 +12,61 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Tabs that do not fit wrap, so large text hides none of them. */
 export function Tabs<Value extends string>({
   options,
   value,
   onChange,
 }: Props<Value>) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
+    <View
+      role="tablist"
       style={[
         styles.bar,
         { backgroundColor: colors.card, borderColor: colors.border },
       ]}
-      contentContainerStyle={styles.content}
     >
-      <View role="tablist" style={styles.list}>
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={[
-                styles.tab,
-                { paddingHorizontal: spacing.xs * fontScale },
-                isSelected && { borderBottomColor: colors.primary },
-              ]}
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.tab,
+              isSelected && { borderBottomColor: colors.primary },
+            ]}
+          >
+            <AppText
+              variant={isCompact ? 'captionStrong' : 'bodyMedium'}
+              color={isSelected ? 'primary' : 'textSecondary'}
             >
-              <AppText
-                variant="bodyMedium"
-                color={isSelected ? 'primary' : 'textSecondary'}
-              >
-                {option.label}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1 },
-  content: { flexGrow: 1 },
-  list: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.sm,
+    borderBottomWidth: 1,
+  },
   tab: {
     flexGrow: 1,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 6,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },

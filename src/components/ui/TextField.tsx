@@ -16,6 +16,8 @@ const passwordInputProps: TextInputProps = {
   autoCapitalize: 'none',
   autoCorrect: false,
   spellCheck: false,
+  // Otherwise iOS replaces quotes and dashes while the password is revealed.
+  keyboardType: 'ascii-capable',
 };
 
 export function TextField({

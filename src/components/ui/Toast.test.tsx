@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '../../context/ThemeContext';
-import { spacing } from '../../theme';
+import { MIN_HEADER_HEIGHT, spacing } from '../../theme';
 import { Button, ToastProvider, useToast, useToastOffset } from '.';
 
 const OVERLAY_HEIGHT = 80;
@@ -50,6 +50,12 @@ it('positions a toast below another top overlay', async () => {
   await showToastWithOverlay();
 
   expect(getToast()).toHaveStyle({ marginTop: OVERLAY_HEIGHT + spacing.xs });
+});
+
+it('positions a top overlay below the header, which holds the back button', async () => {
+  await showToastWithOverlay();
+
+  expect(getToast()).toHaveStyle({ top: MIN_HEADER_HEIGHT + spacing.sm });
 });
 
 it('moves a toast to the top when the other overlay unmounts', async () => {

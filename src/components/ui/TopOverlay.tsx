@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, shadows, spacing } from '../../theme';
+import { MIN_HEADER_HEIGHT, radii, shadows, spacing } from '../../theme';
 import { useEntranceProgress } from './useEntranceProgress';
 
 type Props = PropsWithChildren<{
@@ -16,7 +16,7 @@ type Props = PropsWithChildren<{
   onLayout?: ViewProps['onLayout'];
 }>;
 
-/** A row that slides in at the top of the window, where no footer or keyboard covers it. */
+/** A row that slides in below the header, clear of its buttons, the footer and the keyboard. */
 export function TopOverlay({ style, onLayout, children }: Props) {
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
@@ -32,7 +32,7 @@ export function TopOverlay({ style, onLayout, children }: Props) {
       style={[
         styles.overlay,
         {
-          top: insets.top + spacing.xs,
+          top: insets.top + MIN_HEADER_HEIGHT + spacing.sm,
           opacity: progress,
           transform: [{ translateY }],
         },
