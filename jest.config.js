@@ -24,7 +24,7 @@ const createAcceptanceProject = platform => ({
 module.exports = {
   // The tests mostly wait, so every core is used; the limit bounds the database connections.
   maxWorkers: Math.min(4, availableParallelism()),
-  testTimeout: 90_000,
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedConfig,

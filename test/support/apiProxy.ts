@@ -29,7 +29,9 @@ export async function startApiProxy(apiUrl: string) {
 
     const upstream = sendRequest(
       `${apiUrl}${path}`,
-      { method, headers },
+      // The response repeats this header, so neither side keeps a socket that an
+      // outage or an idle timeout could close under the next request.
+      { method, headers: { ...headers, connection: 'close' }, agent: false },
       async upstreamResponse => {
         upstreamResponse.on('error', () => response.destroy());
         await responsesReleased;

@@ -1,11 +1,25 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+type Element = ReturnType<typeof screen.getByRole>;
+
+/** Queries again after the wait, because `fireEvent` ignores an element that has remounted since. */
+async function interactWithElement(
+  getElement: () => Element,
+  interact: (element: Element) => void,
+): Promise<void> {
+  await waitFor(getElement);
+  interact(getElement());
+}
 
 /** Waits until the control is visible and enabled, then presses it. */
-export async function pressControl(
+export function pressControl(
   role: string,
   name: string | RegExp,
 ): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  return interactWithElement(
+    () => screen.getByRole(role, { name, disabled: false }),
+    fireEvent.press,
+  );
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
@@ -13,16 +27,20 @@ export function pressButton(name: string | RegExp): Promise<void> {
 }
 
 /** By label, because a tab's role is `button` on iOS and `tab` on Android. */
-export async function pressTab(
+export function pressTab(
   name: 'Home' | 'Guide' | 'Activity' | 'Account',
 ): Promise<void> {
-  fireEvent.press(
-    await screen.findByLabelText(new RegExp(`^${name}(, \\d+ unread)?$`)),
+  return interactWithElement(
+    () => screen.getByLabelText(new RegExp(`^${name}(, \\d+ unread)?$`)),
+    fireEvent.press,
   );
 }
 
-export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export function fillField(label: string, text: string): Promise<void> {
+  return interactWithElement(
+    () => screen.getByLabelText(label),
+    field => fireEvent.changeText(field, text),
+  );
 }
 
 export async function signIn({

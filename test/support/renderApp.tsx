@@ -34,10 +34,19 @@ type RenderAppOptions = {
 
 export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 
+// A file's first launch loads React Native's lazy modules, and transforms them if Jest's cache is empty.
+const LAUNCH_TIMEOUT_MS = 60_000;
+
 const proxies: ApiProxy[] = [];
 
-afterEach(async () => {
+async function quit() {
   await cleanupAsync();
+  // The persister queues its last write on a zero-delay timer, which fires before this one.
+  await new Promise(resolve => setTimeout(resolve, 10));
+}
+
+afterEach(async () => {
+  await quit();
   proxies.splice(0).forEach(proxy => proxy.close());
 });
 
@@ -72,13 +81,9 @@ export async function renderApp({
 
   async function launch() {
     render(<App services={services} />);
-    await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  }
-
-  async function quit() {
-    await cleanupAsync();
-    // Lets the last write of the query cache reach storage.
-    await new Promise(resolve => setTimeout(resolve, 10));
+    await waitFor(() => expect(navigationRef.isReady()).toBe(true), {
+      timeout: LAUNCH_TIMEOUT_MS,
+    });
   }
 
   jest.mocked(Linking.getLinkingURL).mockReturnValue(url ?? null);

@@ -31,4 +31,4 @@ jest.mock('expo-crypto', () => ({
 // The preset reports version 1000, for which the stack navigator uses a deprecated API.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });

@@ -4,7 +4,8 @@ import { getStack } from './stack/getStack';
 
 const RealDate = Date;
 
-afterEach(() => {
+// Not `afterEach`: the clock must not go back while the previous test's app is unmounting.
+beforeEach(() => {
   globalThis.Date = RealDate;
 });
 

@@ -12,7 +12,7 @@ let currentStack: Promise<Stack> | undefined;
 afterEach(async () => {
   const stack = currentStack;
   currentStack = undefined;
-  (await stack)?.removePushListeners();
+  await (await stack)?.removePushListeners();
 });
 
 /** Returns the current test's stack. The first call in a test empties it. */

@@ -8,6 +8,7 @@ type PushListener = (message: PushMessage) => void;
 
 export function createPushPoller(listPushes: () => Promise<PushMessage[]>) {
   const listeners = new Set<PushListener>();
+  const pollLoops: Promise<void>[] = [];
 
   async function pollPushes(listener: PushListener) {
     let deliveredCount = 0;
@@ -25,9 +26,13 @@ export function createPushPoller(listPushes: () => Promise<PushMessage[]>) {
     /** Delivers every push of this test, earlier ones too. Returns an unsubscribe function. */
     onPush(listener: PushListener): () => void {
       listeners.add(listener);
-      void pollPushes(listener);
+      pollLoops.push(pollPushes(listener));
       return () => void listeners.delete(listener);
     },
-    removePushListeners: () => listeners.clear(),
+    /** Resolves when no poll is in flight, so that a reset of the stack cannot fail one. */
+    async removePushListeners() {
+      listeners.clear();
+      await Promise.all(pollLoops);
+    },
   };
 }
