@@ -24,7 +24,7 @@ beforeEach(() => {
 });
 
 describe('ordering', () => {
-  test('an event with a lower version is ignored', () => {
+  it('ignores an event with a lower version', () => {
     const queryClient = createQueryClient();
     storeStatus(queryClient, createStatus(6));
 
@@ -36,7 +36,7 @@ describe('ordering', () => {
     ).toBe(6);
   });
 
-  test('a response does not replace a newer event that arrived during the request', async () => {
+  it('prefers a newer event that arrived during the request to the response', async () => {
     const queryClient = createQueryClient();
     const response = queryClient.fetchQuery(statusQueryOptions(APPLIANCE_ID));
 
@@ -45,7 +45,7 @@ describe('ordering', () => {
     expect((await response).version).toBe(6);
   });
 
-  test('a response replaces a higher version that was cached before the request', async () => {
+  it('prefers the response to a higher version that was cached before the request', async () => {
     const queryClient = createQueryClient();
     storeStatus(queryClient, createStatus(6));
 
@@ -59,12 +59,12 @@ describe('polling', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  test.each([
+  it.each([
     { isStreamOpen: true, isForeground: true, expectedPollCount: 1 },
     { isStreamOpen: false, isForeground: true, expectedPollCount: 12 },
     { isStreamOpen: false, isForeground: false, expectedPollCount: 0 },
   ])(
-    'one minute has $expectedPollCount polls with isStreamOpen $isStreamOpen and isForeground $isForeground',
+    'polls $expectedPollCount times a minute with isStreamOpen $isStreamOpen and isForeground $isForeground',
     async ({ isStreamOpen, isForeground, expectedPollCount }) => {
       isEventStreamOpen.set(isStreamOpen);
       focusManager.setFocused(isForeground);

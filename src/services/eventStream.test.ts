@@ -35,7 +35,7 @@ function openStream() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('an event that spans two chunks is delivered once', () => {
+it('delivers an event that spans two chunks once', () => {
   const { requests, onEvent } = openStream();
 
   requests[0].receive('data: {"type":');
@@ -44,8 +44,8 @@ test('an event that spans two chunks is delivered once', () => {
   expect(onEvent.mock.calls).toEqual([[{ type: 'ready' }]]);
 });
 
-test.each([401, 429, 503])(
-  'status %i is reported as an error, and the library does not retry',
+it.each([401, 429, 503])(
+  'reports status %i as an error, without a retry by the library',
   async status => {
     const { requests, onError } = openStream();
 
@@ -57,7 +57,7 @@ test.each([401, 429, 503])(
   },
 );
 
-test('a response that the server ends is reopened', async () => {
+it('reopens a response that the server ends', async () => {
   const { requests } = openStream();
 
   requests[0].receive('', { isDone: true });

@@ -36,7 +36,7 @@ afterEach(() => {
   jest.mocked(Math.random).mockRestore();
 });
 
-test('the retry delay doubles up to its maximum', () => {
+it('doubles the retry delay up to its maximum', () => {
   const { connections } = openStream();
 
   const delaysMs = Array.from({ length: 7 }, () =>
@@ -46,7 +46,7 @@ test('the retry delay doubles up to its maximum', () => {
   expect(delaysMs).toEqual([500, 1000, 2000, 4000, 8000, 15_000, 15_000]);
 });
 
-test('an event resets the retry delay', () => {
+it('resets the retry delay on an event', () => {
   const { connections } = openStream();
   measureRetryDelayMs(connections);
 
@@ -55,7 +55,7 @@ test('an event resets the retry delay', () => {
   expect(measureRetryDelayMs(connections)).toBe(500);
 });
 
-test('a connection without a heartbeat for 60 s is replaced', () => {
+it('replaces a connection without a heartbeat for 60 s', () => {
   const { connections } = openStream();
 
   jest.advanceTimersByTime(61_000);
@@ -64,7 +64,7 @@ test('a connection without a heartbeat for 60 s is replaced', () => {
   expect(connections).toHaveLength(2);
 });
 
-test('a heartbeat keeps the connection open', () => {
+it('keeps the connection open while heartbeats arrive', () => {
   const { connections } = openStream();
 
   jest.advanceTimersByTime(50_000);
@@ -74,7 +74,7 @@ test('a heartbeat keeps the connection open', () => {
   expect(connections).toHaveLength(1);
 });
 
-test('a connection is replaced after 500 events, which bounds its memory', () => {
+it('replaces a connection after 500 events, which bounds its memory', () => {
   const { connections } = openStream();
 
   for (let index = 0; index < 500; index++)
@@ -84,7 +84,7 @@ test('a connection is replaced after 500 events, which bounds its memory', () =>
   expect(connections).toHaveLength(2);
 });
 
-test('an error after close opens no connection', () => {
+it('opens no connection for an error after close', () => {
   const { connections, close } = openStream();
 
   close();

@@ -32,7 +32,7 @@ async function openHome() {
 }
 
 describe('without a network', () => {
-  test('Home shows the stamped cached status and Start is disabled', async () => {
+  it('shows the stamped cached status on Home and disables Start', async () => {
     const { app } = await openHome();
 
     app.setNetworkConnected(false);
@@ -42,7 +42,7 @@ describe('without a network', () => {
     expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   });
 
-  test('Care Symbols displays its symbols', async () => {
+  it('displays the care symbols', async () => {
     const { app } = await openHome();
     app.setNetworkConnected(false);
     await app.restart();
@@ -55,7 +55,7 @@ describe('without a network', () => {
       expect(screen.getByLabelText(meaning)).toBeVisible();
   });
 
-  test('a cold start a week later shows the cached status with its date', async () => {
+  it('shows the cached status with its date on a cold start a week later', async () => {
     const { app } = await openHome();
     await app.quit();
     app.setNetworkConnected(false);
@@ -69,7 +69,7 @@ describe('without a network', () => {
     expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   });
 
-  test('the status is current again when the network returns', async () => {
+  it('refreshes the status when the network returns', async () => {
     const { app, appliance } = await openHome();
     app.setNetworkConnected(false);
     await appliance.startAtPanel('standard');
@@ -79,7 +79,7 @@ describe('without a network', () => {
     expect(await screen.findByText('Running · Standard')).toBeVisible();
   });
 
-  test('a start that was tapped offline is never sent', async () => {
+  it('never sends a start that was tapped offline', async () => {
     const { app, appliance } = await openHome();
     app.navigate('RunSettings', {
       applianceId: appliance.id,
@@ -100,7 +100,7 @@ describe('without a network', () => {
 });
 
 describe('with a network but no server', () => {
-  test('Home shows "No connection" and recovers when the server returns', async () => {
+  it('shows "No connection" on Home and recovers when the server returns', async () => {
     const { stack } = await openHome();
 
     await stack.stopServer();
@@ -110,7 +110,7 @@ describe('with a network but no server', () => {
     expect(await screen.findByText('Online')).toBeVisible();
   });
 
-  test('the cache survives a launch in which every refetch failed', async () => {
+  it('keeps the cache through a launch in which every refetch failed', async () => {
     const { app } = await openHome();
     app.setServerMode('refuse');
     await app.restart();
@@ -121,7 +121,7 @@ describe('with a network but no server', () => {
     expect(await screen.findByText(OFFLINE_STAMP)).toBeVisible();
   });
 
-  test('a cold start shows the cached status before any response', async () => {
+  it('shows the cached status on a cold start before any response', async () => {
     const { app } = await openHome();
     await app.quit();
     app.setServerMode('hang');
@@ -134,7 +134,7 @@ describe('with a network but no server', () => {
 });
 
 describe('the persisted cache', () => {
-  test.each([
+  it.each([
     ['is truncated', json => json.slice(0, 100)],
     [
       'has another format version',
@@ -157,7 +157,7 @@ describe('the persisted cache', () => {
     expect(screen.queryByText('Laundry room')).toBeNull();
   });
 
-  test('is discarded by the error boundary when its data cannot be rendered', async () => {
+  it('is discarded by the error boundary when its data cannot be rendered', async () => {
     const { app } = await openHome();
     await app.quit();
     await AsyncStorage.setItem(
@@ -173,7 +173,7 @@ describe('the persisted cache', () => {
     expect(await screen.findByText('Ready')).toBeVisible();
   });
 
-  test('is not restored for another account', async () => {
+  it('is not restored for another account', async () => {
     const { stack, app } = await openHome();
     const otherUser = await stack.createUser();
     await app.quit();
@@ -189,7 +189,7 @@ describe('the persisted cache', () => {
     expect(screen.queryByText('Laundry room')).toBeNull();
   });
 
-  test('is deleted on sign-out, so the next account starts empty', async () => {
+  it('is deleted on sign-out, so the next account starts empty', async () => {
     const { stack } = await openHome();
     await pressTab('Account');
     await pressButton('Sign out');
@@ -203,7 +203,7 @@ describe('the persisted cache', () => {
     expect(await screen.findByText('Register your washer')).toBeVisible();
   });
 
-  test('does not contain the bearer token after a failed request', async () => {
+  it('does not contain the bearer token after a failed request', async () => {
     const { app, owner } = await openHome();
 
     app.setServerMode('refuse');

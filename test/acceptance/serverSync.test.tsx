@@ -24,7 +24,7 @@ async function openHome(options = {}) {
 }
 
 describe('status updates', () => {
-  test('polling delivers a change while the event stream is down', async () => {
+  it('polls for a change while the event stream is down', async () => {
     const { appliance } = await openHome({
       services: { eventStream: eventStreamThatNeverOpens },
     });
@@ -34,7 +34,7 @@ describe('status updates', () => {
     expect(await screen.findByText('Running · Standard')).toBeVisible();
   });
 
-  test('the event stream is closed in the background', async () => {
+  it('closes the event stream in the background', async () => {
     const { app } = await openHome();
     await waitFor(() => expect(app.getOpenStreamCount()).toBe(1));
 
@@ -43,7 +43,7 @@ describe('status updates', () => {
     await waitFor(() => expect(app.getOpenStreamCount()).toBe(0));
   });
 
-  test('a change during the background appears in the foreground', async () => {
+  it('shows a change from the background period on return to the foreground', async () => {
     const { app, appliance } = await openHome();
     app.moveToBackground();
     await appliance.startAtPanel('standard');
@@ -53,7 +53,7 @@ describe('status updates', () => {
     expect(await screen.findByText('Running · Standard')).toBeVisible();
   });
 
-  test('a status event does not re-render the rest of Home', async () => {
+  it('does not re-render the rest of Home for a status event', async () => {
     const renderLinks = jest.spyOn(homeLinks, 'HomeLinks');
     const { appliance } = await openHome();
     await appliance.setStatus({ doorClosed: false });
@@ -67,7 +67,7 @@ describe('status updates', () => {
     expect(renderLinks).toHaveBeenCalledTimes(renderCount);
   });
 
-  test('a rename on another phone appears without a refresh', async () => {
+  it('shows a rename from another phone without a refresh', async () => {
     const { owner, appliance } = await openHome();
 
     await owner.api.patch(`/appliances/${appliance.id}`, {
@@ -78,7 +78,7 @@ describe('status updates', () => {
   });
 });
 
-test('a Home without a cache sends every request by its second round trip', async () => {
+it('sends every request of an uncached Home by the second round trip', async () => {
   const { app } = await openHome();
   await screen.findByText(/Next in/);
   await app.quit();
@@ -96,7 +96,7 @@ test('a Home without a cache sends every request by its second round trip', asyn
 });
 
 describe('refused requests', () => {
-  test('a 401 returns to Sign-in and deletes the token and the cache', async () => {
+  it('returns to Sign-in and deletes the token and the cache on a 401', async () => {
     const { owner, app } = await openHome();
 
     await owner.api.post('/auth/sign-out', {});
@@ -110,7 +110,7 @@ describe('refused requests', () => {
     );
   });
 
-  test('a 403 shows the role message', async () => {
+  it('shows the role message for a 403', async () => {
     const stack = await getStack();
     const household = await stack.createHousehold({ timeZone: 'Asia/Tokyo' });
     const app = await renderApp({ user: await stack.addMember(household) });
@@ -126,7 +126,7 @@ describe('refused requests', () => {
 });
 
 describe('deep links', () => {
-  test('a link opens a screen of an appliance, with Home behind it', async () => {
+  it('opens a screen of an appliance, with Home behind it', async () => {
     const { owner, appliance } = await (await getStack()).createHousehold();
     const app = await renderApp({
       user: owner,
@@ -139,7 +139,7 @@ describe('deep links', () => {
     await waitFor(() => expect(app.getRouteName()).toBe('Home'));
   });
 
-  test('opening the current screen for another appliance closes its confirmation', async () => {
+  it('closes a confirmation when its screen opens for another appliance', async () => {
     const stack = await getStack();
     const { owner, appliance } = await stack.createHousehold();
     const other = await stack.createHousehold({ owner, nickname: 'Garage' });
@@ -155,7 +155,7 @@ describe('deep links', () => {
     expect(screen.queryByRole('button', { name: 'Unregister' })).toBeNull();
   });
 
-  test('a link to an unknown appliance opens Home', async () => {
+  it('opens Home for an unknown appliance', async () => {
     const { app } = await openHome({
       url: 'spinwell://appliances/unknown/settings',
     });
@@ -163,7 +163,7 @@ describe('deep links', () => {
     expect(app.getRouteName()).toBe('Home');
   });
 
-  test('a link that is opened while signed out does not leave the splash screen showing', async () => {
+  it('hides the splash screen after a link that is opened while signed out', async () => {
     jest.mocked(SplashScreen.hide).mockClear();
 
     await renderApp({ url: 'spinwell://join/ABCD-EFGH' });
@@ -171,7 +171,7 @@ describe('deep links', () => {
     await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
   });
 
-  test('an invitation link that is opened while signed out applies after sign-in', async () => {
+  it('keeps an invitation link until after sign-in', async () => {
     const user = await (await getStack()).createUser();
     await renderApp({ url: 'spinwell://join/ABCD-EFGH' });
 
