@@ -50,7 +50,7 @@ it.each([
   ['America/Los_Angeles', '2027-01-12T07:59:59Z', '2027-01-11'],
   ['America/Los_Angeles', '2027-01-12T08:00:00Z', '2027-01-12'],
 ])(
-  'a registration in %s at %s counts as a cleaning on %s',
+  'a registration in %s at %s starts the interval on %s',
   async (timeZone, time, expectedDate) => {
     const { getReminder } = await startCareHousehold({ time, timeZone });
 
@@ -75,6 +75,21 @@ it.each([
     expect(await listNotificationsAt(expectedTime)).toMatchObject([
       { kind: 'careDue' },
     ]);
+  },
+);
+
+it.each([
+  [{ intervalDays: 14 }, true],
+  [{ lastCleanedAt: '2027-01-11' }, false],
+  [{ lastCleanedAt: '2027-01-11', isCleaningAssumed: true }, true],
+])(
+  'after a registration and the edit %j, isCleaningAssumed is %s',
+  async (edit, expectedValue) => {
+    const { editFilter, getReminder } = await startCareHousehold();
+
+    await editFilter(edit);
+
+    expect((await getReminder()).isCleaningAssumed).toBe(expectedValue);
   },
 );
 

@@ -7,7 +7,10 @@ const careEditSchema = z.object({
   applianceId: z.string(),
   part: z.enum(['tub', 'drainFilter']),
   change: z.union([
-    z.object({ lastCleanedAt: z.string() }),
+    z.object({
+      lastCleanedAt: z.string(),
+      isCleaningAssumed: z.boolean().default(false),
+    }),
     z.object({ intervalDays: z.number() }),
   ]),
   editedAt: z.string(),

@@ -14,6 +14,8 @@ import { CleaningStepsSheet } from './CleaningStepsSheet';
 import { IntervalSheet } from './IntervalSheet';
 import type { CareReminderView } from './useCareReminders';
 
+type Cleaning = Pick<CareReminderView, 'lastCleanedAt' | 'isCleaningAssumed'>;
+
 interface Props {
   reminder: CareReminderView;
   today: string;
@@ -26,17 +28,23 @@ export function CareCard({ reminder, today }: Props) {
   const editReminder = useEditCareReminder(applianceId, part);
   const isConnected = useIsConnected();
   const [openSheet, setOpenSheet] = useState<'interval' | 'steps' | null>(null);
-  const [undoDate, setUndoDate] = useState<string | null>(null);
-  const canUndo = undoDate !== null && lastCleanedAt === today && !refusalCode;
+  const [previousCleaning, setPreviousCleaning] = useState<Cleaning | null>(
+    null,
+  );
+  const canUndo =
+    previousCleaning !== null && lastCleanedAt === today && !refusalCode;
 
   function markCleaned() {
-    setUndoDate(lastCleanedAt);
-    editReminder({ lastCleanedAt: today });
+    setPreviousCleaning({
+      lastCleanedAt,
+      isCleaningAssumed: reminder.isCleaningAssumed,
+    });
+    editReminder({ lastCleanedAt: today, isCleaningAssumed: false });
   }
 
-  function undoCleaning(previousDate: string) {
-    setUndoDate(null);
-    editReminder({ lastCleanedAt: previousDate });
+  function undoCleaning(cleaning: Cleaning) {
+    setPreviousCleaning(null);
+    editReminder(cleaning);
   }
 
   function saveInterval(dayCount: number) {
@@ -51,7 +59,9 @@ export function CareCard({ reminder, today }: Props) {
           <CareSummary reminder={reminder} today={today} />
           <View style={styles.actions}>
             {canUndo ? (
-              <CleanedConfirmation onUndo={() => undoCleaning(undoDate)} />
+              <CleanedConfirmation
+                onUndo={() => undoCleaning(previousCleaning)}
+              />
             ) : (
               <Button
                 compact

@@ -23,9 +23,13 @@ export function CareSummary({ reminder, today }: Props) {
   const { name, icon } = CARE_PARTS[reminder.part];
   const { daysUntilDue, intervalDays } = reminder;
   const isDue = daysUntilDue <= 0;
+  const formatDate = (date: string) => capitalize(formatCareDate(date, today));
+  const lastCleanedText = reminder.isCleaningAssumed
+    ? 'Not yet'
+    : formatDate(reminder.lastCleanedAt);
   const dates = [
-    { label: 'Last cleaned', date: reminder.lastCleanedAt, align: 'left' },
-    { label: 'Next due', date: reminder.nextDueAt, align: 'right' },
+    { label: 'Last cleaned', text: lastCleanedText, align: 'left' },
+    { label: 'Next due', text: formatDate(reminder.nextDueAt), align: 'right' },
   ] as const;
 
   return (
@@ -38,18 +42,18 @@ export function CareSummary({ reminder, today }: Props) {
         trailing={isDue && <Badge label="Due" tone="warning" />}
       />
       <ProgressBar
-        label={`Time since the ${name.toLowerCase()} was cleaned`}
+        label={`Progress toward the ${name.toLowerCase()}’s next cleaning`}
         progress={1 - daysUntilDue / intervalDays}
         tone={isDue ? 'warning' : 'primary'}
       />
       <View style={styles.dates}>
-        {dates.map(({ label, date, align }) => (
+        {dates.map(({ label, text, align }) => (
           <View key={label} accessible style={styles.date}>
             <AppText variant="caption" align={align}>
               {label}
             </AppText>
             <AppText variant="bodyStrong" align={align}>
-              {capitalize(formatCareDate(date, today))}
+              {text}
             </AppText>
           </View>
         ))}

@@ -1,6 +1,6 @@
 import { addDaysToDate, countDaysUntil, getLocalDate } from './careDates';
 
-test.each([
+it.each([
   ['Asia/Tokyo', '2027-01-11T14:59:59Z', '2027-01-11'],
   ['Asia/Tokyo', '2027-01-11T15:00:00Z', '2027-01-12'],
   ['America/Los_Angeles', '2027-01-12T07:59:59Z', '2027-01-11'],
@@ -9,13 +9,13 @@ test.each([
   expect(getLocalDate(new Date(instant), timeZone)).toBe(expectedDate);
 });
 
-test('a time zone that the system lacks gives the date of the phone', () => {
+it('a time zone that the system lacks gives the date of the phone', () => {
   expect(getLocalDate(new Date('2027-01-11T23:00:00Z'), 'Asia/Unknown')).toBe(
     '2027-01-11',
   );
 });
 
-test.each([
+it.each([
   ['2027-03-25', '2027-04-01'],
   ['2027-10-28', '2027-11-04'],
 ])(

@@ -14,6 +14,11 @@ export const careReminderSchema = z
     part: carePartSchema,
     intervalDays: intervalDaysSchema,
     lastCleanedAt: z.iso.date(),
+    isCleaningAssumed: z
+      .boolean()
+      .describe(
+        'True until the first cleaning; lastCleanedAt is then the registration date',
+      ),
     nextDueAt: z.iso.date(),
   })
   .meta({ id: 'CareReminder' });
@@ -22,6 +27,12 @@ export type CareReminder = z.infer<typeof careReminderSchema>;
 export const careEditSchema = z
   .strictObject({
     lastCleanedAt: z.iso.date().optional(),
+    isCleaningAssumed: z
+      .boolean()
+      .optional()
+      .describe(
+        'Stored with lastCleanedAt; defaults to false. An undo of the first cleaning sends true.',
+      ),
     intervalDays: intervalDaysSchema.optional(),
     editedAt: instantSchema
       .optional()

@@ -42,7 +42,14 @@ export async function createCareReminders(
     const intervalDays = DEFAULT_INTERVAL_DAYS[part];
     const nextDueAt = addDaysToDate(lastCleanedAt, intervalDays);
     const notifyAt = getNotificationTime(nextDueAt, timeZone);
-    return { applianceId, part, intervalDays, lastCleanedAt, notifyAt };
+    return {
+      applianceId,
+      part,
+      intervalDays,
+      lastCleanedAt,
+      isCleaningAssumed: true,
+      notifyAt,
+    };
   });
   await insertCareReminders(transaction, rows);
 }
@@ -55,7 +62,12 @@ function isLatestEdit(editedAt: Date, previousEditedAt: Date | null): boolean {
 export async function applyCareEdit(
   transaction: Database,
   { applianceId, timeZone, part }: CareTarget,
-  { lastCleanedAt, intervalDays, editedAt }: CareEdit & { editedAt: Date },
+  {
+    lastCleanedAt,
+    isCleaningAssumed = false,
+    intervalDays,
+    editedAt,
+  }: CareEdit & { editedAt: Date },
 ): Promise<void> {
   const rows = await lockCareReminders(transaction, applianceId);
   const row = rows.find(reminder => reminder.part === part);
@@ -66,7 +78,7 @@ export async function applyCareEdit(
   const cleaning =
     lastCleanedAt !== undefined &&
     isLatestEdit(editedAt, row.lastCleanedEditedAt)
-      ? { lastCleanedAt, lastCleanedEditedAt: editedAt }
+      ? { lastCleanedAt, isCleaningAssumed, lastCleanedEditedAt: editedAt }
       : { lastCleanedAt: row.lastCleanedAt };
   const interval =
     intervalDays !== undefined && isLatestEdit(editedAt, row.intervalEditedAt)
