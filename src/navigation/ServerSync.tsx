@@ -3,6 +3,7 @@ import { useAccount } from '../queries/account';
 import { useApplianceListSync } from '../queries/useApplianceListSync';
 import { useCareEditSync } from '../queries/useCareEditSync';
 import { useEventStream } from '../queries/useEventStream';
+import { useUpkeepPrefetch } from '../queries/useUpkeepPrefetch';
 
 /** A component of its own, so that a change of connection does not re-render the navigator. */
 export function ServerSync() {
@@ -14,5 +15,6 @@ export function ServerSync() {
     showToast(`${nickname} is no longer in your account`, 'neutral'),
   );
   useCareEditSync();
+  useUpkeepPrefetch();
   return null;
 }

@@ -9,7 +9,7 @@ import { createOrder, listOrders, type Tank } from '../api/generated';
 
 const PENDING_POLL_INTERVAL_MS = 5000;
 
-function ordersQueryOptions(applianceId: string) {
+export function ordersQueryOptions(applianceId: string) {
   return queryOptions({
     queryKey: ['orders', applianceId],
     queryFn: async () => (await listOrders({ path: { id: applianceId } })).data,

@@ -10,16 +10,25 @@ import {
   deletePurchaseSetting,
   listPurchaseSettings,
   listPurchaseSites,
+  type PurchaseSetting,
   type PurchaseSettingRequest,
   type Tank,
   updatePurchaseSetting,
 } from '../api/generated';
 
-function purchaseSettingsQueryOptions(applianceId: string) {
+const getSettingsKey = (applianceId: string) => [
+  'purchaseSettings',
+  applianceId,
+];
+
+/** Only the owner may read them, so a shared user gets none without a request. */
+export function purchaseSettingsQueryOptions({ id, role }: Appliance) {
   return queryOptions({
-    queryKey: ['purchaseSettings', applianceId],
+    queryKey: getSettingsKey(id),
     queryFn: async () =>
-      (await listPurchaseSettings({ path: { id: applianceId } })).data,
+      role === 'owner'
+        ? (await listPurchaseSettings({ path: { id } })).data
+        : [],
   });
 }
 
@@ -31,12 +40,8 @@ export function usePurchaseSites() {
   });
 }
 
-/** Only the owner may read them, so a shared user gets none without a request. */
-export function usePurchaseSettings({ id, role }: Appliance) {
-  const options = purchaseSettingsQueryOptions(id);
-  return useQuery(
-    role === 'owner' ? options : { ...options, queryFn: () => [] },
-  );
+export function usePurchaseSettings(appliance: Appliance) {
+  return useQuery(purchaseSettingsQueryOptions(appliance));
 }
 
 export function useUpdatePurchaseSetting(applianceId: string, tank: Tank) {
@@ -46,10 +51,7 @@ export function useUpdatePurchaseSetting(applianceId: string, tank: Tank) {
       (await updatePurchaseSetting({ path: { id: applianceId, tank }, body }))
         .data,
     onSuccess(settings) {
-      queryClient.setQueryData(
-        purchaseSettingsQueryOptions(applianceId).queryKey,
-        settings,
-      );
+      queryClient.setQueryData(getSettingsKey(applianceId), settings);
     },
   });
 }
@@ -60,8 +62,8 @@ export function useDeletePurchaseSetting(applianceId: string, tank: Tank) {
     mutationFn: () =>
       deletePurchaseSetting({ path: { id: applianceId, tank } }),
     onSuccess() {
-      queryClient.setQueryData(
-        purchaseSettingsQueryOptions(applianceId).queryKey,
+      queryClient.setQueryData<PurchaseSetting[]>(
+        getSettingsKey(applianceId),
         settings => settings?.filter(setting => setting.tank !== tank),
       );
     },

@@ -77,8 +77,8 @@ export const scenes: Scenes = {
     const household = await createLowHousehold(stack);
     const { appliance } = household;
     await appliance.setStatus({ tankLevels: { softener: 'empty' } });
-    await app.open({ user: await stack.addMember(household) });
     await app.holdRequests('GET /appliances/*/orders');
+    await app.open({ user: await stack.addMember(household) });
     await app.navigate('Supplies', { applianceId: appliance.id });
     await capture('loading');
     await app.restoreRequests();
