@@ -34,7 +34,7 @@ export const currentPasswordInputProps: TextFieldProps = {
 export const newPasswordInputProps: TextFieldProps = {
   label: 'New password',
   icon: 'lock-closed-outline',
-  hint: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
   isPassword: true,
   autoComplete: 'new-password',
   passwordRules: `minlength: ${MIN_PASSWORD_LENGTH};`,

@@ -46,14 +46,16 @@ export function EditNameScreen({
     <Screen
       title="Your name"
       footer={
-        <Button
-          label="Save"
-          loading={updateAccount.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorBanner error={updateAccount.error} />
+          <Button
+            label="Save"
+            loading={updateAccount.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
-      <ErrorBanner error={updateAccount.error} />
       <FormTextField
         control={control}
         name="displayName"

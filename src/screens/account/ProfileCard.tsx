@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { User } from '../../api/generated';
+import { Avatar } from '../../components/Avatar';
 import { AppText, HeaderGradient, Icon, Touchable } from '../../components/ui';
-import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 
 export function ProfileCard({
@@ -13,19 +12,13 @@ export function ProfileCard({
   user: User;
   onPress: () => void;
 }) {
-  const { colors } = useTheme();
-  const [initial] = splitGraphemes(user.displayName.toUpperCase());
   return (
     <Touchable
       aria-label={`${user.displayName}, ${user.email}. Edit name`}
       onPress={onPress}
     >
       <HeaderGradient style={styles.card}>
-        <View style={[styles.avatar, { backgroundColor: colors.accent }]}>
-          <AppText variant="title" color="onAccent" maxFontSizeMultiplier={1}>
-            {initial}
-          </AppText>
-        </View>
+        <Avatar isLarge isCurrentUser name={user.displayName} />
         <View style={styles.texts}>
           <AppText variant="headerTitle" color="onHeader">
             {user.displayName}
@@ -53,13 +46,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
     borderRadius: radii.card,
     overflow: 'hidden',
-  },
-  avatar: {
-    width: 52,
-    height: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
   },
   texts: { flex: 1 },
 });

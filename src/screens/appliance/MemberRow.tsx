@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { Appliance, Member } from '../../api/generated';
+import { Avatar } from '../../components/Avatar';
 import {
   Badge,
   Button,
@@ -16,7 +17,7 @@ import { formatDay } from '../../utils/formatTime';
 type Props = { appliance: Appliance; member: Member };
 
 export function MemberRow({ appliance, member }: Props) {
-  const userId = useUserId();
+  const isCurrentUser = member.userId === useUserId();
   const showToast = useToast();
   const { displayName } = member;
   const removal = useRemoveMember(appliance.id);
@@ -39,8 +40,8 @@ export function MemberRow({ appliance, member }: Props) {
   return (
     <>
       <ListRow
-        icon="person-outline"
-        title={member.userId === userId ? `${displayName} (you)` : displayName}
+        leading={<Avatar name={displayName} isCurrentUser={isCurrentUser} />}
+        title={isCurrentUser ? `${displayName} (you)` : displayName}
         subtitle={`Joined ${formatDay(member.joinedAt)}`}
         trailing={
           member.role === 'owner' ? <Badge label="Owner" /> : removeButton

@@ -33,7 +33,7 @@ export function ForgotPasswordScreen({
   return (
     <AuthLayout
       title="Forgot your password?"
-      subtitle="We’ll email you a code to set a new one"
+      subtitle="We’ll email you a code to reset it."
       onBack={navigation.goBack}
     >
       <FormTextField

@@ -37,7 +37,7 @@ export function ModelStep({ position, onSelect }: Props) {
     >
       <StepHeading
         title="Which washer is yours?"
-        message="The model number is on a label inside the door or lid."
+        message="The model number is inside the door or lid."
       />
       <ListGroup>
         <ListRow

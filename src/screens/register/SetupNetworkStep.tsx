@@ -62,11 +62,7 @@ export function SetupNetworkStep({
         </>
       }
     >
-      <StepHeading
-        illustration="pairing"
-        title="Join the washer’s Wi-Fi"
-        message="This lets your phone send the washer your home network’s details."
-      />
+      <StepHeading illustration="pairing" title="Join the washer’s Wi-Fi" />
       <InstructionList
         instructions={isAndroid ? ANDROID_INSTRUCTIONS : IOS_INSTRUCTIONS}
       />
