@@ -44,6 +44,14 @@ describe('the unload reminder', () => {
     expect(await listAfter({ minutes: 30 }, 'unloadReminder')).toHaveLength(0);
   });
 
+  it('is dropped when a tub cleaning finishes before it is due', async () => {
+    await finishRun(household);
+    await device.startRun({ courseId: 'tub-clean' });
+    await device.endRun();
+
+    expect(await listAfter({ minutes: 30 }, 'unloadReminder')).toHaveLength(0);
+  });
+
   it('counts from the latest finish when a second run finishes within 30 minutes', async () => {
     await finishRun(household);
     server.clock.advance({ minutes: 20 });

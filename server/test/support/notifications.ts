@@ -1,10 +1,37 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { startSession } from '../../src/modules/auth/service.ts';
+import { createNotifications } from '../../src/modules/notifications/service.ts';
 
 export async function listNotifications(server, user) {
   const { body } = await server.request(user, 'GET', '/notifications');
   return body.items;
+}
+
+export async function getUnreadCount(server, user) {
+  const { body } = await server.request(
+    user,
+    'GET',
+    '/notifications/unread-count',
+  );
+  return body.count;
+}
+
+export function createTestNotification(
+  server,
+  { applianceId },
+  overrides = {},
+  transaction = server.database,
+) {
+  return createNotifications(server.context, transaction, {
+    applianceId,
+    kind: 'runFinished',
+    deduplicationKey: 'event-1',
+    title: 'Title',
+    body: 'Body.',
+    occurredAt: server.clock.now(),
+    ...overrides,
+  });
 }
 
 export async function registerPushToken(server, user, overrides = {}) {

@@ -11,7 +11,7 @@ function isKnownTimeZone(timeZone: string): boolean {
   }
 }
 
-const timeZoneSchema = z
+export const timeZoneSchema = z
   .string()
   .regex(/^[A-Za-z][\w+/-]{1,63}$/, {
     abort: true,

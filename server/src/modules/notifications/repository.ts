@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Notifications } from '../../db/schema.generated.ts';
 import {
@@ -15,24 +15,41 @@ const NOTIFICATION_COLUMNS = [
   'runId',
   'title',
   'body',
+  'bodyTime',
   'muted',
   'occurredAt',
   'createdAt',
-  'readAt',
 ] as const;
 
+/**
+ * Makes each user's notifications commit in the order of their sequences. Otherwise the read
+ * marker could pass one that is still uncommitted.
+ */
+async function lockRecipients(
+  transaction: Database,
+  userIds: string[],
+): Promise<void> {
+  await sql`
+    select pg_advisory_xact_lock(hashtextextended(user_id, 0))
+    from unnest(${[...userIds].sort()}::text[]) user_id`.execute(transaction);
+}
+
 /** Returns only the inserted rows: a duplicate of a stored notification is skipped. */
-export function insertNotifications(
-  database: Database,
+export async function insertNotifications(
+  transaction: Database,
   values: Insertable<Notifications>[],
 ): Promise<(Notification & { userId: string })[]> {
-  return database
+  await lockRecipients(
+    transaction,
+    values.map(({ userId }) => userId),
+  );
+  return transaction
     .insertInto('notifications')
     .values(values)
     .onConflict(conflict =>
       conflict.columns(['userId', 'deduplicationKey']).doNothing(),
     )
-    .returning(['userId', ...NOTIFICATION_COLUMNS])
+    .returning(['userId', ...NOTIFICATION_COLUMNS, 'readAt'])
     .execute();
 }
 
@@ -43,44 +60,22 @@ export async function listNotifications(
 ) {
   const rows = await database
     .selectFrom('notifications')
-    .select(NOTIFICATION_COLUMNS)
-    .where('userId', '=', userId)
+    .leftJoin('notificationReadMarkers as marker', join =>
+      join
+        .onRef('marker.userId', '=', 'notifications.userId')
+        .onRef('marker.sequence', '>=', 'notifications.sequence'),
+    )
+    .select(builder => [
+      ...NOTIFICATION_COLUMNS,
+      builder.fn.coalesce('notifications.readAt', 'marker.readAt').as('readAt'),
+    ])
+    .where('notifications.userId', '=', userId)
     .where(createCursorFilter('occurredAt', 'id', cursor))
     .orderBy('occurredAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
   return buildPage(rows, limit, notification => notification.occurredAt);
-}
-
-export function countUnread(
-  database: Database,
-  userId: string,
-): Promise<{ count: number }> {
-  return database
-    .selectFrom('notifications')
-    .select(builder => builder.fn.countAll<number>().as('count'))
-    .where('userId', '=', userId)
-    .where('readAt', 'is', null)
-    .executeTakeFirstOrThrow();
-}
-
-/** Marks one notification, or all of the user's without `notificationId`. Returns whether any changed. */
-export async function markRead(
-  database: Database,
-  { userId, notificationId }: { userId: string; notificationId?: string },
-  readAt: Date,
-): Promise<boolean> {
-  let query = database
-    .updateTable('notifications')
-    .set({ readAt })
-    .where('userId', '=', userId)
-    .where('readAt', 'is', null);
-  if (notificationId) {
-    query = query.where('id', '=', notificationId);
-  }
-  const { numUpdatedRows } = await query.executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
 }
 
 /** Returns the number of deleted rows, at most `limit`. */

@@ -3,8 +3,15 @@ import { pageQuerySchema } from '../../pagination.ts';
 import { applianceParamsSchema, noContentSchema } from '../../schemas.ts';
 import { publishUserChange } from '../events/messages.ts';
 import { getPrefs, upsertPrefs } from './preferenceRepository.ts';
-import { countUnread, listNotifications, markRead } from './repository.ts';
 import {
+  countUnread,
+  getLatestUnreadSequence,
+  markAllRead,
+  markRead,
+} from './readRepository.ts';
+import { listNotifications } from './repository.ts';
+import {
+  markAllReadQuerySchema,
   notificationPageSchema,
   notificationParamsSchema,
   notificationPrefsSchema,
@@ -16,15 +23,6 @@ const tags = ['notifications'];
 
 export const notificationRoutes: FastifyPluginAsyncZod = async app => {
   const { database, clock } = app.context;
-
-  async function markReadAndPublish(
-    userId: string,
-    notificationId?: string,
-  ): Promise<void> {
-    if (await markRead(database, { userId, notificationId }, clock.now())) {
-      await publishUserChange(database, userId, 'notifications');
-    }
-  }
 
   app.get(
     '/notifications',
@@ -38,8 +36,15 @@ export const notificationRoutes: FastifyPluginAsyncZod = async app => {
         response: { 200: notificationPageSchema },
       },
     },
-    request =>
-      listNotifications(database, request.session.userId, request.query),
+    async ({ session: { userId }, query }) => {
+      // Read first, so that it covers no notification that the page lacks for being newer.
+      const latestUnreadSequence = await getLatestUnreadSequence(
+        database,
+        userId,
+      );
+      const page = await listNotifications(database, userId, query);
+      return { ...page, latestUnreadSequence };
+    },
   );
 
   app.get(
@@ -64,11 +69,14 @@ export const notificationRoutes: FastifyPluginAsyncZod = async app => {
         operationId: 'markAllNotificationsRead',
         summary: "Mark all of the user's notifications as read",
         tags,
+        querystring: markAllReadQuerySchema,
         response: { 204: noContentSchema },
       },
     },
-    async (request, reply) => {
-      await markReadAndPublish(request.session.userId);
+    async ({ session: { userId }, query }, reply) => {
+      if (await markAllRead(database, userId, clock.now(), query.maxSequence)) {
+        await publishUserChange(database, userId, 'notifications');
+      }
       return reply.status(204).send();
     },
   );
@@ -86,11 +94,10 @@ export const notificationRoutes: FastifyPluginAsyncZod = async app => {
         response: { 204: noContentSchema },
       },
     },
-    async (request, reply) => {
-      await markReadAndPublish(
-        request.session.userId,
-        request.params.notificationId,
-      );
+    async ({ session: { userId }, params: { notificationId } }, reply) => {
+      if (await markRead(database, { userId, notificationId }, clock.now())) {
+        await publishUserChange(database, userId, 'notifications');
+      }
       return reply.status(204).send();
     },
   );

@@ -19,6 +19,15 @@ const notificationKindSchema = z
   .meta({ id: 'NotificationKind' });
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
+const bodyTimeSchema = z
+  .object({
+    text: z.string().describe('The part of body that states the time'),
+    instant: z.iso.datetime(),
+    timeZone: z.string().describe("The appliance's zone, which text is in"),
+  })
+  .meta({ id: 'BodyTime' });
+export type BodyTime = z.infer<typeof bodyTimeSchema>;
+
 export const notificationSchema = z
   .object({
     id: z.uuid(),
@@ -33,6 +42,9 @@ export const notificationSchema = z
       .describe('The ended run that the notification is about'),
     title: z.string(),
     body: z.string(),
+    bodyTime: bodyTimeSchema
+      .nullable()
+      .describe('A time in body, for a client to replace with its own format'),
     muted: z
       .boolean()
       .describe(
@@ -42,14 +54,35 @@ export const notificationSchema = z
       'Earlier than createdAt when the event was reported late',
     ),
     createdAt: instantSchema,
-    readAt: instantSchema.nullable(),
+    readAt: instantSchema
+      .nullable()
+      .describe(
+        'Null while unread. Those marked as read together have the time of the latest such request.',
+      ),
   })
   .meta({ id: 'Notification' });
 export type Notification = z.infer<typeof notificationSchema>;
 
-export const notificationPageSchema = createPageSchema(notificationSchema).meta(
-  { id: 'NotificationPage' },
-);
+export const notificationPageSchema = createPageSchema(notificationSchema)
+  .extend({
+    latestUnreadSequence: z
+      .int()
+      .describe(
+        "Of the user's most recently created unread notification on any page, or 0",
+      ),
+  })
+  .meta({ id: 'NotificationPage' });
+
+export const markAllReadQuerySchema = z.object({
+  maxSequence: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .optional()
+    .describe(
+      'The latestUnreadSequence of the list that the user saw. Newer notifications stay unread.',
+    ),
+});
 
 export const unreadCountSchema = z
   .object({ count: z.int() })

@@ -56,13 +56,15 @@ export async function createNotifications(
   if (recipients.length === 0) {
     return;
   }
-  const { applianceId, kind, runId, title, body, occurredAt } = request;
+  const { applianceId, kind, runId, title, body, bodyTime, occurredAt } =
+    request;
   const sharedValues = {
     applianceId,
     kind,
     runId,
     title,
     body,
+    bodyTime,
     occurredAt,
     deduplicationKey: [applianceId, kind, request.deduplicationKey].join(':'),
     createdAt: context.clock.now(),

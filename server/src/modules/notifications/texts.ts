@@ -1,8 +1,11 @@
 import { TUB_CLEAN_COURSE_ID } from '../catalog/courseIds.ts';
+import { formatInstant } from './formatInstant.ts';
+import type { BodyTime } from './schemas.ts';
 
 export interface NotificationText {
   title: string;
   body: string;
+  bodyTime?: BodyTime;
 }
 
 const ERROR_ADVICE = new Map([
@@ -40,22 +43,6 @@ const RESERVATION_LOSS_CAUSES = new Map([
   ['cancelledAtPanel', 'Someone canceled it on the washer'],
 ]);
 const UNKNOWN_LOSS_CAUSE = 'The washer dropped the reservation';
-
-/** "Jan 11 at 2:05 PM EST". The zone is named because the recipient's phone can be in another. */
-export function formatInstant(instant: Date, timeZone: string): string {
-  const date = instant.toLocaleDateString('en-US', {
-    timeZone,
-    month: 'short',
-    day: 'numeric',
-  });
-  const time = instant.toLocaleTimeString('en-US', {
-    timeZone,
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZoneName: 'short',
-  });
-  return `${date} at ${time}`;
-}
 
 export function describeFinishedRun(
   nickname: string,
@@ -114,9 +101,11 @@ export function describeMovedReservation(
   memberName: string,
   finishAt: Date,
 ): NotificationText {
+  const text = formatInstant(finishAt, timeZone);
   return {
     title: `Reservation changed on ${nickname}`,
-    body: `${memberName} moved the finish to ${formatInstant(finishAt, timeZone)}. Change it back if that doesn’t suit you.`,
+    body: `${memberName} moved the finish to ${text}. Change it back if that doesn’t suit you.`,
+    bodyTime: { text, instant: finishAt.toISOString(), timeZone },
   };
 }
 

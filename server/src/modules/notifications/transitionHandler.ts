@@ -16,6 +16,7 @@ import {
   describeMissedError,
   describeMovedReservation,
 } from './texts.ts';
+import { deleteUnloadReminder } from './unloadReminderRepository.ts';
 import { scheduleUnloadReminder } from './unloadReminders.ts';
 
 type TransitionOf<Type> = Extract<Transition, { type: Type }>;
@@ -41,7 +42,9 @@ async function notifyRunEnd(
     deduplicationKey: runId,
     occurredAt,
   });
-  if (courseId !== TUB_CLEAN_COURSE_ID) {
+  if (courseId === TUB_CLEAN_COURSE_ID) {
+    await deleteUnloadReminder(transaction, appliance.id);
+  } else {
     await scheduleUnloadReminder(context, transaction, {
       applianceId: appliance.id,
       runId,

@@ -2,8 +2,8 @@ import { differenceInMinutes } from 'date-fns';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import type { Queue } from '../../jobs/jobQueue.ts';
+import { formatInstant } from '../notifications/formatInstant.ts';
 import { KIND_RULES } from '../notifications/kinds.ts';
-import { formatInstant } from '../notifications/texts.ts';
 import { deletePushToken, findPush, listPushSessions } from './repository.ts';
 
 /** The retries span 9 to 18 hours. */
@@ -38,6 +38,30 @@ export async function enqueuePushes(
   }
 }
 
+type Push = NonNullable<Awaited<ReturnType<typeof findPush>>>;
+
+/** The stored body with its time in the phone's format, followed by the time of a late event. */
+function formatBody(push: Push, now: Date): string {
+  const { bodyTime, occurredAt, timeZone, uses24HourClock } = push;
+  const formatForPhone = (instant: Date) =>
+    formatInstant(instant, push.applianceTimeZone ?? 'UTC', {
+      timeZone,
+      uses24HourClock,
+    });
+  const body = bodyTime
+    ? push.body.replace(
+        bodyTime.text,
+        formatForPhone(new Date(bodyTime.instant)),
+      )
+    : push.body;
+  const isLate =
+    !KIND_RULES[push.kind].isReminder &&
+    differenceInMinutes(now, occurredAt) >= LATE_THRESHOLD_MINUTES;
+  return isLate
+    ? `${body} This happened on ${formatForPhone(occurredAt)}.`
+    : body;
+}
+
 export async function deliverPush(
   { database, clock, gateways }: ServerContext,
   { notificationId, sessionId }: PushJob,
@@ -46,20 +70,18 @@ export async function deliverPush(
   if (!push) {
     return;
   }
-  const { occurredAt, timeZone, body, ...message } = push;
-  const { channelId, isReminder } = KIND_RULES[push.kind];
-  const isLate =
-    !isReminder &&
-    differenceInMinutes(clock.now(), occurredAt) >= LATE_THRESHOLD_MINUTES;
+  const { platform, token, applianceId, kind, title } = push;
   const result = await gateways.pushSender.send({
-    ...message,
+    platform,
+    token,
     notificationId,
-    channelId,
-    body: isLate
-      ? `${body} This happened on ${formatInstant(occurredAt, timeZone ?? 'UTC')}.`
-      : body,
+    applianceId,
+    kind,
+    title,
+    body: formatBody(push, clock.now()),
+    channelId: KIND_RULES[kind].channelId,
   });
   if (result === 'invalidToken') {
-    await deletePushToken(database, push.token);
+    await deletePushToken(database, token);
   }
 }

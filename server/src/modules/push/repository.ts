@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { createUnreadFilter } from '../notifications/readRepository.ts';
 import type { PushToken } from './schemas.ts';
 
 /** Bounds the jobs that one notification enqueues inside a report's transaction. */
@@ -9,7 +11,7 @@ export const MAX_PHONES_PER_USER = 10;
 export function savePushToken(
   database: Database,
   sessionId: string,
-  { platform, token }: PushToken,
+  { token, platform, timeZone, uses24HourClock }: PushToken,
 ): Promise<void> {
   return runTransaction(database, async transaction => {
     // Serializes concurrent registrations of one session, and its deletion.
@@ -25,13 +27,18 @@ export function savePushToken(
     await transaction
       .deleteFrom('pushTokens')
       .where('sessionId', '=', sessionId)
+      .where('token', '!=', token)
       .execute();
+    const phone = {
+      sessionId,
+      platform,
+      timeZone: timeZone ?? null,
+      uses24HourClock,
+    };
     await transaction
       .insertInto('pushTokens')
-      .values({ token, sessionId, platform })
-      .onConflict(conflict =>
-        conflict.column('token').doUpdateSet({ sessionId, platform }),
-      )
+      .values({ token, ...phone })
+      .onConflict(conflict => conflict.column('token').doUpdateSet(phone))
       .execute();
   });
 }
@@ -55,7 +62,7 @@ export function listPushSessions(database: Database, userId: string) {
     .execute();
 }
 
-/** Returns undefined when the notification or the session's token no longer exists. */
+/** Returns undefined when the notification was read or deleted, or the session has no token. */
 export function findPush(
   database: Database,
   notificationId: string,
@@ -74,9 +81,13 @@ export function findPush(
       'kind',
       'title',
       'body',
+      'bodyTime',
       'occurredAt',
-      'timeZone',
+      'appliances.timeZone as applianceTimeZone',
+      'pushTokens.timeZone',
+      'uses24HourClock',
     ])
     .where('notifications.id', '=', notificationId)
+    .where(createUnreadFilter(sql.ref('notifications.userId')))
     .executeTakeFirst();
 }

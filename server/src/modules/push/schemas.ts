@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timeZoneSchema } from '../appliances/schemas.ts';
 
 const MAX_TOKEN_LENGTH = 1_024;
 
@@ -10,6 +11,13 @@ export const pushTokenSchema = z
       .max(MAX_TOKEN_LENGTH)
       .regex(/^[\w:.-]+$/)
       .describe('The native APNs or FCM token'),
+    timeZone: timeZoneSchema
+      .optional()
+      .catch(undefined)
+      .describe(
+        "The phone's IANA zone, for times in a push. An unknown one is ignored, so that pushes still arrive.",
+      ),
+    uses24HourClock: z.boolean().default(false),
   })
   .meta({ id: 'PushToken' });
 export type PushToken = z.infer<typeof pushTokenSchema>;
