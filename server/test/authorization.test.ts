@@ -66,6 +66,7 @@ const ACCESS_BY_OPERATION = {
   getApplianceStatus: 'member',
   createCommand: 'member',
   getCommand: 'member',
+  getCommandByKey: 'member',
   estimateRun: 'member',
   listCourseHistory: 'member',
   getNotificationPrefs: 'member',
@@ -104,11 +105,11 @@ const TOKEN_FACTORIES = {
 
 /** Sends the owner's valid request with the token of `role`. Returns "success" or the error code. */
 async function requestOutcome(server, operation, household, role) {
+  const token = await TOKEN_FACTORIES[role](server, household);
   const parts = await SAMPLE_REQUESTS[operation.operationId]?.(
     household,
     server.context.pool,
   );
-  const token = await TOKEN_FACTORIES[role](server, household);
   const { method, path, headers, body } = buildRequest(
     operation,
     { ...household, token },

@@ -35,6 +35,22 @@ async function prepareCommand({ applianceId }: Household, pool: Pool) {
   return { 'idempotency-key': randomUUID() };
 }
 
+/** Inserts one command for each member, and returns the id of one. */
+function insertCommands(
+  { applianceId }: Household,
+  pool: Pool,
+  idempotencyKey = randomUUID(),
+) {
+  return selectId(
+    pool,
+    `insert into commands
+     select gen_random_uuid(), appliance_id, user_id, $2, '', 'pause', '{}', 'accepted', null, now(), ${IN_ONE_HOUR}
+     from appliance_members where appliance_id = $1
+     returning id`,
+    [applianceId, idempotencyKey],
+  );
+}
+
 function insertPairing({ userId }: Household, pool: Pool) {
   return selectId(
     pool,
@@ -139,13 +155,13 @@ export const SAMPLE_REQUESTS: Record<string, RequestBuilder> = {
       },
     },
   }),
-  getCommand: async ({ applianceId, userId }, pool) => {
-    const commandId = await selectId(
-      pool,
-      `insert into commands values (gen_random_uuid(), $1, $2, 'key', '', 'pause', '{}', 'accepted', null, now(), ${IN_ONE_HOUR}) returning id`,
-      [applianceId, userId],
-    );
-    return { params: { commandId } };
+  getCommand: async (household, pool) => ({
+    params: { commandId: await insertCommands(household, pool) },
+  }),
+  getCommandByKey: async (household, pool) => {
+    const idempotencyKey = randomUUID();
+    await insertCommands(household, pool, idempotencyKey);
+    return { params: { idempotencyKey } };
   },
   estimateRun: () => ({ body: RUN }),
   listNotifications: () => ({ query: { limit: 20, cursor: undefined } }),

@@ -16,6 +16,12 @@ const COMMAND_COLUMNS = [
   'expiresAt',
 ] as const;
 
+export interface CommandKey {
+  applianceId: string;
+  userId: string;
+  idempotencyKey: string;
+}
+
 type CommandResult = Pick<Command, 'status' | 'reason'>;
 
 function selectCommands(database: Database) {
@@ -51,10 +57,7 @@ export function findCommand(
     .executeTakeFirst();
 }
 
-export function findCommandByKey(
-  database: Database,
-  key: { applianceId: string; userId: string; idempotencyKey: string },
-) {
+export function findCommandByKey(database: Database, key: CommandKey) {
   return selectCommands(database)
     .select('requestHash')
     .where(builder => builder.and(key))
@@ -122,12 +125,23 @@ export function markCommandExecuted(
     .executeTakeFirst();
 }
 
+/** Returns the number of deleted commands, at most `limit`. */
 export async function deleteCommandsBefore(
   database: Database,
   cutoff: Date,
-): Promise<void> {
-  await database
-    .deleteFrom('commands')
+  limit: number,
+): Promise<number> {
+  const oldIds = database
+    .selectFrom('commands')
+    .select('id')
     .where('createdAt', '<', cutoff)
-    .execute();
+    .orderBy('createdAt')
+    .limit(limit)
+    .forUpdate()
+    .skipLocked();
+  const { numDeletedRows } = await database
+    .deleteFrom('commands')
+    .where('id', 'in', oldIds)
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
 }

@@ -8,10 +8,11 @@ import {
   commandRequestSchema,
   commandSchema,
   idempotencyHeadersSchema,
+  idempotencyKeySchema,
   runEstimateSchema,
   runRequestSchema,
 } from './schemas.ts';
-import { getCommand, submitCommand } from './service.ts';
+import { getCommand, getCommandByKey, submitCommand } from './service.ts';
 
 export const commandRoutes: FastifyPluginAsyncZod = async app => {
   const { context } = app;
@@ -71,6 +72,28 @@ export const commandRoutes: FastifyPluginAsyncZod = async app => {
     },
     ({ appliance, params }) =>
       getCommand(context, appliance.id, params.commandId),
+  );
+
+  app.get(
+    '/appliances/:id/commands/by-key/:idempotencyKey',
+    {
+      config: { access: 'member' },
+      schema: {
+        operationId: 'getCommandByKey',
+        summary: 'Read the command that the user sent with an Idempotency-Key',
+        tags: ['commands'],
+        params: applianceParamsSchema.extend({
+          idempotencyKey: idempotencyKeySchema,
+        }),
+        response: { 200: commandSchema },
+      },
+    },
+    ({ appliance, session, params }) =>
+      getCommandByKey(context, {
+        applianceId: appliance.id,
+        userId: session.userId,
+        idempotencyKey: params.idempotencyKey,
+      }),
   );
 
   app.post(

@@ -48,8 +48,10 @@ export const commandRequestSchema = z
   ])
   .meta({ id: 'CommandRequest' });
 
+export const idempotencyKeySchema = z.string().regex(/^[\w-]{1,64}$/);
+
 export const idempotencyHeadersSchema = z.looseObject({
-  'idempotency-key': z.string().regex(/^[\w-]{1,64}$/),
+  'idempotency-key': idempotencyKeySchema,
 });
 
 const commandPayloadSchema = z

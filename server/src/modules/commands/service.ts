@@ -13,6 +13,7 @@ import {
   insertCommand,
   markOverdueCommands,
   resolveCommand,
+  type CommandKey,
 } from './repository.ts';
 import type { Command, CommandRequest } from './schemas.ts';
 
@@ -119,6 +120,20 @@ export async function getCommand(
     return getCommand(context, applianceId, commandId);
   }
   return command;
+}
+
+export async function getCommandByKey(
+  context: ServerContext,
+  key: CommandKey,
+): Promise<Command> {
+  const command = await findCommandByKey(context.database, key);
+  if (!command) {
+    throw new ApiError(
+      'notFound',
+      `No command has idempotencyKey "${key.idempotencyKey}"`,
+    );
+  }
+  return getCommand(context, key.applianceId, command.id);
 }
 
 export async function recordCommandResult(
