@@ -20,7 +20,11 @@ export function ProfileCard({
       <HeaderGradient style={styles.card}>
         <Avatar isLarge isCurrentUser name={user.displayName} />
         <View style={styles.texts}>
-          <AppText variant="headerTitle" color="onHeader">
+          <AppText
+            variant="headerTitle"
+            color="onHeader"
+            maxFontSizeMultiplier={1.4}
+          >
             {user.displayName}
           </AppText>
           <AppText

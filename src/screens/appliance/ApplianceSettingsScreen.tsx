@@ -150,7 +150,9 @@ function ApplianceCard({ appliance }: { appliance: Appliance }) {
         width={112}
       />
       <View style={styles.cardTexts}>
-        <AppText variant="headerTitle">{appliance.nickname}</AppText>
+        <AppText variant="headerTitle" maxFontSizeMultiplier={1.4}>
+          {appliance.nickname}
+        </AppText>
         <AppText variant="secondary">{appliance.model.name}</AppText>
       </View>
     </Card>

@@ -28,13 +28,13 @@ export function AuthLayout({ title, subtitle, onBack, children }: Props) {
   const { colors, isDark } = useTheme();
   const sheetColor = isDark ? colors.background : colors.card;
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   // The keyboard shortens the viewport, and the picture shrinks to keep the form above it.
   const [viewportHeight, setViewportHeight] = useState(
     windowHeight - insets.top,
   );
   const artworkHeight = Math.min(
-    Math.max(viewportHeight - FORM_HEIGHT, MIN_ARTWORK_HEIGHT),
+    Math.max(viewportHeight - FORM_HEIGHT * fontScale, MIN_ARTWORK_HEIGHT),
     onBack ? 168 : 236,
   );
 

@@ -110,7 +110,12 @@ export function SignUpScreen({ navigation }: RootStackScreenProps<'SignUp'>) {
           onCancel={() => setUnconfirmedValues(null)}
         >
           <Card tone="primary">
-            <AppText variant="headerTitle" color="primary" align="center">
+            <AppText
+              variant="headerTitle"
+              color="primary"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
               {unconfirmedValues.email}
             </AppText>
           </Card>
