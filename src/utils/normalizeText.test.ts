@@ -4,6 +4,7 @@ describe('normalizeSearchText', () => {
   it.each([
     ['case', 'WOOL', 'wool'],
     ['accents', 'São Tomé', 'sao tome'],
+    ['apostrophes', "Don’t, don't", 'dont, dont'],
     ['full-width characters', 'ＳＷ－９００', 'sw-900'],
     ['whitespace', '  bed\u3000\tlinen\r\n', 'bed linen'],
   ])('folds %s', (_feature, text, expected) => {

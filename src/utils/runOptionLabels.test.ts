@@ -1,10 +1,29 @@
+import { getLocales, type Locale } from 'expo-localization';
 import { createCourse } from '../../test/support/factories/course';
 import {
+  formatWashTemperature,
   summarizeChangedOptions,
   summarizeRunOptions,
 } from './runOptionLabels';
 
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+
 const normalizeSpaces = (text: string) => text.replaceAll(/\s/g, ' ');
+
+describe('formatWashTemperature', () => {
+  it.each([
+    ['celsius', '40°C'],
+    ['fahrenheit', '104°F'],
+    [null, '40°C'],
+  ])(
+    'formats 40 for the temperatureUnit %s as %s',
+    (temperatureUnit, expected) => {
+      jest.mocked(getLocales).mockReturnValue([{ temperatureUnit } as Locale]);
+
+      expect(formatWashTemperature(40)).toBe(expected);
+    },
+  );
+});
 
 describe('summarizeRunOptions', () => {
   it('lists the known options in a fixed order, breaking lines only after a separator', () => {

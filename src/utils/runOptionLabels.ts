@@ -2,6 +2,7 @@ import type { Course, RunOptions } from '../api/generated';
 import { formatDuration } from './formatDuration';
 import { preventLineBreaks } from './preventLineBreaks';
 import { resolveRunOptions } from './runOptions';
+import { getTemperatureUnit, toPhoneDegrees } from './temperature';
 
 const WATER_LEVEL_LABELS: Record<string, string> = {
   auto: 'Auto',
@@ -14,9 +15,9 @@ export function formatWaterLevel(waterLevel: string): string {
   return WATER_LEVEL_LABELS[waterLevel] ?? 'Other';
 }
 
-/** Always Celsius, the unit that care labels and the appliance's panel use. */
+/** "40°C" or "104°F", in the phone's unit. */
 export function formatWashTemperature(temperatureC: number): string {
-  return `${temperatureC}°C`;
+  return `${toPhoneDegrees(temperatureC)}${getTemperatureUnit()}`;
 }
 
 /** For `spinMinutes` and `dryMinutes`, where 0 skips the phase. */

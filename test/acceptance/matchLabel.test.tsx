@@ -23,12 +23,12 @@ it('opens Run Settings with options within the label', async () => {
 
   await selectSymbols('Machine wash up to 30°C');
   await pressButton(/^See all/);
-  await pressButton(/^Towels, 30°C/);
+  await pressButton(/^Towels, 86°F/);
 
   expect(
     await screen.findByText('These settings stay within your label'),
   ).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: '30°C' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '86°F' })).toBeChecked();
 });
 
 it('warns when an option is changed past the label', async () => {
@@ -36,10 +36,10 @@ it('warns when an option is changed past the label', async () => {
   await selectSymbols('Machine wash up to 30°C, mild');
   await pressButton(/^Easy Care,/);
 
-  await pressControl('radio', '40°C');
+  await pressControl('radio', '104°F');
 
   expect(
-    await screen.findByText('Your label allows up to 30°C.'),
+    await screen.findByText('Your label allows up to 30°C (86°F).'),
   ).toBeOnTheScreen();
 });
 
@@ -54,6 +54,19 @@ it('warns when drying is turned on and the label has no drying symbol', async ()
     await screen.findByText('Check that your label allows tumble drying.'),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/stay within your label/)).toBeNull();
+});
+
+it('marks a matching course that is not on the appliance', async () => {
+  await openGuide();
+  await selectSymbols('Hand wash up to 30°C');
+
+  await pressButton(/^See all/);
+
+  expect(
+    await screen.findByRole('button', {
+      name: /^Cashmere,.*, Download first$/,
+    }),
+  ).toBeOnTheScreen();
 });
 
 it('gives a reason and no course for a label that forbids washing', async () => {

@@ -73,7 +73,7 @@ it('runs the course and options of the app when the panel shows another course',
   await appliance.setStatus({ courseId: 'standard' });
   await openRunSettings(owner, 'Delicates');
 
-  await pressControl('radio', '20°C');
+  await pressControl('radio', '68°F');
   await pressButton('Start now');
 
   await screen.findByText('Running · Delicates');
@@ -81,6 +81,17 @@ it('runs the course and options of the app when the panel shows another course',
     courseId: 'delicates',
     options: { temperatureC: 20 },
   });
+});
+
+it('gives the Celsius value of the chosen temperature on a Fahrenheit phone', async () => {
+  const { owner } = await createReadyHousehold();
+  await openRunSettings(owner, 'Standard');
+
+  await pressControl('radio', '86°F');
+
+  expect(
+    await screen.findByText('That’s 30°C on a care label.'),
+  ).toBeOnTheScreen();
 });
 
 it('does not carry an option over to the next course', async () => {

@@ -7,6 +7,7 @@ import {
 } from '../../utils/care/careLimits';
 import { findCareSymbols } from '../../utils/care/careSymbols';
 import { getLabelLimits } from '../../utils/care/labelMatching';
+import { formatBothUnits } from '../../utils/temperature';
 
 interface Props {
   course: Course;
@@ -16,12 +17,12 @@ interface Props {
 
 function describeViolation(
   violation: CareViolation,
-  limits: CareLimits,
+  { maxTemperatureC = Infinity }: CareLimits,
 ): string {
   const descriptions: Record<CareViolation, string> = {
     washing: 'Your label says not to wash it at home.',
     agitation: 'Your label asks for a gentler course.',
-    temperature: `Your label allows up to ${limits.maxTemperatureC}°C.`,
+    temperature: `Your label allows up to ${formatBothUnits(maxTemperatureC)}.`,
     bleach: 'Your label says not to bleach.',
     spin: 'Your label says to dry it dripping wet, with no spin.',
     tumbleDrying: 'Your label doesn’t allow tumble drying.',

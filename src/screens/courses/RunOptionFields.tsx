@@ -1,6 +1,7 @@
 import { type Control, Controller } from 'react-hook-form';
 import type { ApplianceStatus, Course, RunOptions } from '../../api/generated';
 import {
+  AppText,
   ControlRow,
   ListGroup,
   ListRow,
@@ -14,6 +15,7 @@ import {
   formatWashTemperature,
   formatWaterLevel,
 } from '../../utils/runOptionLabels';
+import { getTemperatureUnit } from '../../utils/temperature';
 
 type Props = {
   course: Course;
@@ -27,6 +29,7 @@ type ChoiceProps<Value> = {
   values: Value[];
   value: Value | undefined;
   formatValue: (value: Value) => string;
+  getHint?: (value: Value) => string | null;
   onChange: (value: Value) => void;
   disabled: boolean;
   hasStepper: boolean;
@@ -37,13 +40,15 @@ function OptionChoice<Value extends string | number>({
   values,
   value,
   formatValue,
+  getHint,
   onChange,
   disabled,
   hasStepper,
 }: ChoiceProps<Value>) {
   if (value === undefined) return null;
+  const hint = getHint?.(value);
   if (values.length === 1)
-    return <ListRow title={label} value={formatValue(value)} />;
+    return <ListRow title={label} subtitle={hint} value={formatValue(value)} />;
 
   if (hasStepper) {
     const index = values.indexOf(value);
@@ -70,8 +75,15 @@ function OptionChoice<Value extends string | number>({
         onChange={onChange}
         disabled={disabled}
       />
+      {hint && <AppText variant="secondary">{hint}</AppText>}
     </ControlRow>
   );
+}
+
+function getCelsiusHint(temperatureC: number): string | null {
+  return getTemperatureUnit() === '°F'
+    ? `That’s ${temperatureC}°C on a care label.`
+    : null;
 }
 
 const AMOUNT_FIELDS = [
@@ -79,6 +91,7 @@ const AMOUNT_FIELDS = [
     name: 'temperatureC',
     label: 'Temperature',
     formatValue: formatWashTemperature,
+    getHint: getCelsiusHint,
     hasStepper: false,
   },
   {

@@ -30,6 +30,9 @@ it.each([
   ['triangle', ['220', '210', '200']],
   ["don't iron", ['500']],
   ['don’t tumble', ['300']],
+  ['don’t bleach', ['200']],
+  ['95c', ['190']],
+  ['95 degrees', ['190']],
   ['crossed tub', ['100']],
   ['handwash', ['110', '111']],
 ])('finds symbols for the query "%s"', (query, expectedIds) => {

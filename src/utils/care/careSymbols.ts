@@ -74,15 +74,17 @@ export function findCareSymbols(symbolIds: string[]): CareSymbol[] {
 
 function getSearchText(group: CareSymbolGroup, symbol: CareSymbol): string {
   const { isCrossed, hasHand, barCount, dotCount } = symbol.marks;
+  const temperatureC = symbol.limits?.maxTemperatureC;
   return [
     group.title,
     group.keywords,
     symbol.shortLabel,
     symbol.meaning,
-    isCrossed ? "crossed out x don't dont" : '',
+    isCrossed ? 'crossed out x don’t' : '',
     barCount ? 'bars underlined gentle delicates' : '',
     dotCount ? 'dots' : '',
     hasHand ? 'handwash hand-wash' : '',
+    temperatureC ? `${temperatureC}c degrees` : '',
   ].join(' ');
 }
 

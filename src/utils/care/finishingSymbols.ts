@@ -7,7 +7,7 @@ export const IRONING_SYMBOLS: CareSymbol[] = [
     shortLabel: 'Iron hot',
     meaning: 'Iron up to 210°C',
     advice:
-      'The high setting, for cotton and linen. On labels from before 2024 the limit is 200°C.',
+      'The high setting (410°F), for cotton and linen. On labels from before 2024 the limit is 200°C.',
     marks: { dotCount: 3 },
   },
   {
@@ -16,7 +16,7 @@ export const IRONING_SYMBOLS: CareSymbol[] = [
     shortLabel: 'Iron warm',
     meaning: 'Iron up to 160°C',
     advice:
-      'The medium setting, for wool and polyester. On labels from before 2024 the limit is 150°C.',
+      'The medium setting (320°F), for wool and polyester. On labels from before 2024 the limit is 150°C.',
     marks: { dotCount: 2 },
   },
   {
@@ -25,7 +25,7 @@ export const IRONING_SYMBOLS: CareSymbol[] = [
     shortLabel: 'Iron cool',
     meaning: 'Iron up to 120°C',
     advice:
-      'The low setting, for nylon and acrylic. On labels from before 2024 it means up to 110°C, without steam.',
+      'The low setting (248°F), for nylon and acrylic. On labels from before 2024 it means up to 110°C, without steam.',
     marks: { dotCount: 1 },
   },
   {

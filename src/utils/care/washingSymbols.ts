@@ -1,3 +1,4 @@
+import { formatBothUnits } from '../temperature';
 import type { CareSymbol } from './careSymbolTypes';
 
 const PROCESSES = {
@@ -31,10 +32,10 @@ function createMachineWashSymbol(
     id,
     category: 'washing',
     shortLabel: isNormal
-      ? `Up to ${maxTemperatureC}°`
-      : `${maxTemperatureC}° ${name}`,
+      ? `Up to ${maxTemperatureC}°C`
+      : `${maxTemperatureC}°C ${name}`,
     meaning: `Machine wash up to ${maxTemperatureC}°C${isNormal ? '' : `, ${name}`}`,
-    advice: `Keep the water at or below ${maxTemperatureC}°C (${Math.round(maxTemperatureC * 1.8 + 32)}°F). ${advice}`,
+    advice: `Keep the water at or below ${formatBothUnits(maxTemperatureC)}. ${advice}`,
     marks: { text: String(maxTemperatureC), barCount },
     limits: { maxTemperatureC, maxAgitation },
   };
@@ -48,10 +49,9 @@ function createHandWashSymbol(
   return {
     id,
     category: 'washing',
-    shortLabel: `Hand ${maxTemperatureC}°`,
+    shortLabel: `Hand ${maxTemperatureC}°C`,
     meaning: `Hand wash up to ${maxTemperatureC}°C`,
-    advice:
-      'Press it gently in water with a mild detergent. Don’t rub or wring. In a washer, use only a course made for hand-wash items.',
+    advice: `Press it gently in water of up to ${formatBothUnits(maxTemperatureC)} with a mild detergent. Don’t rub or wring. In a washer, use only a course made for hand-wash items.`,
     marks: { hasHand: true, barCount },
     limits: { maxTemperatureC, maxAgitation: 'handWash' },
   };

@@ -80,7 +80,7 @@ export const scenes: Scenes = {
     await capture('allMatches');
     await app.press(/^Easy Care/);
     await capture('withinLabel');
-    await app.press('60°C');
-    await app.waitForText('Your label allows up to 30°C.');
+    await app.press('140°F');
+    await app.waitForText('Your label allows up to 30°C');
   },
 };
