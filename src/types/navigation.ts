@@ -49,7 +49,7 @@ export type RootStackParamList = {
   Members: ApplianceParams;
   TimeZone: ApplianceParams;
 
-  CourseSearch: ApplianceParams;
+  CourseSearch: ApplianceParams & { intent?: 'reserve' };
   CareSymbols: undefined;
   MatchLabel: undefined;
   DownloadCourse: ApplianceParams;

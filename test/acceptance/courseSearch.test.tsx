@@ -50,6 +50,20 @@ it('offers the nearest safe courses when wool is to be dried', async () => {
   expect(screen.queryByText('Auto Wash & Dry')).toBeNull();
 });
 
+it('marks a result as needing a download until the appliance holds it', async () => {
+  const { appliance } = await openCourseSearch();
+  await selectCriterion('Item', 'Jackets');
+  await screen.findByRole('button', {
+    name: /^Down Jacket,.*, Download first$/,
+  });
+
+  await appliance.setStatus({ downloadedCourseId: 'down-jacket' });
+
+  expect(
+    await screen.findByRole('button', { name: /^Down Jacket,.*(min| h)$/ }),
+  ).toBeOnTheScreen();
+});
+
 it('omits a course that the model cannot run', async () => {
   await openCourseSearch('SW-T300');
 

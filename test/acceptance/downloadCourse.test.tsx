@@ -6,6 +6,8 @@ import {
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
+import { advanceTime } from '../support/time';
+import { waitUntil } from '../support/waitUntil';
 
 async function openHome({
   downloadedCourseId,
@@ -53,6 +55,20 @@ it('shows the progress of a transfer', async () => {
   expect(
     await screen.findByRole('progressbar', { name: 'Downloading Down Jacket' }),
   ).toBeOnTheScreen();
+});
+
+it('shows the failure on the list when the sheet was closed while the command was pending', async () => {
+  const { appliance } = await openDownloads();
+  await appliance.setBehavior({ commandMode: 'ignore' });
+  await pressButton(/^Down Jacket,/);
+  await pressButton('Download');
+  await waitUntil(async () => (await appliance.listCommands()).length === 1);
+
+  await pressButton('Close');
+  await advanceTime({ seconds: 31 });
+
+  expect(await screen.findByText(/didn’t answer in time/)).toBeOnTheScreen();
+  expect(screen.queryByText('Download Down Jacket?')).not.toBeOnTheScreen();
 });
 
 it('keeps the earlier course when the transfer fails', async () => {

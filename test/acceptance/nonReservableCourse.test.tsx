@@ -41,3 +41,16 @@ it('omits a non-reservable course from the picker after Reserve on Home', async 
 
   expect(await screen.findByText('No history yet')).toBeOnTheScreen();
 });
+
+it('omits a non-reservable course from a search that follows Reserve on Home', async () => {
+  const { owner } = await createReadyHousehold();
+  await renderApp({ user: owner });
+  await pressButton('Reserve');
+  await screen.findByText('Reserve a course');
+
+  await pressButton('Course Search');
+
+  await screen.findByText('Soil level');
+  expect(screen.getByRole('button', { name: /^Standard,/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Wool/ })).not.toBeOnTheScreen();
+});

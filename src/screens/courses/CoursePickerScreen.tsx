@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type {
   Course,
@@ -16,12 +15,14 @@ import {
 } from '../../components/ui';
 import { useAppliance } from '../../queries/appliances';
 import { useCourses } from '../../queries/courses';
+import { useDownloadedCourseId } from '../../queries/downloadedCourse';
 import { useCourseHistory } from '../../queries/history';
-import { statusQueryOptions } from '../../queries/status';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { hasFeature } from '../../utils/hasFeature';
 import { summarizeChangedOptions } from '../../utils/runOptionLabels';
+import { getDownloadBadge } from '../download/downloadBadge';
 import { CourseList } from './CourseList';
+import { filterByIntent } from './filterByIntent';
 import { listUsedCourses } from './usedCourses';
 
 type Tab = CourseKind | 'history';
@@ -48,10 +49,7 @@ export function CoursePickerScreen({
   const appliance = useAppliance(applianceId);
   const coursesQuery = useCourses(appliance.modelCode);
   const historyQuery = useCourseHistory(applianceId);
-  const { data: downloadedCourseId } = useQuery({
-    ...statusQueryOptions(applianceId),
-    select: status => status.downloadedCourseId,
-  });
+  const downloadedCourseId = useDownloadedCourseId(applianceId);
   const [tab, setTab] = useState<Tab>('builtin');
   const isReserving = intent === 'reserve';
   const hasList = Boolean(
@@ -77,7 +75,7 @@ export function CoursePickerScreen({
                 course,
                 subtitle:
                   summarizeChangedOptions(course, options) || course.summary,
-                badge: {
+                badge: getDownloadBadge(course, downloadedCourseId) ?? {
                   label: count === 1 ? '1 time' : `${count} times`,
                   tone: 'neutral',
                 },
@@ -135,7 +133,9 @@ export function CoursePickerScreen({
         <IconButton
           icon="search-outline"
           label="Course Search"
-          onPress={() => navigation.navigate('CourseSearch', { applianceId })}
+          onPress={() =>
+            navigation.navigate('CourseSearch', { applianceId, intent })
+          }
         />
       }
       top={
@@ -152,9 +152,7 @@ export function CoursePickerScreen({
     >
       <QueryView query={coursesQuery}>
         {allCourses => {
-          const courses = allCourses.filter(
-            course => course.reservable || !isReserving,
-          );
+          const courses = filterByIntent(allCourses, intent);
           return tab === 'history'
             ? renderHistory(courses)
             : renderCatalog(courses);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { Course } from '../../api/generated';
+import { CommandFeedback } from '../../components/CommandFeedback';
 import { CourseRow } from '../../components/CourseRow';
 import {
   ListGroup,
@@ -28,7 +29,8 @@ export function DownloadCourseScreen({
   const statusQuery = useApplianceStatus(applianceId);
   const download = useCourseDownload(appliance, statusQuery.data);
   const [selectedCourse, setSelectedCourse] = useState<Course | null>(null);
-  const { slotCourse, slotCourseName, transfer } = download;
+  const { command, slotCourse, slotCourseName, transfer } = download;
+  const hasFeedback = command.isPending || command.failureMessage !== null;
 
   function renderCourses(courses: Course[]) {
     return (
@@ -72,7 +74,10 @@ export function DownloadCourseScreen({
                   ? getTransferBadge(download)
                   : undefined
               }
-              onPress={() => setSelectedCourse(course)}
+              onPress={() => {
+                command.reset();
+                setSelectedCourse(course);
+              }}
             />
           ))}
       </>
@@ -80,7 +85,12 @@ export function DownloadCourseScreen({
   }
 
   return (
-    <Screen title="Download a course">
+    <Screen
+      title="Download a course"
+      footer={
+        hasFeedback && !selectedCourse && <CommandFeedback command={command} />
+      }
+    >
       <QueryView
         query={combineQueries({ status: statusQuery, courses: coursesQuery })}
       >

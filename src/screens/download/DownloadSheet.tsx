@@ -28,7 +28,6 @@ export function DownloadSheet({ course, download, onClose }: Props) {
   const { command, slotCourseName, canDownload } = download;
 
   function closeSheet() {
-    if (command.isPending) return;
     command.reset();
     onClose();
   }

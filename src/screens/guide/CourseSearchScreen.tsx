@@ -19,6 +19,7 @@ import {
   type SearchCriteria,
   type SearchResult,
 } from '../../utils/care/courseSearch';
+import { filterByIntent } from '../courses/filterByIntent';
 import { CriterionRow } from './CriterionRow';
 import { RecommendationRow } from './RecommendationRow';
 import {
@@ -35,11 +36,22 @@ const SOIL_LEVEL_OPTIONS = [
   { value: 'heavy', label: 'Heavy' },
 ] as const;
 
+const NO_SAFE_COURSE = {
+  title: 'No safe course',
+  message:
+    'Every course on this washer could harm it. Check its label, and wash it by hand.',
+};
+
+const NO_RESERVABLE_COURSE = {
+  title: 'No safe course to reserve',
+  message: 'Use Course Search on Home to look for one that you can start now.',
+};
+
 export function CourseSearchScreen({
   navigation,
   route,
 }: RootStackScreenProps<'CourseSearch'>) {
-  const { applianceId } = route.params;
+  const { applianceId, intent } = route.params;
   const coursesQuery = useCourses(useAppliance(applianceId).modelCode);
   const [criteria, setCriteria] = useState<SearchCriteria>({});
 
@@ -80,13 +92,15 @@ export function CourseSearchScreen({
         {courses => (
           <SearchResults
             applianceId={applianceId}
-            courses={courses}
+            courses={filterByIntent(courses, intent)}
+            isReserving={intent === 'reserve'}
             criteria={criteria}
             onSelect={({ course, options }) =>
               navigation.navigate('RunSettings', {
                 applianceId,
                 courseId: course.id,
                 options,
+                intent,
               })
             }
           />
@@ -99,6 +113,7 @@ export function CourseSearchScreen({
 interface SearchResultsProps {
   applianceId: string;
   courses: Course[];
+  isReserving: boolean;
   criteria: SearchCriteria;
   onSelect: (result: SearchResult) => void;
 }
@@ -106,6 +121,7 @@ interface SearchResultsProps {
 function SearchResults({
   applianceId,
   courses,
+  isReserving,
   criteria,
   onSelect,
 }: SearchResultsProps) {
@@ -118,8 +134,7 @@ function SearchResults({
       <EmptyState
         compact
         illustration="noResults"
-        title="No safe course"
-        message="Every course on this washer could harm it. Check its label, and wash it by hand."
+        {...(isReserving ? NO_RESERVABLE_COURSE : NO_SAFE_COURSE)}
       />
     );
   }
@@ -132,7 +147,7 @@ function SearchResults({
           tone="warning"
           icon="information-circle"
           title="No exact match"
-          message="These are the nearest safe courses on your washer."
+          message="These are the nearest safe courses for your washer."
         />
       )}
       {results.map(result => (

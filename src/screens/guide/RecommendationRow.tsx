@@ -1,7 +1,9 @@
 import { CourseRow } from '../../components/CourseRow';
+import { useDownloadedCourseId } from '../../queries/downloadedCourse';
 import { useRunEstimate } from '../../queries/runEstimate';
 import type { CourseRecommendation } from '../../utils/care/careLimits';
 import { areDefaultOptions } from '../../utils/runOptions';
+import { getDownloadBadge } from '../download/downloadBadge';
 
 interface Props {
   applianceId: string;
@@ -12,12 +14,15 @@ interface Props {
 
 export function RecommendationRow(props: Props) {
   const { course, options } = props.recommendation;
-  if (!areDefaultOptions(course, options))
+  const downloadedCourseId = useDownloadedCourseId(props.applianceId);
+  const downloadBadge = getDownloadBadge(course, downloadedCourseId);
+  if (!downloadBadge && !areDefaultOptions(course, options))
     return <AdjustedCourseRow {...props} />;
   return (
     <CourseRow
       course={course}
       subtitle={props.subtitle}
+      badge={downloadBadge}
       onPress={props.onPress}
     />
   );
