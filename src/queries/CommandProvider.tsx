@@ -1,26 +1,29 @@
+import { useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   type PropsWithChildren,
   useEffect,
   useState,
 } from 'react';
-import type { CommandType } from '../api/generated';
 import { useRequiredContext } from '../context/useRequiredContext';
+import { appliancesQueryOptions } from './appliances';
+import {
+  type CommandAttempt,
+  type CommandState,
+  listStoredAttempts,
+  removeAttempt,
+} from './commandAttempts';
 import { getCommandFailureTitle } from './commandFailures';
-import { createCommandSender } from './commandSender';
+import { CommandLookup } from './CommandLookup';
+import { type CommandSender, createCommandSender } from './commandSender';
 import { useServerEvent } from './serverEvents';
 
-/** A command that has not been accepted. `failureReason` is null while it is pending. */
-export type CommandState = { type: CommandType; failureReason: string | null };
-
 type CommandContextValue = {
-  sendCommand: ReturnType<typeof createCommandSender>['sendCommand'];
-  /** By appliance id: the command whose screen the user left before its result. */
+  sender: CommandSender;
+  /** By appliance id: the command whose screen, or app launch, ended before its result. */
   detachedCommands: Record<string, CommandState | null>;
-  setDetachedCommand: (
-    applianceId: string,
-    command: CommandState | null,
-  ) => void;
+  setDetachedCommand: (command: CommandState) => void;
+  clearDetachedCommand: (attempt: CommandAttempt) => void;
 };
 
 type Props = PropsWithChildren<{ onDetachedFailure: (title: string) => void }>;
@@ -30,33 +33,72 @@ CommandContext.displayName = 'CommandContext';
 
 /** Follows commands until sign-out, so that a result is not lost with the screen that sent it. */
 export function CommandProvider({ onDetachedFailure, children }: Props) {
-  const [{ sendCommand, abortWaits, receiveEvent }] =
-    useState(createCommandSender);
+  const queryClient = useQueryClient();
+  const [sender] = useState(createCommandSender);
   const [detachedCommands, setDetachedCommands] = useState<
     CommandContextValue['detachedCommands']
   >({});
+  const [restoredAttempts, setRestoredAttempts] = useState(() =>
+    listStoredAttempts(queryClient),
+  );
 
-  useEffect(() => abortWaits, [abortWaits]);
+  useEffect(() => sender.abortWaits, [sender]);
 
   useServerEvent(event => {
-    if (event.type === 'command') receiveEvent(event.command);
+    if (event.type === 'command') sender.receiveEvent(event.command);
   });
 
-  function setDetachedCommand(
-    applianceId: string,
-    command: CommandState | null,
-  ) {
+  /** Home shows only the selected appliance, so the title names one of several. */
+  function addNickname(title: string, applianceId: string): string {
+    const appliances =
+      queryClient.getQueryData(appliancesQueryOptions.queryKey) ?? [];
+    const appliance = appliances.find(({ id }) => id === applianceId);
+    return appliance && appliances.length > 1
+      ? `${appliance.nickname}: ${title}`
+      : title;
+  }
+
+  function setDetachedCommand(command: CommandState) {
+    const { applianceId, type } = command.attempt;
     setDetachedCommands(commands => ({ ...commands, [applianceId]: command }));
-    if (command?.failureReason)
-      onDetachedFailure(
-        getCommandFailureTitle(command.type, command.failureReason),
+    if (!command.failureReason) return;
+    const title = getCommandFailureTitle(type, command.failureReason);
+    onDetachedFailure(addNickname(title, applianceId));
+  }
+
+  function clearDetachedCommand(attempt: CommandAttempt) {
+    removeAttempt(queryClient, attempt);
+    setDetachedCommands(commands => ({
+      ...commands,
+      [attempt.applianceId]: null,
+    }));
+  }
+
+  function applyLookup(attempt: CommandAttempt, state: CommandState | null) {
+    if (state) setDetachedCommand(state);
+    else clearDetachedCommand(attempt);
+    if (!state || state.failureReason)
+      setRestoredAttempts(attempts =>
+        attempts.filter(other => other !== attempt),
       );
   }
 
   return (
     <CommandContext
-      value={{ sendCommand, detachedCommands, setDetachedCommand }}
+      value={{
+        sender,
+        detachedCommands,
+        setDetachedCommand,
+        clearDetachedCommand,
+      }}
     >
+      {restoredAttempts.map(attempt => (
+        <CommandLookup
+          key={attempt.idempotencyKey}
+          attempt={attempt}
+          onChange={state => applyLookup(attempt, state)}
+        />
+      ))}
       {children}
     </CommandContext>
   );

@@ -6,14 +6,17 @@ const UNCERTAIN_MESSAGES: Record<string, string> = {
   timedOut:
     'Your washer didn’t answer in time. Nothing will be sent later. Check its status before you try again.',
   unconfirmed:
-    'The connection dropped before your washer answered, so it may have received the request. Check its status before you try again.',
+    'We lost touch with your washer, but it may have received the request. Check its status before you try again.',
 };
 
 const REJECTION_MESSAGES: Record<string, string> = {
+  commandPending:
+    'Your washer was busy with another request. Please try again.',
   expired:
     'The request reached your washer too late, so it was ignored. Please try again.',
   invalidPayload:
     'Your washer didn’t accept these settings. Try different ones.',
+  notReceived: 'The request never reached your washer.',
   rejected:
     'Your washer turned down the request. Check its panel and try again.',
 };

@@ -1,3 +1,4 @@
+import { ApiError } from '../api/errors';
 import { createCommand, getCommand } from '../api/generated';
 import { createCommandSender } from './commandSender';
 
@@ -21,10 +22,9 @@ afterEach(() => jest.useRealTimers());
 
 function sendPause() {
   const sender = createCommandSender();
-  return {
-    sender,
-    result: sender.sendCommand('appliance-1', { type: 'pause' }),
-  };
+  const request = { type: 'pause' } as const;
+  const attempt = sender.createAttempt('appliance-1', request);
+  return { sender, result: sender.sendCommand(attempt, request) };
 }
 
 it('resolves from an event without a further request', async () => {
@@ -69,6 +69,15 @@ it('resolves as unconfirmed when every poll fails until the deadline', async () 
 
   expect(await result).toBe('unconfirmed');
 });
+
+it.each(['serviceUnavailable', 'internalError'] as const)(
+  'resolves as unconfirmed on %s, which can follow the commit of the command',
+  async code => {
+    jest.mocked(createCommand).mockRejectedValue(new ApiError(code, code));
+
+    expect(await sendPause().result).toBe('unconfirmed');
+  },
+);
 
 it('stops polling when its waits are aborted', async () => {
   const { sender, result } = sendPause();

@@ -8,19 +8,24 @@ import {
   getCommand,
 } from '../api/generated';
 import { createStore } from '../utils/createStore';
+import type { CommandAttempt } from './commandAttempts';
 
-const COMMAND_TIMEOUT_MS = 30_000;
+export const COMMAND_TIMEOUT_MS = 30_000;
 // The server decides the timeout; the margin lets its decision arrive.
 const RESULT_TIMEOUT_MS = COMMAND_TIMEOUT_MS + 5000;
-const POLL_INTERVAL_MS = 2000;
+export const POLL_INTERVAL_MS = 2000;
 
-type Attempt = {
-  requestJson: string;
-  idempotencyKey: string;
-  sentAtMs: number;
-};
+/** The server may have stored the command before any of these errors. */
+const UNCONFIRMED_CODES = [
+  'noConnection',
+  'serviceUnavailable',
+  'internalError',
+];
 
-function getFailureReason({ status, reason }: Command): string | null {
+export type CommandSender = ReturnType<typeof createCommandSender>;
+
+/** For a command that is no longer pending. Null if it was accepted. */
+export function getFailureReason({ status, reason }: Command): string | null {
   if (status === 'accepted') return null;
   if (status === 'timedOut') return 'timedOut';
   return reason === null || reason === 'unknown' ? 'rejected' : reason;
@@ -31,14 +36,26 @@ export function createCommandSender() {
   let controller = new AbortController();
   // Stored, because the event can arrive before the response that gives the command's id.
   const latestEvent = createStore<Command | null>(null);
-  let unconfirmedAttempt: Attempt | null = null;
+  let unconfirmed: { attempt: CommandAttempt; requestJson: string } | null =
+    null;
 
   /** Repeating an unconfirmed request reuses its key, but only while that command can be pending. */
-  function createAttempt(requestJson: string): Attempt {
-    return unconfirmedAttempt?.requestJson === requestJson &&
-      Date.now() - unconfirmedAttempt.sentAtMs < COMMAND_TIMEOUT_MS
-      ? unconfirmedAttempt
-      : { requestJson, idempotencyKey: randomUUID(), sentAtMs: Date.now() };
+  function createAttempt(
+    applianceId: string,
+    request: CommandRequest,
+  ): CommandAttempt {
+    if (
+      unconfirmed?.attempt.applianceId === applianceId &&
+      unconfirmed.requestJson === JSON.stringify(request) &&
+      Date.now() - unconfirmed.attempt.sentAtMs < COMMAND_TIMEOUT_MS
+    )
+      return unconfirmed.attempt;
+    return {
+      applianceId,
+      type: request.type,
+      idempotencyKey: randomUUID(),
+      sentAtMs: Date.now(),
+    };
   }
 
   function waitForResult(command: Command): Promise<string | null> {
@@ -85,14 +102,13 @@ export function createCommandSender() {
 
   /** Resolves to the failure reason, or null if the appliance accepted. */
   async function sendCommand(
-    applianceId: string,
+    attempt: CommandAttempt,
     request: CommandRequest,
   ): Promise<string | null> {
-    const attempt = createAttempt(JSON.stringify([applianceId, request]));
-    unconfirmedAttempt = null;
+    unconfirmed = null;
     try {
       const { data: command } = await createCommand({
-        path: { id: applianceId },
+        path: { id: attempt.applianceId },
         headers: { 'idempotency-key': attempt.idempotencyKey },
         body: request,
         timeout: COMMAND_TIMEOUT_MS,
@@ -102,8 +118,8 @@ export function createCommandSender() {
     } catch (error) {
       if (isCancel(error)) return 'aborted';
       const code = getErrorCode(error);
-      if (code !== 'noConnection') return code;
-      unconfirmedAttempt = attempt;
+      if (!UNCONFIRMED_CODES.includes(code)) return code;
+      unconfirmed = { attempt, requestJson: JSON.stringify(request) };
       return 'unconfirmed';
     }
   }
@@ -114,5 +130,10 @@ export function createCommandSender() {
     controller = new AbortController();
   }
 
-  return { sendCommand, abortWaits, receiveEvent: latestEvent.set };
+  return {
+    createAttempt,
+    sendCommand,
+    abortWaits,
+    receiveEvent: latestEvent.set,
+  };
 }

@@ -1,11 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { connectionState } from '../api/connectionState';
 import type { CommandRequest, CommandType } from '../api/generated';
+import {
+  type CommandAttempt,
+  type CommandState,
+  removeAttempt,
+  storeAttempt,
+} from './commandAttempts';
 import { getCommandFailureMessage } from './commandFailures';
-import { type CommandState, useCommandContext } from './CommandProvider';
+import { useCommandContext } from './CommandProvider';
 import { historyQueryOptions } from './history';
 import { useServerEvent } from './serverEvents';
 import { statusQueryOptions } from './status';
@@ -15,6 +27,7 @@ const TEMPORARY_REASONS = [
   'remoteNotReady',
   'applianceOffline',
   'transferInProgress',
+  'invalidState',
 ];
 
 export type CommandController = ReturnType<typeof useCommand>;
@@ -23,36 +36,50 @@ export type CommandController = ReturnType<typeof useCommand>;
 export function useCommand(applianceId: string) {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
-  const { sendCommand, detachedCommands, setDetachedCommand } =
+  const isForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  const { sender, detachedCommands, setDetachedCommand, clearDetachedCommand } =
     useCommandContext();
+  const detachedCommand = detachedCommands[applianceId];
   const [state, setState] = useState<CommandState | null>(null);
   // A ref, because the second tap of a double tap can arrive before the next render.
-  const pendingRequest = useRef<CommandRequest | null>(null);
+  const pendingAttempt = useRef<CommandAttempt | null>(null);
 
-  const detachPendingRequest = useEffectEvent(() => {
-    if (!pendingRequest.current) return;
-    setDetachedCommand(applianceId, {
-      type: pendingRequest.current.type,
+  const detachPendingAttempt = useEffectEvent(() => {
+    if (!pendingAttempt.current) return;
+    setDetachedCommand({
+      attempt: pendingAttempt.current,
       failureReason: null,
     });
-    pendingRequest.current = null;
+    pendingAttempt.current = null;
     setState(null);
   });
-  useEffect(() => () => detachPendingRequest(), [isFocused]);
+  useEffect(() => () => detachPendingAttempt(), [isFocused]);
+
+  // The system can end the app in the background, before the user has seen the failure.
+  useEffect(() => {
+    if (state?.failureReason && isForeground)
+      removeAttempt(queryClient, state.attempt);
+  }, [isForeground, queryClient, state]);
 
   useServerEvent(event => {
+    if (event.type === 'ready' && state?.failureReason === 'noConnection')
+      setState(null);
     if (
       event.type === 'status' &&
       event.status.applianceId === applianceId &&
       state?.failureReason &&
       TEMPORARY_REASONS.includes(state.failureReason) &&
-      event.status.commandAvailability[state.type].available
+      event.status.commandAvailability[state.attempt.type].available
     )
       setState(null);
   });
 
   function getBlockReason(type: CommandType): string | null {
     if (connectionState.get() === 'disconnected') return 'noConnection';
+    if (detachedCommand && !detachedCommand.failureReason)
+      return 'commandPending';
     const status = queryClient.getQueryData(
       statusQueryOptions(applianceId).queryKey,
     );
@@ -71,40 +98,48 @@ export function useCommand(applianceId: string) {
       void queryClient.invalidateQueries(historyQueryOptions(applianceId));
   }
 
-  /** Resolves to true if the appliance accepted before the user left the screen. Never rejects. */
-  async function send(request: CommandRequest): Promise<boolean> {
-    if (pendingRequest.current) return false;
-    const { type } = request;
-    pendingRequest.current = request;
-    setState({ type, failureReason: null });
-
-    const failureReason =
-      getBlockReason(type) ?? (await sendCommand(applianceId, request));
-    if (failureReason === 'aborted') return false;
-    const isAccepted = failureReason === null;
-    const nextState = isAccepted ? null : { type, failureReason };
-    reportResult(isAccepted);
-
-    if (pendingRequest.current !== request) {
-      setDetachedCommand(applianceId, nextState);
-      return false;
-    }
-    pendingRequest.current = null;
-    setState(nextState);
-    // A second attempt that succeeds makes the failure on Home obsolete.
-    if (isAccepted && detachedCommands[applianceId]?.type === type)
-      setDetachedCommand(applianceId, null);
-    return isAccepted;
+  function sendAttempt(attempt: CommandAttempt, request: CommandRequest) {
+    storeAttempt(queryClient, attempt);
+    return sender.sendCommand(attempt, request);
   }
 
-  const pendingType = state && !state.failureReason ? state.type : null;
+  /** Resolves to true if the appliance accepted before the user left the screen. Never rejects. */
+  async function send(request: CommandRequest): Promise<boolean> {
+    if (pendingAttempt.current) return false;
+    const attempt = sender.createAttempt(applianceId, request);
+    pendingAttempt.current = attempt;
+    setState({ attempt, failureReason: null });
+
+    const failureReason =
+      getBlockReason(request.type) ?? (await sendAttempt(attempt, request));
+    if (failureReason === 'aborted') return false;
+    const isAccepted = failureReason === null;
+    reportResult(isAccepted);
+
+    if (pendingAttempt.current !== attempt) {
+      if (isAccepted) clearDetachedCommand(attempt);
+      else setDetachedCommand({ attempt, failureReason });
+      return false;
+    }
+    pendingAttempt.current = null;
+    setState(isAccepted ? null : { attempt, failureReason });
+    if (!isAccepted) return false;
+
+    removeAttempt(queryClient, attempt);
+    // A second attempt that succeeds makes the failure on Home obsolete.
+    if (detachedCommand?.attempt.type === request.type)
+      clearDetachedCommand(detachedCommand.attempt);
+    return true;
+  }
+
+  const pendingType = state && !state.failureReason ? state.attempt.type : null;
   return {
     send,
     reset: () => setState(current => (current?.failureReason ? null : current)),
     pendingType,
     isPending: pendingType !== null,
     failureMessage: state?.failureReason
-      ? getCommandFailureMessage(state.type, state.failureReason)
+      ? getCommandFailureMessage(state.attempt.type, state.failureReason)
       : null,
   };
 }

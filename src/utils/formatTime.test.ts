@@ -62,3 +62,13 @@ it('names the zone of the phone when the appliance is in another', () => {
 it('names no zone when the phone and the appliance share one', () => {
   expect(getPhoneZoneLabel('Europe/London')).toBeNull();
 });
+
+it('names no zone when two zones show the same time', () => {
+  setCalendar({ timeZone: 'Europe/Paris' });
+
+  expect(getPhoneZoneLabel('Europe/Berlin')).toBeNull();
+});
+
+it('names the zone of the phone when the system does not know the other', () => {
+  expect(getPhoneZoneLabel('Mars/Olympus')).toBe('London time');
+});

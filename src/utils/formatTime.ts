@@ -68,10 +68,24 @@ export function formatTimeZone(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
-/** The phone's zone as "London time", or null when it is `applianceTimeZone` or unknown. */
+function haveSameClock(firstZone: string, secondZone: string): boolean {
+  if (firstZone === secondZone) return true;
+  const now = new Date();
+  try {
+    return (
+      now.toLocaleString('en-US', { timeZone: firstZone }) ===
+      now.toLocaleString('en-US', { timeZone: secondZone })
+    );
+  } catch {
+    // Hermes uses the system's zone database, which can lack a renamed zone.
+    return false;
+  }
+}
+
+/** The phone's zone as "London time", or null when it is unknown or now shows the time of `applianceTimeZone`. */
 export function getPhoneZoneLabel(applianceTimeZone: string): string | null {
   const { timeZone } = getCalendars()[0];
-  return timeZone && timeZone !== applianceTimeZone
+  return timeZone && !haveSameClock(timeZone, applianceTimeZone)
     ? `${formatTimeZone(timeZone)} time`
     : null;
 }

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
+  createReadyHousehold,
   createReservedHousehold,
   findDial,
   pickFinishTime,
@@ -42,6 +43,34 @@ it('shows 19:00 on Home after a change, and idle after a cancellation', async ()
   await pressButton('Cancel reservation');
   await pressButton('Yes, cancel it');
   expect(await findDial('Washer is Ready')).toBeOnTheScreen();
+});
+
+it('follows a change from another phone in a sheet that the user has not edited', async () => {
+  const { stack, owner, appliance } = await openReservation();
+  await pressButton('Change time');
+  await screen.findByText('Change to 18:00');
+
+  await stack.sendCommand(owner, appliance, 'changeReserve', {
+    finishAt: '2027-01-12T19:00:00Z',
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Change to 19:00' }),
+  ).toBeDisabled();
+});
+
+it('removes the connection failure from the cancellation sheet after a reconnect', async () => {
+  const { app } = await openReservation();
+  await pressButton('Cancel reservation');
+  app.setNetworkConnected(false);
+  await pressButton('Yes, cancel it');
+  await screen.findByText(/^No connection\. Check/);
+
+  app.setNetworkConnected(true);
+
+  await waitFor(() =>
+    expect(screen.queryByText(/^No connection\. Check/)).not.toBeOnTheScreen(),
+  );
 });
 
 it('tells the user that they reserved', async () => {
@@ -145,4 +174,47 @@ it('leads from the settings of another course to the reservation that blocks it'
   await pressButton('View reservation');
 
   expect(await screen.findByText('Reserved by you')).toBeOnTheScreen();
+});
+
+describe('at midnight', () => {
+  async function renderHomeBeforeMidnight() {
+    const { stack, owner, appliance } = await createReadyHousehold({
+      time: '2027-01-12T23:50:00Z',
+      timeZone: 'Asia/Tokyo',
+    });
+    await stack.sendCommand(owner, appliance, 'reserve', {
+      courseId: 'towels',
+      finishAt: '2027-01-13T07:00:00Z',
+    });
+    const app = await renderApp({ user: owner });
+    await findDial('Tomorrow at 07:00, Starts 06:00');
+    return app;
+  }
+
+  it('turns tomorrow into today on Home, in the zone of the phone', async () => {
+    await renderHomeBeforeMidnight();
+
+    await setTime('2027-01-13T00:01:00Z');
+
+    expect(
+      await findDial('Reserved for 07:00, Starts 06:00'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Starts today at 06:00')).toBeOnTheScreen();
+  });
+
+  it('moves the finish and the stamp by a day on the open reservation without a connection', async () => {
+    const app = await renderHomeBeforeMidnight();
+    await pressButton('Change');
+    app.setNetworkConnected(false);
+    await screen.findByText(/^Reserved as of 23:50/);
+
+    await setTime('2027-01-13T00:01:00Z');
+
+    expect(
+      await screen.findByLabelText('Finishes today at 07:00'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Reserved as of yesterday at 23:50/),
+    ).toBeOnTheScreen();
+  });
 });

@@ -40,7 +40,7 @@ it('gives the reason when the appliance rejects the command', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says that another request is in progress on a 409', async () => {
+it('says that the appliance was busy on a 409', async () => {
   const { owner, appliance } = await openStandard();
   await appliance.setBehavior({ commandMode: 'ignore' });
   await owner.api.post(
@@ -52,7 +52,7 @@ it('says that another request is in progress on a 409', async () => {
   await pressButton('Start now');
 
   expect(
-    await screen.findByText(/^Another request is in progress/),
+    await screen.findByText(/was busy with another request/),
   ).toBeOnTheScreen();
 });
 
@@ -127,5 +127,40 @@ it('stops waiting on Home when a start is accepted after the user left its scree
   await screen.findByText('Running · Standard');
   await waitFor(() =>
     expect(screen.queryByText(/^Still waiting/)).not.toBeOnTheScreen(),
+  );
+});
+
+it('sends no second command while one whose screen the user left is pending', async () => {
+  const { appliance, app } = await openStandard();
+  await appliance.setBehavior({ commandMode: 'ignore' });
+  await pressButton('Start now');
+  await waitUntil(async () => (await appliance.listCommands()).length === 1);
+  await pressButton('Back');
+  await pressButton(/^Quick,/);
+
+  await pressButton('Start now');
+
+  await screen.findByText(/was busy with another request/);
+  expect(countCommandRequests(app)).toBe(1);
+});
+
+it('removes a refusal for the wrong state once the appliance can start again', async () => {
+  const { appliance } = await openStandard();
+  await appliance.setBehavior({
+    commandMode: 'reject',
+    rejectReason: 'invalidState',
+  });
+  await pressButton('Start now');
+  await screen.findByText(/isn’t ready for a new wash/);
+  await appliance.startAtPanel('quick');
+  await screen.findByText('A wash is in progress');
+
+  await appliance.setStatus({ state: 'idle', remoteEnabled: true });
+
+  await screen.findByText('Door closed, remote operation on');
+  await waitFor(() =>
+    expect(
+      screen.queryByText(/isn’t ready for a new wash/),
+    ).not.toBeOnTheScreen(),
   );
 });

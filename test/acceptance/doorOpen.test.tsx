@@ -56,3 +56,12 @@ it('removes the door message, without starting, once the appliance is ready', as
   expect(screen.queryByText(DOOR_MESSAGE)).not.toBeOnTheScreen();
   expect(countCommandRequests(app)).toBe(0);
 });
+
+it('does not blame remote operation when the door state is unknown', async () => {
+  const { owner, appliance } = await createReadyHousehold();
+  await openRunSettings(owner, 'Standard');
+
+  await appliance.sendReport({ doorClosed: null });
+
+  expect(await screen.findByText('Your washer isn’t ready')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import type {
   Appliance,
   CommandRequest,
@@ -12,16 +13,17 @@ import { CommandFeedback } from '../../components/CommandFeedback';
 import {
   Banner,
   Button,
-  ButtonRow,
   Note,
   OfflineBanner,
   Screen,
+  useIsCompactLayout,
   useToast,
 } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
 import { useSelectedAppliance } from '../../queries/appliances';
 import { useCommand } from '../../queries/commands';
 import { useApplianceStatus } from '../../queries/status';
+import { spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { hasFeature } from '../../utils/hasFeature';
@@ -52,6 +54,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
   const { data: status } = useApplianceStatus(appliance.id);
   const command = useCommand(appliance.id);
   const isFocused = useIsFocused();
+  const isCompact = useIsCompactLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { control, handleSubmit } = useForm<RunOptions>({
     values: resolveRunOptions(course, params.options),
@@ -131,11 +134,13 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
           )}
           {!isSheetOpen && <CommandFeedback command={command} />}
           <DoubleTapGuard>
-            <ButtonRow>
+            {/* Without their icons both fit one row of a narrow phone, until large text wraps them. */}
+            <View style={styles.buttons}>
               {course.reservable && (
                 <Button
                   label="Reserve finish"
-                  icon="time-outline"
+                  icon={isCompact ? undefined : 'time-outline'}
+                  style={styles.button}
                   variant={prefersReserve ? 'primary' : 'secondary'}
                   disabled={isDisabled('reserve')}
                   onPress={() => void handleSubmit(() => showSheet(true))()}
@@ -144,14 +149,15 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
               {hasFeature(appliance, 'remoteStart') && (
                 <Button
                   label="Start now"
-                  icon="play"
+                  icon={isCompact ? undefined : 'play'}
+                  style={styles.button}
                   variant={prefersReserve ? 'secondary' : 'primary'}
                   loading={command.pendingType === 'start'}
                   disabled={isDisabled('start')}
                   onPress={() => void startRun()}
                 />
               )}
-            </ButtonRow>
+            </View>
           </DoubleTapGuard>
         </>
       }
@@ -191,7 +197,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
           appliance={appliance}
           courseId={course.id}
           options={options}
-          initialFinishAt={plannedFinishAt}
+          defaultFinishAt={plannedFinishAt}
           command={command}
           onConfirm={reserveRun}
           onClose={() => showSheet(false)}
@@ -200,3 +206,8 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '48%' },
+});

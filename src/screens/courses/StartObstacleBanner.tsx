@@ -40,6 +40,7 @@ function describeObstacle({
   commandAvailability,
   state,
   doorClosed,
+  remoteEnabled,
 }: ApplianceStatus): Obstacle | null {
   switch (commandAvailability.start.reason) {
     case null:
@@ -50,15 +51,17 @@ function describeObstacle({
         message: 'Check that it has power and that your Wi-Fi is working.',
       };
     case 'remoteNotReady':
-      return doorClosed === false
-        ? {
-            title: 'The door is open',
-            message: 'Close it, then turn on remote operation at the washer.',
-          }
-        : {
-            title: 'Remote operation is off',
-            message: 'Turn it on at the washer. Opening the door turns it off.',
-          };
+      if (doorClosed === false)
+        return {
+          title: 'The door is open',
+          message: 'Close it, then turn on remote operation at the washer.',
+        };
+      if (remoteEnabled === false)
+        return {
+          title: 'Remote operation is off',
+          message: 'Turn it on at the washer. Opening the door turns it off.',
+        };
+      return UNKNOWN_STATE;
     case 'transferInProgress':
       return {
         title: 'A course is being downloaded',

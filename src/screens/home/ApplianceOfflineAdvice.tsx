@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ApplianceState, ApplianceStatus } from '../../api/generated';
+import type { ApplianceStatus } from '../../api/generated';
 import { InstructionList } from '../../components/InstructionList';
 import { Note, SectionTitle } from '../../components/ui';
+import { describeUnobservedStart } from '../reservation/reservedStart';
 
 const STEPS = [
   'Check that the washer is plugged in and has power.',
@@ -9,19 +10,19 @@ const STEPS = [
   'New router or password? Change the washer’s Wi-Fi.',
 ];
 
-const STATE_NOTES: Partial<Record<ApplianceState, string>> = {
-  running: 'As long as the washer has power, the wash goes on without Wi-Fi.',
-  reserved:
-    'As long as the washer has power, the wash will still start as reserved.',
-};
+type Props = { status: ApplianceStatus; now: Date };
 
-export function ApplianceOfflineAdvice({
-  status: { applianceId, state },
-}: {
-  status: ApplianceStatus;
-}) {
+function describeOutlook({ status, now }: Props): string | null {
+  if (status.state === 'running')
+    return 'As long as the washer has power, the wash goes on without Wi-Fi.';
+  if (status.state === 'reserved') return describeUnobservedStart(status, now);
+  return null;
+}
+
+export function ApplianceOfflineAdvice(props: Props) {
   const navigation = useNavigation();
-  const note = state && STATE_NOTES[state];
+  const { applianceId } = props.status;
+  const note = describeOutlook(props);
   return (
     <>
       {note && <Note>{note}</Note>}

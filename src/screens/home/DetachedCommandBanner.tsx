@@ -4,18 +4,17 @@ import {
   getCommandFailureTitle,
 } from '../../queries/commandFailures';
 import { useCommandContext } from '../../queries/CommandProvider';
+import { formatTimeWithPreposition } from '../../utils/formatTime';
+
+type Props = { applianceId: string; now: Date };
 
 /** The progress or failure of a command whose screen the user has left. A failure stays until dismissed. */
-export function DetachedCommandBanner({
-  applianceId,
-}: {
-  applianceId: string;
-}) {
-  const { detachedCommands, setDetachedCommand } = useCommandContext();
+export function DetachedCommandBanner({ applianceId, now }: Props) {
+  const { detachedCommands, clearDetachedCommand } = useCommandContext();
   const command = detachedCommands[applianceId];
   if (!command) return null;
 
-  const { type, failureReason } = command;
+  const { attempt, failureReason } = command;
   if (!failureReason)
     return (
       <Banner
@@ -26,10 +25,10 @@ export function DetachedCommandBanner({
   return (
     <Banner
       tone="danger"
-      title={getCommandFailureTitle(type, failureReason)}
-      message={getCommandFailureMessage(type, failureReason)}
+      title={getCommandFailureTitle(attempt.type, failureReason)}
+      message={`Requested ${formatTimeWithPreposition(attempt.sentAtMs, now)}. ${getCommandFailureMessage(attempt.type, failureReason)}`}
       actionLabel="Dismiss"
-      onAction={() => setDetachedCommand(applianceId, null)}
+      onAction={() => clearDetachedCommand(attempt)}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { Appliance } from '../../api/generated';
 import {
   AppText,
@@ -40,11 +40,11 @@ export function HomeHeader({ appliance, statusLine, children }: Props) {
               variant="title"
               color="onHeader"
               maxFontSizeMultiplier={1.4}
-              style={styles.shrinking}
             >
-              {appliance.nickname}
+              {/* The chevron is inline, so that it follows the last word of a wrapped nickname. */}
+              <Text>{appliance.nickname}</Text>&nbsp;
+              <Icon name="chevron-down" size={18} color="onHeader" />
             </AppText>
-            <Icon name="chevron-down" size={18} color="onHeader" />
           </Touchable>
           <View style={styles.statusLine}>
             <View
@@ -87,15 +87,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: ACTION_CARD_OVERLAP + spacing.lg,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginRight: -10,
+  },
   titles: { flex: 1, alignItems: 'flex-start' },
   switcher: {
     minHeight: MIN_TOUCH_TARGET,
     paddingVertical: 7,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
   },
   statusLine: {
     maxWidth: '100%',

@@ -8,6 +8,7 @@ export type StateActionsProps = {
   appliance: Appliance;
   status: ApplianceStatus;
   offlineCause: OfflineCause | null;
+  now: Date;
 };
 
 const OFFLINE_TEXTS: Record<OfflineCause, { title: string; message: string }> =

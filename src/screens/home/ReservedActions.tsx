@@ -8,6 +8,7 @@ export function ReservedActions({
   appliance,
   status: { options, reservedStartAt },
   offlineCause,
+  now,
 }: StateActionsProps) {
   const navigation = useNavigation();
   const openReservation = () =>
@@ -20,7 +21,7 @@ export function ReservedActions({
         title="Wash reserved"
         message={
           reservedStartAt
-            ? `Starts ${formatDayAndTime(reservedStartAt)}`
+            ? `Starts ${formatDayAndTime(reservedStartAt, now)}`
             : 'Keep the door closed'
         }
         action={{

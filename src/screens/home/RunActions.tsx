@@ -5,6 +5,7 @@ import { Button, ConfirmSheet } from '../../components/ui';
 import { useCommand } from '../../queries/commands';
 import { getPhaseActivity } from '../../utils/courseLabels';
 import { hasFeature } from '../../utils/hasFeature';
+import { DoubleTapGuard } from '../reservation/DoubleTapGuard';
 import type { CardAction } from './ActionCard';
 import { MainActionCard, type StateActionsProps } from './MainActionCard';
 import { describeRemoteStep } from './remoteStep';
@@ -54,11 +55,14 @@ export function RunActions({
 
   return (
     <>
-      <MainActionCard
-        offlineCause={offlineCause}
-        {...describeRun(status, hasRunControl)}
-        action={hasRunControl ? action : undefined}
-      />
+      {/* A fast appliance turns Pause into Resume between the two halves of a double tap. */}
+      <DoubleTapGuard resetKey={type}>
+        <MainActionCard
+          offlineCause={offlineCause}
+          {...describeRun(status, hasRunControl)}
+          action={hasRunControl ? action : undefined}
+        />
+      </DoubleTapGuard>
       {!isConfirmingStop && <CommandFeedback command={command} />}
       {hasRunControl && (
         <Button

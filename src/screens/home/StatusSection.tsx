@@ -85,10 +85,11 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
           appliance={appliance}
           status={status}
           offlineCause={offlineCause}
+          now={now}
         />
-        <DetachedCommandBanner applianceId={appliance.id} />
+        <DetachedCommandBanner applianceId={appliance.id} now={now} />
         {offlineCause === 'applianceOffline' && (
-          <ApplianceOfflineAdvice status={status} />
+          <ApplianceOfflineAdvice status={status} now={now} />
         )}
         {showsTimes && <TimeZoneNote applianceTimeZone={appliance.timeZone} />}
       </View>

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     // Keeps the labels aligned when one value wraps.
     justifyContent: 'flex-end',
     paddingVertical: 10,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.tile,
   },

@@ -54,6 +54,15 @@ it('names the day of a finish after midnight', () => {
   ).toBe('Done tomorrow');
 });
 
+it('does not say yesterday for a run that passes its finish at midnight', () => {
+  const dial = getRunningDial(
+    { remainingMin: 1, estimatedFinishAt: '2027-01-12T23:59:30Z' },
+    new Date('2027-01-13T00:00:10Z'),
+  );
+
+  expect(dial.caption).toBe('Done about');
+});
+
 it('stays running when the countdown reaches zero', () => {
   const dial = getRunningDial({
     remainingMin: 0,

@@ -1,4 +1,8 @@
-import { differenceInMinutes, isSameDay } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  differenceInMinutes,
+  isSameDay,
+} from 'date-fns';
 import type { ApplianceStatus, Phase } from '../../api/generated';
 import type { IconName } from '../../components/ui';
 import type { ColorName } from '../../theme';
@@ -9,6 +13,7 @@ import {
   formatTime,
   formatTimeWithPreposition,
 } from '../../utils/formatTime';
+import { hasReservedStartPassed } from '../reservation/reservedStart';
 
 export type DialContent = {
   caption: string;
@@ -78,9 +83,11 @@ function describeRun(
       detail: 'Almost done',
     };
   return {
-    caption: isSameDay(finishAt, now)
-      ? 'Done about'
-      : `Done ${formatDay(finishAt, now)}`,
+    // A finish can lie just before midnight while the last minute still runs.
+    caption:
+      differenceInCalendarDays(finishAt, now) > 0
+        ? `Done ${formatDay(finishAt, now)}`
+        : 'Done about',
     value: formatTime(finishAt),
     ...countdown,
   };
@@ -129,7 +136,10 @@ export function getDialContent(
     case 'paused':
       return { caption, value: 'Paused', ...getCountdown(status) };
     case 'reserved':
-      return describeReservation(status, now);
+      // Without current reports it is unknown whether an overdue reservation started.
+      return isStale && hasReservedStartPassed(status, now)
+        ? { caption, value: 'Reserved', detail: 'Start time passed' }
+        : describeReservation(status, now);
     case 'finished':
       return {
         icon: 'checkmark-circle',

@@ -17,3 +17,13 @@ it.each([
     expect(screen.root.props.onStartShouldSetResponderCapture()).toBe(expected);
   },
 );
+
+it('captures a touch just after resetKey has changed', () => {
+  const getTime = jest.spyOn(performance, 'now').mockReturnValue(1000);
+  render(<DoubleTapGuard resetKey="pause" />);
+  getTime.mockReturnValue(60_000);
+
+  screen.rerender(<DoubleTapGuard resetKey="resume" />);
+
+  expect(screen.root.props.onStartShouldSetResponderCapture()).toBe(true);
+});

@@ -1,18 +1,27 @@
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 
+type Props = PropsWithChildren<{
+  /** Changes when the button in `children` takes another meaning. */
+  resetKey?: string;
+}>;
+
 /**
- * Captures a touch that begins just after mounting: it is the second half of the double tap that
- * opened the screen or sheet, and must not start the appliance.
+ * Captures a touch that begins just after mounting or a reset: it is the second half of the double
+ * tap that brought up the button, and must not start the appliance.
  */
-export function DoubleTapGuard({ children }: PropsWithChildren) {
-  const [mountedAtMs] = useState(() => performance.now());
+export function DoubleTapGuard({ resetKey, children }: Props) {
+  const shownAtMs = useRef(0);
+  useLayoutEffect(() => {
+    shownAtMs.current = performance.now();
+  }, [resetKey]);
+
   return (
     <View
       onStartShouldSetResponderCapture={() =>
-        performance.now() - mountedAtMs < DOUBLE_TAP_TIMEOUT_MS
+        performance.now() - shownAtMs.current < DOUBLE_TAP_TIMEOUT_MS
       }
     >
       {children}

@@ -36,7 +36,7 @@ type Props = {
   appliance: Appliance;
   courseId: string;
   options: RunOptions;
-  initialFinishAt: string | undefined;
+  defaultFinishAt: string | undefined;
   command: CommandController;
   onConfirm: (finishAt: Date) => void;
   onClose: () => void;
@@ -47,7 +47,7 @@ export function FinishTimeSheet({
   appliance,
   courseId,
   options,
-  initialFinishAt,
+  defaultFinishAt,
   command,
   onConfirm,
   onClose,
@@ -56,9 +56,10 @@ export function FinishTimeSheet({
   const estimateQuery = useRunEstimate(appliance.id, courseId, options);
   const now = useNow(estimateQuery.data?.clockOffsetMinutes);
   const { data: history = [] } = useCourseHistory(appliance.id);
-  const [finishAt, setFinishAt] = useState(
-    initialFinishAt ? new Date(initialFinishAt) : null,
-  );
+  const [chosenFinishAt, setChosenFinishAt] = useState<Date | null>(null);
+  // Until the user chooses, the sheet follows a change that another member makes.
+  const finishAt =
+    chosenFinishAt ?? (defaultFinishAt ? new Date(defaultFinishAt) : null);
 
   const estimate = estimateQuery.data;
   const window = estimate?.reservationWindow;
@@ -67,7 +68,9 @@ export function FinishTimeSheet({
     : [];
   // The first proposal is stored, so that it cannot move while the user reads it.
   if (window && !finishAt)
-    setFinishAt(quickChoices[0]?.finishAt ?? new Date(window.earliestFinishAt));
+    setChosenFinishAt(
+      quickChoices[0]?.finishAt ?? new Date(window.earliestFinishAt),
+    );
 
   if (!window || !finishAt) {
     return (
@@ -93,14 +96,14 @@ export function FinishTimeSheet({
   const error = getFinishTimeError(finishAt, window, now);
   const isUnchanged =
     purpose === 'change' &&
-    initialFinishAt !== undefined &&
-    isEqual(finishAt, initialFinishAt);
+    defaultFinishAt !== undefined &&
+    isEqual(finishAt, defaultFinishAt);
   const startAt = subMinutes(finishAt, estimate.durationMinutes);
 
   function changeFinishAt(nextFinishAt: Date) {
     if (command.isPending) return;
     command.reset();
-    setFinishAt(nextFinishAt);
+    setChosenFinishAt(nextFinishAt);
   }
 
   return (

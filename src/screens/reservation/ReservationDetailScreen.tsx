@@ -19,9 +19,14 @@ import { useApplianceStatus } from '../../queries/status';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { findCourse } from '../../utils/courseLabels';
 import { formatDayAndTime, formatTimestamp } from '../../utils/formatTime';
+import { useNow } from '../../utils/useNow';
 import { FinishTimeSheet } from './FinishTimeSheet';
 import { NoReservation } from './NoReservation';
 import { ReservationSummary } from './ReservationSummary';
+import {
+  describeUnobservedStart,
+  hasReservedStartPassed,
+} from './reservedStart';
 import { TimeZoneNote } from './TimeZoneNote';
 
 type SheetName = 'change' | 'cancel';
@@ -36,6 +41,7 @@ export function ReservationDetailScreen({
   const isConnected = useIsConnected();
   const command = useCommand(appliance.id);
   const showToast = useToast();
+  const now = useNow();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const status = statusQuery.data;
 
@@ -67,6 +73,8 @@ export function ReservationDetailScreen({
 
   const course = findCourse(courses, status.courseId);
   const isDisabled = !isConnected || !status.online || command.isPending;
+  const outlook = describeUnobservedStart(status, now);
+  const isOverdue = hasReservedStartPassed(status, now);
 
   return (
     <Screen
@@ -91,17 +99,21 @@ export function ReservationDetailScreen({
       }
     >
       <OfflineBanner
-        message={`Reserved as of ${formatTimestamp(statusQuery.dataUpdatedAt)}. The wash will still start. You can change or cancel it when you’re back online.`}
+        message={`Reserved as of ${formatTimestamp(statusQuery.dataUpdatedAt, now)}. ${outlook}`}
       />
       {isConnected && !status.online && (
         <Banner
           tone="warning"
           icon="cloud-offline"
           title="Your washer is offline"
-          message="As long as it has power, the wash will still start. To cancel it now, open the washer’s door."
+          message={
+            isOverdue
+              ? outlook
+              : `${outlook} To cancel it now, open the washer’s door.`
+          }
         />
       )}
-      <ReservationSummary status={status} course={course} />
+      <ReservationSummary status={status} course={course} now={now} />
       <Note>Keep the door closed. Opening it cancels the reservation.</Note>
       <TimeZoneNote applianceTimeZone={appliance.timeZone} />
       {sheetName === 'change' && course && (
@@ -110,7 +122,7 @@ export function ReservationDetailScreen({
           appliance={appliance}
           courseId={course.id}
           options={status.options ?? {}}
-          initialFinishAt={status.reservedFinishAt ?? undefined}
+          defaultFinishAt={status.reservedFinishAt ?? undefined}
           command={command}
           onConfirm={finishAt =>
             void sendChange(

@@ -12,15 +12,17 @@ import {
   formatTime,
 } from '../../utils/formatTime';
 import { summarizeRunOptions } from '../../utils/runOptionLabels';
-import { useNow } from '../../utils/useNow';
 import { ReservationTimeline } from './ReservationTimeline';
 
-type Props = { status: ApplianceStatus; course: Course | undefined };
+type Props = { status: ApplianceStatus; course: Course | undefined; now: Date };
 
-export function ReservationSummary({ status, course }: Props) {
+export function ReservationSummary({ status, course, now }: Props) {
   const { reservedStartAt, reservedFinishAt, reservedBy, options } = status;
   const { userId } = useAuth();
-  const now = useNow();
+  const finishLabel =
+    reservedFinishAt && isBefore(reservedFinishAt, now)
+      ? 'Was due'
+      : 'Finishes';
 
   return (
     <>
@@ -31,10 +33,10 @@ export function ReservationSummary({ status, course }: Props) {
         {reservedFinishAt ? (
           <View
             accessible
-            aria-label={`Finishes ${formatDayAndTime(reservedFinishAt, now)}`}
+            aria-label={`${finishLabel} ${formatDayAndTime(reservedFinishAt, now)}`}
           >
             <AppText color="textSecondary" align="center">
-              Finishes {formatDay(reservedFinishAt, now)} at
+              {finishLabel} {formatDay(reservedFinishAt, now)} at
             </AppText>
             <AppText
               variant="display"

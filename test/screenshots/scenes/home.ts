@@ -137,6 +137,22 @@ export const scenes: Scenes = {
     await app.waitForText('may still start');
   },
 
+  async reservationOverdue({ stack, app, capture }) {
+    const { owner, appliance } = await stack.createHousehold();
+    await stack.sendCommand(owner, appliance, 'reserve', {
+      courseId: 'standard',
+      finishAt: '2027-01-12T18:00:00Z',
+    });
+    await appliance.setOnline(false);
+    await stack.advanceTime({ hours: 9 });
+    await app.open({ user: owner });
+    await app.waitForText('Start time passed');
+    await capture('home');
+
+    await app.press(/^Reservation/);
+    await app.waitForText('Was due');
+  },
+
   async applianceOffline({ stack, app }) {
     const { owner, appliance } = await stack.createHousehold();
     await appliance.startAtPanel('standard');
