@@ -19,6 +19,11 @@ const CITIES = [
   ['Łódź', 'Łódź Voivodeship', '74', 'PL', 770_000, 51.77, 19.47],
 ] as const;
 
+const ALTERNATE_NAMES: Record<string, string[]> = {
+  Osaka: ['大阪市', '오사카'],
+  London: ['Londres', 'Лондон', 'London UK'],
+};
+
 const POSTCODES = [
   ['US', '10001', null, null, 40.75, -74],
   ['JP', '530-0001', 'Umeda', 'Osaka', 34.7, 135.5],
@@ -33,6 +38,7 @@ export async function insertSampleLocations(database: Database): Promise<void> {
         return {
           id,
           name,
+          alternateNames: ALTERNATE_NAMES[name] ?? [],
           region,
           regionCode,
           countryCode,

@@ -2,24 +2,48 @@ import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Cities, Postcodes } from '../../db/schema.generated.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { createSearchKey } from './searchKey.ts';
+import {
+  createAlternateNameKey,
+  createSearchKey,
+  hasLatinLetter,
+} from './searchKey.ts';
 
 export type CityRecord = Omit<Selectable<Cities>, 'searchKey'>;
+export type CityDefinition = CityRecord & { alternateNames: string[] };
 export type PostcodeRecord = Omit<Selectable<Postcodes>, 'searchKey'>;
 
 /** "Paris" ranks Paris, Texas above a somewhat larger city whose name only starts that way. */
 const WHOLE_NAME_WEIGHT = 20;
 
-export function findCitiesByPrefix(
+function selectIdsByAlternateName(database: Database, name: string) {
+  const key = createAlternateNameKey(name);
+  const query = database.selectFrom('cityAlternateNames').select('cityId');
+  // "大阪" must find "大阪市". A Latin prefix would match the nicknames and
+  // foreign spellings of unrelated cities.
+  return hasLatinLetter(name) || key === ''
+    ? query.where('searchKey', '=', key)
+    : query.where('searchKey', 'like', `${key}%`);
+}
+
+/** Finds the cities whose name starts with `name`, and those with that alternate name. */
+export function findCitiesByName(
   database: Database,
-  searchKey: string,
+  name: string,
   limit: number,
 ): Promise<CityRecord[]> {
+  const searchKey = createSearchKey(name);
+  // With an array, unlike `in`, PostgreSQL uses an index for both sides of the `or`.
+  const hasAlternateName = sql<boolean>`id = any(array(${selectIdsByAlternateName(database, name)}))`;
   const weight = sql`case when search_key = ${searchKey} then ${sql.lit(WHOLE_NAME_WEIGHT)} else 1 end`;
   return database
     .selectFrom('cities')
     .selectAll()
-    .where('searchKey', 'like', `${searchKey}%`)
+    .where(builder =>
+      builder.or([
+        builder('searchKey', 'like', `${searchKey}%`),
+        hasAlternateName,
+      ]),
+    )
     .orderBy(sql`(population + 1) * ${weight}`, 'desc')
     .orderBy('id')
     .limit(limit)
@@ -40,24 +64,46 @@ export function findPostcodesByKeys(
     .execute();
 }
 
-// Both imports send their rows as one JSON parameter: a statement takes only 65,535 parameters.
+/** Sends `rows`, keyed by column name, as one JSON parameter: a statement takes only 65,535 parameters. */
+async function insertRows(
+  transaction: Database,
+  tableName: string,
+  rows: object[],
+): Promise<void> {
+  const table = sql.table(tableName);
+  await sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})`.execute(
+    transaction,
+  );
+  await sql`analyze ${table}`.execute(transaction);
+}
+
+function listAlternateNameRows({ id, name, alternateNames }: CityDefinition) {
+  const keys = new Set(alternateNames.map(createAlternateNameKey));
+  keys.delete(createSearchKey(name));
+  return [...keys].map(key => ({ search_key: key, city_id: id }));
+}
 
 export async function replaceCities(
   database: Database,
-  cities: CityRecord[],
+  cities: CityDefinition[],
 ): Promise<void> {
-  const rows = cities.map(({ regionCode, countryCode, ...city }) => ({
-    ...city,
+  const cityRows = cities.map(city => ({
+    id: city.id,
     search_key: createSearchKey(city.name),
-    region_code: regionCode,
-    country_code: countryCode,
+    name: city.name,
+    region: city.region,
+    region_code: city.regionCode,
+    country_code: city.countryCode,
+    population: city.population,
+    lat: city.lat,
+    lon: city.lon,
   }));
+  const nameRows = cities.flatMap(listAlternateNameRows);
   await runTransaction(database, async transaction => {
     await transaction.deleteFrom('cities').execute();
-    await sql`insert into cities select * from json_populate_recordset(null::cities, ${JSON.stringify(rows)})`.execute(
-      transaction,
-    );
-    await sql`analyze cities`.execute(transaction);
+    await transaction.deleteFrom('cityAlternateNames').execute();
+    await insertRows(transaction, 'cities', cityRows);
+    await insertRows(transaction, 'city_alternate_names', nameRows);
   });
 }
 
@@ -79,9 +125,6 @@ export async function replacePostcodes(
       .deleteFrom('postcodes')
       .where('countryCode', 'in', countryCodes)
       .execute();
-    await sql`insert into postcodes select * from json_populate_recordset(null::postcodes, ${JSON.stringify(rows)})`.execute(
-      transaction,
-    );
-    await sql`analyze postcodes`.execute(transaction);
+    await insertRows(transaction, 'postcodes', rows);
   });
 }

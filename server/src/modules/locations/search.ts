@@ -1,16 +1,12 @@
 import type { Database } from '../../db/database.ts';
 import {
-  findCitiesByPrefix,
+  findCitiesByName,
   findPostcodesByKeys,
   type CityRecord,
   type PostcodeRecord,
 } from './repository.ts';
 import type { LocationMatch } from './schemas.ts';
-import {
-  createSearchKey,
-  listPostcodeKeys,
-  splitSearchWords,
-} from './searchKey.ts';
+import { createSearchKey, listPostcodeKeys, splitWords } from './searchKey.ts';
 
 const MAX_MATCH_COUNT = 10;
 const MAX_CANDIDATE_COUNT = 300;
@@ -47,21 +43,22 @@ async function findQualifiedCities(
   query: string,
   { isWholeName }: { isWholeName: boolean },
 ): Promise<CityRecord[]> {
-  const words = splitSearchWords(query);
+  const words = splitWords(query);
   const maxQualifierWordCount = Math.min(
     words.length - 1,
     MAX_QUALIFIER_WORD_COUNT,
   );
   for (let wordCount = 1; wordCount <= maxQualifierWordCount; wordCount += 1) {
-    const nameKey = createSearchKey(words.slice(0, -wordCount).join(' '));
+    const name = words.slice(0, -wordCount).join(' ');
+    const nameKey = createSearchKey(name);
     const qualifierKey = createSearchKey(words.slice(-wordCount).join(' '));
     if (nameKey.length < MIN_PREFIX_LENGTH) {
       break;
     }
 
-    const candidates = await findCitiesByPrefix(
+    const candidates = await findCitiesByName(
       database,
-      nameKey,
+      name,
       MAX_CANDIDATE_COUNT,
     );
     const cities = candidates.filter(
@@ -120,14 +117,17 @@ export async function searchLocations(
     database,
     listPostcodeKeys(query),
   );
-  const cities = await findCitiesByPrefix(database, searchKey, MAX_MATCH_COUNT);
+  const cities = await findCitiesByName(database, query, MAX_MATCH_COUNT);
   // Otherwise "Saint Louis" would also list every Saint-something in Louisiana.
   const isWholeName = postcodes.length + cities.length > 0;
   const qualifiedCities = await findQualifiedCities(database, query, {
     isWholeName,
   });
 
-  const cityMatches = [...cities, ...qualifiedCities].map(createCityMatch);
+  const cityMatches = [
+    ...cities,
+    ...qualifiedCities.filter(({ id }) => !cities.some(city => city.id === id)),
+  ].map(createCityMatch);
   return [...postcodes.map(createPostcodeMatch), ...cityMatches].slice(
     0,
     MAX_MATCH_COUNT,

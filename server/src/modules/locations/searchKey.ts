@@ -1,19 +1,29 @@
 import anyAscii from 'any-ascii';
 
-/** Lower-case ASCII words, so case, accents, punctuation and character width do not matter. */
-export function splitSearchWords(text: string): string[] {
+export function splitWords(text: string): string[] {
+  return text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+/** Lower-case ASCII, so case, accents, punctuation and character width do not matter. */
+export function createSearchKey(text: string): string {
   return (
     anyAscii(text)
       .toLowerCase()
-      .match(/[a-z0-9]+/g) ?? []
+      .replace(/[^a-z0-9]/g, '')
+      // GeoNames spells both "St. Louis" and "Saint Paul".
+      .replace(/^saint/, 'st')
   );
 }
 
-export function createSearchKey(text: string): string {
-  // GeoNames spells both "St. Louis" and "Saint Paul".
-  return splitSearchWords(text)
-    .join('')
-    .replace(/^saint/, 'st');
+export function hasLatinLetter(text: string): boolean {
+  return /\p{Script=Latin}/u.test(text);
+}
+
+/** Other scripts are not transliterated: "로마" would make "Loma" find Rome. */
+export function createAlternateNameKey(text: string): string {
+  return hasLatinLetter(text)
+    ? createSearchKey(text)
+    : splitWords(text.normalize('NFKC').toLowerCase()).join('');
 }
 
 /** Full postcodes of which the data sets hold only the captured part. */
