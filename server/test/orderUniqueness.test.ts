@@ -83,6 +83,21 @@ it('an order that is pending while the level goes to ok and back covers the new 
   expect(retailer.orders).toHaveLength(1);
 });
 
+it('a backlog of reports with two shortages places one order', async () => {
+  const { server, device, retailer } = await startOrderingHousehold();
+  const takenAt = server.clock.now().toISOString();
+  server.clock.advance({ hours: 1 });
+
+  for (const detergent of ['empty', 'ok', 'empty']) {
+    await device.report({ takenAt, tankLevels: { detergent, softener: 'ok' } });
+    await server.runPeriodicTasks();
+  }
+  server.clock.advance({ minutes: 1 });
+  await server.runPeriodicTasks();
+
+  expect(retailer.orders).toHaveLength(1);
+});
+
 it('an order that is placed after the refill does not block the next shortage', async () => {
   const { server, retailer, reportLevels } = await startOrderingHousehold();
   await reportLevels('empty', 'ok');

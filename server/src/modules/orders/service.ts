@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes, differenceInMinutes } from 'date-fns';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
@@ -17,6 +17,16 @@ import type { Order } from './schemas.ts';
 
 /** An attempt that starts after this period is the last one. */
 const RETRY_PERIOD_MINUTES = 2;
+/** An older report is part of a backlog that the appliance stored while offline. */
+const MAX_LIVE_REPORT_AGE_MINUTES = 10;
+/** The order stays pending meanwhile, so it covers every later shortage in the backlog. */
+const BACKLOG_DELAY_MINUTES = 1;
+
+interface OrderOptions {
+  automatic: boolean;
+  now: Date;
+  firstAttemptAt?: Date;
+}
 
 /**
  * Makes sure that the tank has exactly one pending or placed order. The caller
@@ -26,7 +36,7 @@ const RETRY_PERIOD_MINUTES = 2;
 async function ensureOrder(
   transaction: Database,
   setting: PurchaseSetting,
-  { automatic, now }: { automatic: boolean; now: Date },
+  { automatic, now, firstAttemptAt = now }: OrderOptions,
 ): Promise<Order> {
   const activeOrder = await lockActiveOrder(transaction, setting);
   if (activeOrder?.status === 'placed') {
@@ -42,8 +52,8 @@ async function ensureOrder(
   const attempt = {
     status: 'pending',
     failureReason: null,
-    nextAttemptAt: now,
-    retryUntil: addMinutes(now, RETRY_PERIOD_MINUTES),
+    nextAttemptAt: firstAttemptAt,
+    retryUntil: addMinutes(firstAttemptAt, RETRY_PERIOD_MINUTES),
   } as const;
   if (activeOrder) {
     // It failed without a refusal, so the retailer may hold it: reuse its id and product.
@@ -97,7 +107,7 @@ export function requestManualOrder(
 export async function requestAutomaticOrder(
   transaction: Database,
   key: TankKey,
-  now: Date,
+  { occurredAt, now }: { occurredAt: Date; now: Date },
 ): Promise<void> {
   const setting = await findPurchaseSetting(transaction, key);
   if (!setting?.autoReorder) {
@@ -107,5 +117,11 @@ export async function requestAutomaticOrder(
   if (await hasAutomaticOrderSinceRefill(transaction, key)) {
     return;
   }
-  await ensureOrder(transaction, setting, { automatic: true, now });
+  const isBacklog =
+    differenceInMinutes(now, occurredAt) >= MAX_LIVE_REPORT_AGE_MINUTES;
+  await ensureOrder(transaction, setting, {
+    automatic: true,
+    now,
+    firstAttemptAt: isBacklog ? addMinutes(now, BACKLOG_DELAY_MINUTES) : now,
+  });
 }

@@ -37,6 +37,9 @@ export const handleTankTransition: TransitionHandler = async (
     occurredAt,
   });
   if (level === 'empty') {
-    await requestAutomaticOrder(transaction, key, context.clock.now());
+    await requestAutomaticOrder(transaction, key, {
+      occurredAt,
+      now: context.clock.now(),
+    });
   }
 };
