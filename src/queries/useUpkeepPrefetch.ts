@@ -29,8 +29,10 @@ function listUpkeepQueries(appliance: Appliance) {
  * that they open offline. The queries stay observed, so events refetch them.
  */
 export function useUpkeepPrefetch(): void {
-  // Deferred, so that Home's requests are sent first.
-  const appliances = useDeferredValue(useAppliances().data, []) ?? [];
+  const { data = [] } = useAppliances();
+  // Starts one render late, so that Home's requests are sent first.
+  const hasStarted = useDeferredValue(data.length > 0, false);
+  const appliances = hasStarted ? data : [];
   useQueries({
     queries: appliances
       .flatMap(listUpkeepQueries)
