@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 
 export interface ScreenHeaderProps {
   title?: string;
+  subtitle?: string;
   headerRight?: ReactNode;
   /** Replaces the default back action; `null` hides the back button. */
   onBack?: (() => void) | null;
@@ -18,6 +19,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  subtitle,
   headerRight,
   onBack,
   isTab,
@@ -29,6 +31,7 @@ export function ScreenHeader({
     ? () => navigation.goBack()
     : null;
   const backAction = onBack === undefined ? defaultBackAction : onBack;
+  const align = isTab ? 'left' : 'center';
 
   return (
     <View
@@ -53,15 +56,25 @@ export function ScreenHeader({
             )}
           </View>
         )}
-        <AppText
-          role={title ? 'heading' : undefined}
-          variant={isTab ? 'title' : 'headerTitle'}
-          align={isTab ? 'left' : 'center'}
-          maxFontSizeMultiplier={1.4}
-          style={[styles.title, isTab && styles.tabTitle]}
-        >
-          {title}
-        </AppText>
+        <View style={[styles.titles, isTab && styles.tabTitles]}>
+          <AppText
+            role={title ? 'heading' : undefined}
+            variant={isTab ? 'title' : 'headerTitle'}
+            align={align}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              align={align}
+              maxFontSizeMultiplier={1.4}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
         <View style={styles.slot}>{headerRight}</View>
       </View>
     </View>
@@ -78,6 +91,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   slot: { minWidth: MIN_TOUCH_TARGET },
-  title: { flex: 1 },
-  tabTitle: { paddingLeft: spacing.md },
+  titles: { flex: 1 },
+  tabTitles: { paddingLeft: spacing.md },
 });
