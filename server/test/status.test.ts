@@ -149,13 +149,15 @@ describe('finish time', () => {
   });
 
   it("counts from the report's time and not from its arrival", async () => {
+    server.clock.advance({ minutes: 20 });
+
     await device.startRun({
-      takenAt: '2027-01-11T09:50:00Z',
+      takenAt: '2027-01-11T10:10:00Z',
       remainingMin: 45,
     });
 
     expect(await readStatus()).toMatchObject({
-      estimatedFinishAt: '2027-01-11T10:35:00.000Z',
+      estimatedFinishAt: '2027-01-11T10:55:00.000Z',
     });
   });
 

@@ -11,7 +11,11 @@ export const IDLE_REPORT = {
 };
 
 /** A scripted device: it sends only what the test tells it to. */
-export async function createTestDevice(initialServer, modelCode = 'SW-DD900') {
+export async function createTestDevice(
+  initialServer,
+  modelCode = 'SW-DD900',
+  initialFields = {},
+) {
   const credentials = {
     serialNumber: `SW-${randomUUID()}`,
     factorySecret: randomUUID(),
@@ -22,7 +26,7 @@ export async function createTestDevice(initialServer, modelCode = 'SW-DD900') {
     initialServer.clock.now(),
   );
   let server = initialServer;
-  let fields = IDLE_REPORT;
+  let fields = { ...IDLE_REPORT, ...initialFields };
 
   const device = {
     ...credentials,

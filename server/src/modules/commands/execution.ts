@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database.ts';
 import { publishOnCommit, publishUserChange } from '../events/messages.ts';
 import { countCourseUse } from '../history/repository.ts';
-import type { TimedReport } from '../status/nextRecord.ts';
+import type { TimedReport } from '../status/reportTime.ts';
 import type { Reserver } from '../status/repository.ts';
 import type { Transition } from '../status/transitions.ts';
 import { createResultMessage } from './messages.ts';

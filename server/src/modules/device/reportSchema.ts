@@ -10,6 +10,7 @@ import {
 } from '../status/schemas.ts';
 
 const MAX_RUN_MINUTES = 1_440;
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** A missing, unknown or out-of-range value becomes null and leaves the rest of the report intact. */
 function allowUnknown<Schema extends z.ZodType>(schema: Schema) {
@@ -17,6 +18,8 @@ function allowUnknown<Schema extends z.ZodType>(schema: Schema) {
 }
 
 const idSchema = z.uuid().toLowerCase();
+// The nil UUID is an unset field. As an id, it would make every later run a repeat of the first.
+const runIdSchema = allowUnknown(idSchema.refine(id => id !== NIL_UUID));
 // The range excludes the 1970 dates of a clock that was never set.
 const reportedTimeSchema = z.iso
   .datetime({ offset: true })
@@ -54,7 +57,7 @@ const runShape = {
 
 const lastRunSchema = z.object({
   ...runShape,
-  runId: idSchema,
+  runId: runIdSchema,
   outcome: runOutcomeSchema,
   endedAt: allowUnknown(reportedTimeSchema),
   energyWh: allowUnknown(z.int().min(0).max(100_000)),
@@ -76,7 +79,7 @@ export const reportSchema = z.object({
   sequence: z.int().min(0),
   takenAt: allowUnknown(reportedTimeSchema),
   state: allowUnknown(applianceStateSchema),
-  runId: allowUnknown(idSchema),
+  runId: runIdSchema,
   lastCommandId: allowUnknown(idSchema),
   phase: allowUnknown(phaseSchema),
   remainingMin: allowUnknown(minutesSchema),
@@ -98,5 +101,8 @@ export type Report = z.infer<typeof reportSchema>;
 export type ReportedRun = Pick<Report, keyof typeof runShape> & {
   runId: string;
 };
-export type EndedRun = z.infer<typeof lastRunSchema> & { endedAt: string };
+export type EndedRun = z.infer<typeof lastRunSchema> & {
+  runId: string;
+  endedAt: string;
+};
 export type LostReservation = z.infer<typeof lostReservationSchema>;

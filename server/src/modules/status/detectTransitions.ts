@@ -1,6 +1,6 @@
 import { min } from 'date-fns';
-import type { TimedReport } from './nextRecord.ts';
 import type { StatusRecord } from './record.ts';
+import type { TimedReport } from './reportTime.ts';
 import { tankSchema } from './schemas.ts';
 import type { Transition } from './transitions.ts';
 
@@ -37,7 +37,7 @@ export function detectTransitions(
     transitions.push({
       type: 'reservationLost',
       reason,
-      occurredAt: min([lostAt, occurredAt]),
+      occurredAt: report.hasWrongClock ? occurredAt : min([lostAt, occurredAt]),
     });
   }
   for (const tank of tankSchema.options) {

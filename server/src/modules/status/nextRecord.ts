@@ -1,4 +1,4 @@
-import type { EndedRun, Report } from '../device/reportSchema.ts';
+import type { EndedRun } from '../device/reportSchema.ts';
 import {
   predictRemainingMinutes,
   trackRunProgress,
@@ -6,64 +6,14 @@ import {
 } from '../prediction/predictor.ts';
 import { stabilizeFinishTime } from './finishTime.ts';
 import type { Snapshot, StatusRecord, Tracking } from './record.ts';
-import type { ApplianceState } from './schemas.ts';
-
-/** A report whose time is known and not in the future. */
-export type TimedReport = Omit<Report, 'takenAt'> & { takenAt: Date };
-
-function isRunActive(
-  state: ApplianceState | null,
-): state is 'running' | 'paused' {
-  return state === 'running' || state === 'paused';
-}
-
-export function hasNewRun(
-  tracking: Tracking,
-  report: TimedReport,
-): report is TimedReport & { runId: string } {
-  return (
-    isRunActive(report.state) &&
-    report.runId !== null &&
-    report.runId !== tracking.runId
-  );
-}
-
-/** The `finished` state proves that the current run ended, also when `lastRun` does not say so. */
-export function findEndedRun(
-  tracking: Tracking,
-  report: TimedReport,
-): EndedRun | null {
-  const endedAt = report.takenAt.toISOString();
-  const runId = report.runId ?? tracking.runId;
-  if (
-    report.state === 'finished' &&
-    runId !== null &&
-    report.lastRun?.runId !== runId
-  ) {
-    const { commandId, courseId, options, startedAt } = report;
-    return {
-      runId,
-      commandId,
-      courseId,
-      options,
-      startedAt,
-      endedAt,
-      outcome: 'finished',
-      energyWh: null,
-      waterLiters: null,
-    };
-  }
-  return (
-    report.lastRun && {
-      ...report.lastRun,
-      // A time from a fast clock would pin the run to the top of Activity and delay its reminder.
-      endedAt:
-        report.lastRun.endedAt !== null && report.lastRun.endedAt < endedAt
-          ? report.lastRun.endedAt
-          : endedAt,
-    }
-  );
-}
+import type { TimedReport } from './reportTime.ts';
+import {
+  findEndedRun,
+  getOpenRunId,
+  hasNewRun,
+  isRunActive,
+  trackRunId,
+} from './runChanges.ts';
 
 function trackProgress(
   tracking: Tracking,
@@ -78,13 +28,14 @@ function trackProgress(
 }
 
 function buildTracking(
-  previous: Tracking,
+  record: StatusRecord,
   report: TimedReport,
   endedRun: EndedRun | null,
 ): Tracking {
+  const previous = record.tracking;
   const hasLeftError = report.state !== null && report.state !== 'error';
   return {
-    runId: hasNewRun(previous, report) ? report.runId : previous.runId,
+    runId: trackRunId(record, report),
     endedRunId: endedRun?.runId ?? previous.endedRunId,
     errorCode: hasLeftError ? null : (report.errorCode ?? previous.errorCode),
     lastCommandId: report.lastCommandId ?? previous.lastCommandId,
@@ -101,14 +52,15 @@ function buildTracking(
 function buildFinishTimes(
   previous: StatusRecord,
   report: TimedReport,
-  { runId, endedRunId, runProgress }: Tracking,
+  tracking: Tracking,
 ) {
   if (report.state !== 'running') {
     return { estimatedFinishAt: null, predictedFinishAt: null };
   }
   const { snapshot, predictionModel } = previous;
+  const { runProgress } = tracking;
   // A run without a runId must not inherit the progress and the model of the previous run.
-  const isTracked = runId !== endedRunId;
+  const isTracked = getOpenRunId(tracking) !== null;
   const predictedMinutes =
     isTracked && predictionModel && runProgress && report.remainingMin !== null
       ? predictRemainingMinutes(predictionModel, runProgress)
@@ -145,7 +97,7 @@ export function buildNextRecord(
 ): StatusRecord {
   const { state } = report;
   const endedRun = findEndedRun(previous.tracking, report);
-  const tracking = buildTracking(previous.tracking, report, endedRun);
+  const tracking = buildTracking(previous, report, endedRun);
   const isActive = isRunActive(state);
   const snapshot: Snapshot = {
     updatedAt: report.takenAt.toISOString(),

@@ -14,6 +14,7 @@ export type Snapshot = Omit<
 
 /** The last known values that transitions compare with. An unknown field leaves its value unchanged. */
 export interface Tracking {
+  /** Null while the latest run has shown no id. */
   runId: string | null;
   endedRunId: string | null;
   errorCode: string | null;

@@ -6,14 +6,11 @@ import { createTransitionNotifications } from '../notifications/transitionHandle
 import { recordRunEnd, recordRunStart } from '../runs/service.ts';
 import { handleTankTransition } from '../supplies/transitionHandler.ts';
 import { detectTransitions } from './detectTransitions.ts';
-import {
-  buildNextRecord,
-  findEndedRun,
-  hasNewRun,
-  type TimedReport,
-} from './nextRecord.ts';
+import { buildNextRecord } from './nextRecord.ts';
 import type { StatusRecord } from './record.ts';
+import type { TimedReport } from './reportTime.ts';
 import { lockStatus, updateLockedStatus } from './repository.ts';
+import { assignMissingRunId, findEndedRun, hasNewRun } from './runChanges.ts';
 import type {
   ReportingAppliance,
   Transition,
@@ -54,16 +51,17 @@ async function recordEndedRun(
 export async function storeReportWithEffects(
   context: ServerContext,
   transaction: Database,
-  report: TimedReport,
+  receivedReport: TimedReport,
 ): Promise<StatusRecord> {
   const { appliance, record, reserver } = await lockStatus(
     transaction,
-    report.registrationId,
+    receivedReport.registrationId,
   );
-  if (report.sequence <= record.sequence) {
+  if (receivedReport.sequence <= record.sequence) {
     return record;
   }
   const now = context.clock.now();
+  const report = assignMissingRunId(record, receivedReport);
 
   const execution = await recordExecutedCommands(
     transaction,

@@ -60,7 +60,7 @@ export async function updateLockedStatus(
     .execute();
 }
 
-/** A compare-and-set on `expectedSequence`. Most reports take this prepared statement alone. */
+/** A compare-and-set on `expectedSequence`. Most reports take this statement alone; see `ServerContext.pool`. */
 export async function updateStatusIfUnchanged(
   pool: Pool,
   applianceId: string,

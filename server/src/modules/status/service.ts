@@ -3,16 +3,11 @@ import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import type { Report } from '../device/reportSchema.ts';
 import { detectTransitions } from './detectTransitions.ts';
-import { buildNextRecord, type TimedReport } from './nextRecord.ts';
+import { buildNextRecord } from './nextRecord.ts';
 import type { Snapshot, StatusRecord } from './record.ts';
+import { resolveReportTime, type TimedReport } from './reportTime.ts';
 import { storeReportWithEffects } from './reportTransaction.ts';
 import { updateStatusIfUnchanged } from './repository.ts';
-
-function resolveReportTime(report: Report, now: Date): TimedReport {
-  const takenAtMs =
-    report.takenAt === null ? Infinity : Date.parse(report.takenAt);
-  return { ...report, takenAt: new Date(Math.min(takenAtMs, now.getTime())) };
-}
 
 function hasSideEffects(
   previous: StatusRecord,
@@ -47,7 +42,7 @@ export async function ingestReport(
     return previous;
   }
   const now = clock.now();
-  const report = resolveReportTime(untimedReport, now);
+  const report = resolveReportTime(previous.snapshot, untimedReport, now);
   const next = buildNextRecord(previous, report);
 
   const isStored =
