@@ -5,6 +5,7 @@ import {
   createUser,
   pairDevice,
 } from './support/factories.ts';
+import { holdLocks, waitForBlockedQuery } from './support/locks.ts';
 import { createTestDevice } from './support/testDevice.ts';
 import { startTestServer } from './support/testServer.ts';
 
@@ -118,6 +119,21 @@ describe('registration', () => {
     expect((await register(pairing, await createUser(server))).body.code).toBe(
       'notFound',
     );
+  });
+
+  it('is refused when the pairing is expired while the request waits for its lock', async () => {
+    const pairing = await pairDevice(server, user, device);
+    const expiry = await holdLocks(
+      server,
+      `update pairings set expires_at = '2027-01-11T10:00:01Z'`,
+    );
+    const response = register(pairing);
+    await waitForBlockedQuery(server);
+
+    server.clock.advance({ seconds: 1 });
+    await expiry.commit();
+
+    expect((await response).body.code).toBe('pairingNotConnected');
   });
 
   it('is refused after someone else paired the device', async () => {

@@ -76,9 +76,10 @@ export function registerAppliance(
   userId: string,
   { pairingId, nickname, timeZone }: Registration,
 ): Promise<string> {
-  const now = clock.now();
   return runTransaction(database, async transaction => {
     const pairing = await lockPairing(transaction, { id: pairingId, userId });
+    // Read after the lock: a hello that held it may have just expired this pairing.
+    const now = clock.now();
     if (!pairing) {
       throw new ApiError('notFound', `Pairing ${pairingId} not found`);
     }
