@@ -30,11 +30,11 @@ import { metricsPlugin } from './plugins/metrics.ts';
 import { openApiPlugin } from './plugins/openApi.ts';
 import { rateLimitPlugin } from './plugins/rateLimit.ts';
 import { requestLogPlugin } from './plugins/requestLog.ts';
+import { shutdownPlugin } from './plugins/shutdown.ts';
+import { PendingTasks } from './utils/pendingTasks.ts';
 
 export const MAX_BODY_BYTES = 16 * 1_024;
 const REQUEST_TIMEOUT_MS = 30_000;
-const STATEMENT_TIMEOUT_MS = 30_000;
-const DRAIN_TIMEOUT_MS = 5_000;
 const SOCKET_CLOSE_TIMEOUT_MS = 2_000;
 const CORS_MAX_AGE_SECONDS = 600;
 
@@ -51,7 +51,7 @@ function createContext({
   gateways,
   logger,
 }: AppOptions): ServerContext {
-  const pool = createPool(config.database, STATEMENT_TIMEOUT_MS);
+  const pool = createPool(config.database, config.databaseTimeoutMs);
   return {
     database: createDatabase(pool),
     preparedDatabase: createPreparedDatabase(pool),
@@ -62,7 +62,8 @@ function createContext({
     logger,
     catalog: loadCatalog(),
     jobQueue: new JobQueue(pool, logger),
-    eventBus: new EventBus(pool, logger),
+    eventBus: new EventBus(pool, logger, config.databaseTimeoutMs),
+    pendingTasks: new PendingTasks(),
   };
 }
 
@@ -88,21 +89,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
 
-  app.addHook('preClose', async () => {
-    hubs.streamHub.close();
-    await hubs.deviceHub.close();
-    // A connection that never sent a request does not count as idle, and would block the close.
-    setTimeout(
-      () => app.server.closeAllConnections(),
-      DRAIN_TIMEOUT_MS,
-    ).unref();
-  });
-  app.addHook('onClose', async () => {
-    await context.jobQueue.stop();
-    await context.eventBus.stop();
-    await context.pool.end();
-  });
-
+  await app.register(shutdownPlugin, hubs);
   await app.register(errorHandlerPlugin);
   // The API serves no documents, and the plugin rebuilds this policy for every request.
   await app.register(helmet, { contentSecurityPolicy: false });

@@ -21,6 +21,12 @@ const commaListSchema = z
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_TIMEOUT_SECONDS: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(3_600)
+    .default(15),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   METRICS_HOST: z.string().default('127.0.0.1'),
@@ -53,6 +59,7 @@ export function loadConfig(environment: Record<string, string | undefined>) {
   const values = result.data;
   return {
     database: { url: values.DATABASE_URL, poolSize: values.DATABASE_POOL_SIZE },
+    databaseTimeoutMs: values.DATABASE_TIMEOUT_SECONDS * 1_000,
     host: values.HOST,
     port: values.PORT,
     metrics: { host: values.METRICS_HOST, port: values.METRICS_PORT },

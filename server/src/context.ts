@@ -10,6 +10,7 @@ import type { JobQueue } from './jobs/jobQueue.ts';
 import type { AccessLoader } from './modules/access/repository.ts';
 import type { Catalog } from './modules/catalog/catalog.ts';
 import type { EventBus } from './modules/events/eventBus.ts';
+import type { PendingTasks } from './utils/pendingTasks.ts';
 
 export interface Gateways {
   pushSender: PushSender;
@@ -22,7 +23,10 @@ export interface ServerContext {
   database: Database;
   /** `database` with prepared statements, for frequent queries whose SQL text never varies. */
   preparedDatabase: Database;
-  /** The pool under both, for the queries that are too frequent for a query builder. */
+  /**
+   * The pool under both. The access lookup, the report update and NOTIFY send named statements
+   * through it directly, because Kysely costs Node a third more per query even for raw SQL.
+   */
   pool: Pool;
   accessLoader: AccessLoader;
   clock: Clock;
@@ -30,6 +34,8 @@ export interface ServerContext {
   catalog: Catalog;
   jobQueue: JobQueue;
   eventBus: EventBus;
+  /** Work outside the job queue that a shutdown must wait for before it ends the pool. */
+  pendingTasks: PendingTasks;
   logger: Logger;
 }
 

@@ -1,4 +1,8 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import {
+  createDeviceAuthenticator,
+  HANDSHAKE_QUEUE_TIMEOUT_MS,
+} from '../src/modules/device/authentication.ts';
 import {
   CLOSE_CODES,
   MAX_BUFFERED_BYTES,
@@ -92,4 +96,26 @@ it("stores a connected device's report while handshakes are queued", async () =>
   });
   await locks.commit();
   await handshakes;
+});
+
+it('refuses a handshake that was queued for longer than the timeout', async () => {
+  const authenticateDevice = createDeviceAuthenticator(server.context);
+  const credentials = btoa(`${device.serialNumber}:${device.factorySecret}`);
+  const locks = await holdLocks(server, 'lock table devices');
+  const handshakes = Promise.allSettled(
+    Array.from({ length: 10 }, () =>
+      authenticateDevice(`Basic ${credentials}`),
+    ),
+  );
+  await waitForBlockedQuery(server);
+
+  const getTime = vi
+    .spyOn(performance, 'now')
+    .mockReturnValue(performance.now() + HANDSHAKE_QUEUE_TIMEOUT_MS);
+  onTestFinished(() => getTime.mockRestore());
+  await locks.commit();
+
+  expect((await handshakes).at(-1)).toMatchObject({
+    reason: { code: 'serviceUnavailable' },
+  });
 });

@@ -1,6 +1,11 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { publishUserChange } from '../src/modules/events/messages.ts';
-import { MAX_STREAMS_PER_USER } from '../src/modules/events/streamHub.ts';
+import {
+  MAX_STREAMS_PER_USER,
+  StreamHub,
+} from '../src/modules/events/streamHub.ts';
 import { openEventStream } from './support/eventStream.ts';
 import {
   addSharedUser,
@@ -8,6 +13,7 @@ import {
   createUser,
   sendCommand,
 } from './support/factories.ts';
+import { holdLocks, waitForBlockedQuery } from './support/locks.ts';
 import { startTestServer } from './support/testServer.ts';
 
 let server, household;
@@ -181,6 +187,25 @@ it('frees the slot of a stream that the client closed', async () => {
         ).status,
     )
     .toBe(200);
+});
+
+it('frees the slot of a stream whose client left during the access check', async () => {
+  const open = vi.spyOn(StreamHub.prototype, 'open');
+  onTestFinished(() => open.mockRestore());
+  const locks = await holdLocks(server, 'lock table sessions');
+  const connection = once(server.app.server, 'connection');
+  const request = get(`${server.url}/events`, {
+    agent: false,
+    headers: { authorization: `Bearer ${household.owner.token}` },
+  });
+  const [serverSocket] = await connection;
+  await waitForBlockedQuery(server);
+  request.destroy();
+  await Promise.all([once(request, 'error'), once(serverSocket, 'close')]);
+
+  await locks.commit();
+
+  await expect.poll(() => open.mock.contexts[0]?.streamCount).toBe(0);
 });
 
 it('ends streams on shutdown', async () => {

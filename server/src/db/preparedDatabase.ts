@@ -24,7 +24,7 @@ export function createPreparedDatabase(pool: Pool): Database {
       // The cast drops the overload for cursors, which only streaming uses.
       return {
         query: query as unknown as PostgresPoolClient['query'],
-        release: () => client.release(),
+        release: destroy => client.release(destroy),
       };
     },
   });

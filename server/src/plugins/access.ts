@@ -33,6 +33,7 @@ declare module 'fastify' {
 
 /** Enforces each route's `config.access` before its body is read. */
 export const accessPlugin = fastifyPlugin(async app => {
+  const { context } = app;
   app.decorateRequest('session');
   app.decorateRequest('appliance');
 
@@ -48,7 +49,9 @@ export const accessPlugin = fastifyPlugin(async app => {
         : applianceParamsSchema.safeParse(request.params).data;
     const grant =
       token &&
-      (await findGrant(app.context, hashToken(token), params?.id ?? null));
+      (await context.pendingTasks.track(
+        findGrant(context, hashToken(token), params?.id ?? null),
+      ));
     if (!grant) {
       throw new ApiError(
         'unauthenticated',

@@ -14,15 +14,9 @@ import {
   type Presence,
 } from './presence.ts';
 import { SILENCE_TIMEOUT_MS } from './protocol.ts';
-import {
-  findDevice,
-  type Device,
-  type DeviceCredentials,
-} from './repository.ts';
+import type { Device } from './repository.ts';
 
 const MESSAGE_POOL_SHARE = 0.8;
-/** Handshakes queue separately, so that a reconnect loop cannot delay connected devices. */
-const HANDSHAKE_POOL_SHARE = 0.2;
 const PRESENCE_BATCH_SIZE = 500;
 
 function listPresences(connections: DeviceConnection[]): Presence[] {
@@ -35,9 +29,7 @@ function listPresences(connections: DeviceConnection[]): Presence[] {
 export class DeviceHub {
   readonly #context: ServerContext;
   readonly #limitTask: LimitFunction;
-  readonly #limitHandshake: LimitFunction;
   readonly #connections = new Map<string, DeviceConnection>();
-  readonly #backgroundTasks = new Set<Promise<unknown>>();
   #isClosed = false;
   /** Every contact before this time is stored. */
   #presenceStoredAt = new Date(0);
@@ -45,10 +37,6 @@ export class DeviceHub {
   constructor(context: ServerContext) {
     this.#context = context;
     this.#limitTask = createPoolLimiter(context.pool, MESSAGE_POOL_SHARE);
-    this.#limitHandshake = createPoolLimiter(
-      context.pool,
-      HANDSHAKE_POOL_SHARE,
-    );
     context.eventBus.on('message', message => this.#handleBusMessage(message));
     context.eventBus.on('reconnected', () =>
       this.#runInBackground(this.#recoverLostMessages()),
@@ -57,14 +45,6 @@ export class DeviceHub {
 
   get connectionCount(): number {
     return this.#connections.size;
-  }
-
-  authenticate(credentials: DeviceCredentials): Promise<Device | undefined> {
-    return this.#limitHandshake(
-      findDevice,
-      this.#context.preparedDatabase,
-      credentials,
-    );
   }
 
   accept(socket: WebSocket, device: Device): void {
@@ -113,14 +93,12 @@ export class DeviceHub {
     this.#publishStatusChanges(await markSilentDisconnected(database, cutoff));
   }
 
-  /** Resolves when no connection, open or closed, has database work left. */
-  async close(): Promise<void> {
+  close(): void {
     this.#isClosed = true;
     const connections = [...this.#connections.values()];
     this.#connections.clear();
     connections.forEach(connection => connection.close('shutdown'));
     this.#runInBackground(this.#markOffline(connections));
-    await Promise.all(this.#backgroundTasks);
   }
 
   async #refreshBatch(connections: DeviceConnection[]): Promise<void> {
@@ -197,11 +175,11 @@ export class DeviceHub {
 
   /** The silence timeout and the command timeout repair whatever a failed task left undone. */
   #runInBackground(task: Promise<void>): void {
-    const trackedTask: Promise<unknown> = task
+    const { pendingTasks, logger } = this.#context;
+    pendingTasks
+      .track(task)
       .catch((err: unknown) =>
-        this.#context.logger.error({ err }, 'Device connection task failed'),
-      )
-      .finally(() => this.#backgroundTasks.delete(trackedTask));
-    this.#backgroundTasks.add(trackedTask);
+        logger.error({ err }, 'Device connection task failed'),
+      );
   }
 }

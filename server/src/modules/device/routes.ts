@@ -1,22 +1,12 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { ApiError } from '../../errors.ts';
+import { createDeviceAuthenticator } from './authentication.ts';
 import type { DeviceHub } from './hub.ts';
-import type { Device, DeviceCredentials } from './repository.ts';
-
-function parseCredentials(authorization = ''): DeviceCredentials | undefined {
-  const encoded = authorization.match(/^Basic (\S+)$/i)?.[1] ?? '';
-  const [, serialNumber, factorySecret] =
-    Buffer.from(encoded, 'base64')
-      .toString()
-      .match(/^([\w-]+):(.+)$/) ?? [];
-  return serialNumber && factorySecret
-    ? { serialNumber, factorySecret }
-    : undefined;
-}
+import type { Device } from './repository.ts';
 
 export const deviceRoutes: FastifyPluginAsync<{
   deviceHub: DeviceHub;
 }> = async (app, { deviceHub }) => {
+  const authenticateDevice = createDeviceAuthenticator(app.context);
   app.decorateRequest('device', null);
   app.get(
     '/device',
@@ -26,15 +16,7 @@ export const deviceRoutes: FastifyPluginAsync<{
       config: { access: 'public', rateLimit: false },
       schema: { hide: true },
       onRequest: async request => {
-        const credentials = parseCredentials(request.headers.authorization);
-        const device =
-          credentials && (await deviceHub.authenticate(credentials));
-        if (!device) {
-          throw new ApiError(
-            'unauthenticated',
-            'Unknown serialNumber or wrong factorySecret',
-          );
-        }
+        const device = await authenticateDevice(request.headers.authorization);
         request.setDecorator('device', device);
       },
     },

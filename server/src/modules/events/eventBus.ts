@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pRetry from 'p-retry';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -20,19 +21,23 @@ const RECONNECT_BACKOFF = {
 /** Covers a pooled connection that was dropped. Every message is safe to receive twice. */
 const NOTIFY_BACKOFF = { retries: 2, minTimeout: 50 };
 
+const PINGS_PER_TIMEOUT = 3;
+
 /** Carries messages between server instances over PostgreSQL's LISTEN and NOTIFY. */
 export class EventBus extends EventEmitter<BusEvents> {
   readonly #pool: pg.Pool;
   readonly #logger: Logger;
+  readonly #pingIntervalMs: number;
   readonly #abortController = new AbortController();
   #listener: pg.Client | undefined;
   #outbox: string[] = [];
   #flushing: Promise<void> | undefined;
 
-  constructor(pool: pg.Pool, logger: Logger) {
+  constructor(pool: pg.Pool, logger: Logger, databaseTimeoutMs: number) {
     super();
     this.#pool = pool;
     this.#logger = logger;
+    this.#pingIntervalMs = databaseTimeoutMs / PINGS_PER_TIMEOUT;
   }
 
   get isListening(): boolean {
@@ -60,6 +65,7 @@ export class EventBus extends EventEmitter<BusEvents> {
     }
     client.once('end', () => void this.#reconnect());
     this.#listener = client;
+    void this.#pingUntilClosed(client);
   }
 
   /**
@@ -89,6 +95,20 @@ export class EventBus extends EventEmitter<BusEvents> {
       );
     }
     this.#flushing = undefined;
+  }
+
+  /** The socket times out when it is silent, so a healthy one must carry traffic. */
+  async #pingUntilClosed(client: pg.Client): Promise<void> {
+    const { signal } = this.#abortController;
+    try {
+      while (this.#listener === client) {
+        await sleep(this.#pingIntervalMs, undefined, { signal });
+        await client.query('select 1');
+      }
+    } catch (err) {
+      // The connection ends by itself, or by its timeout, and that starts the reconnection.
+      this.#logger.debug({ err }, 'LISTEN ping stopped');
+    }
   }
 
   async #reconnect(): Promise<void> {

@@ -24,9 +24,10 @@ export const eventRoutes: FastifyPluginAsync<{ streamHub: StreamHub }> = async (
         },
       },
     },
-    async (request, reply) => {
+    // Not async: an awaited reply never settles if its client leaves, and shutdown waits for handlers.
+    (request, reply) => {
       const { body } = streamHub.open(request.session);
-      return reply
+      void reply
         .headers({
           'content-type': 'text/event-stream',
           'cache-control': 'no-store',

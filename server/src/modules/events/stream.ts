@@ -65,8 +65,10 @@ export class EventStream {
 
   /** A failed task ends the stream, because the client would otherwise miss an event unawares. */
   enqueue(task: () => Promise<void>): void {
+    const runIfOpen = () =>
+      this.body.writable ? this.#context.pendingTasks.track(task()) : undefined;
     this.#queue = this.#queue
-      .then(() => (this.body.writable ? this.#limitTask(task) : undefined))
+      .then(() => this.#limitTask(runIfOpen))
       .catch((err: unknown) => {
         this.#context.logger.error({ err }, 'Event stream failed');
         this.body.end();

@@ -18,6 +18,7 @@ export class StreamHub {
   readonly #streamsByUserId = new SetMap<string, EventStream>();
   readonly #streamsByApplianceId = new SetMap<string, EventStream>();
   readonly #applianceIdsByStream = new Map<EventStream, string[]>();
+  #isClosed = false;
 
   constructor(context: ServerContext) {
     this.#context = context;
@@ -37,6 +38,9 @@ export class StreamHub {
   }
 
   open(session: Session): EventStream {
+    if (this.#isClosed) {
+      throw new ApiError('serviceUnavailable', 'The server is shutting down');
+    }
     if (
       this.#streamsByUserId.get(session.userId).size >= MAX_STREAMS_PER_USER
     ) {
@@ -62,6 +66,7 @@ export class StreamHub {
   }
 
   close(): void {
+    this.#isClosed = true;
     this.#streams.forEach(stream => stream.body.end());
   }
 

@@ -1,0 +1,107 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { beforeEach, expect, it } from 'vitest';
+import { createCapturedLog } from './support/capturedLog.ts';
+import { openEventStream } from './support/eventStream.ts';
+import { createHousehold } from './support/factories.ts';
+import { holdLocks, waitForBlockedQuery } from './support/locks.ts';
+import { startTestServer } from './support/testServer.ts';
+
+const ERROR_LEVEL = 50;
+
+let server, peer, household, logLines;
+
+const listLoggedErrors = () =>
+  logLines
+    .map(line => JSON.parse(line))
+    .filter(({ level }) => level >= ERROR_LEVEL)
+    .map(({ err }) => err.message);
+
+/** Sends a request to `peer`, and disconnects once its query waits for a lock. */
+async function abortBlockedRequest(method, path, body?) {
+  const clientRequest = request(peer.url + path, {
+    method,
+    agent: false,
+    headers: {
+      authorization: `Bearer ${household.owner.token}`,
+      ...(body && { 'content-type': 'application/json' }),
+    },
+  });
+  const abortion = once(clientRequest, 'error');
+  clientRequest.end(JSON.stringify(body));
+  await waitForBlockedQuery(server);
+  clientRequest.destroy();
+  await abortion;
+}
+
+/** Closes `peer`, and releases `locks` only after its last connection has closed. */
+async function closePeerWhileBlocked(locks) {
+  const listenerClosure = once(peer.app.server, 'close');
+  const closure = peer.close();
+  await listenerClosure;
+  await locks.commit();
+  await closure;
+}
+
+beforeEach(async () => {
+  const { lines, logger } = createCapturedLog();
+  logLines = lines;
+  server = await startTestServer({ logger });
+  peer = await server.startPeer();
+  household = await createHousehold(server);
+});
+
+it('keeps the pool for a disconnected request that is in its access check', async () => {
+  const locks = await holdLocks(server, 'lock table sessions');
+  await abortBlockedRequest('GET', '/appliances');
+
+  await closePeerWhileBlocked(locks);
+
+  expect(listLoggedErrors()).toEqual([]);
+});
+
+it('keeps the pool for a disconnected request that is in its handler', async () => {
+  const locks = await holdLocks(server, 'select from appliances for update');
+  await abortBlockedRequest('PATCH', household.path, { nickname: 'Basement' });
+
+  await closePeerWhileBlocked(locks);
+
+  expect(listLoggedErrors()).toEqual([]);
+});
+
+it('completes after a handler has replied to a disconnected client', async () => {
+  const locks = await holdLocks(server, 'select from appliances for update');
+  await abortBlockedRequest('DELETE', household.path);
+
+  await closePeerWhileBlocked(locks);
+
+  expect(
+    (await server.request(household.owner, 'GET', '/appliances')).body,
+  ).toEqual([]);
+});
+
+it('keeps the pool for an event that is being authorized', async () => {
+  await openEventStream(peer, household.owner);
+  // The lookup is then followed by a second query, which stores the session's last use.
+  server.clock.advance({ hours: 1 });
+  const locks = await holdLocks(server, 'lock table sessions');
+  peer.context.eventBus.emit('message', {
+    type: 'statusChanged',
+    applianceId: household.applianceId,
+  });
+  await waitForBlockedQuery(server);
+
+  await closePeerWhileBlocked(locks);
+
+  expect(listLoggedErrors()).toEqual([]);
+});
+
+it('refuses an event stream that is authorized after the shutdown began', async () => {
+  const locks = await holdLocks(server, 'lock table sessions');
+  const response = peer.request(household.owner, 'GET', '/events');
+  await waitForBlockedQuery(server);
+
+  await closePeerWhileBlocked(locks);
+
+  expect((await response).body.code).toBe('serviceUnavailable');
+});
