@@ -1,4 +1,5 @@
 import {
+  type InfiniteData,
   queryOptions,
   useMutation,
   useQuery,
@@ -11,13 +12,16 @@ import {
   listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
+  type NotificationPage,
   type NotificationPrefs,
   updateNotificationPrefs,
 } from '../api/generated';
 import { usePagedQuery } from './usePagedQuery';
 
+const LIST_KEY = ['notifications', 'list'];
+
 export function useNotifications() {
-  return usePagedQuery(['notifications', 'list'], cursor =>
+  return usePagedQuery(LIST_KEY, cursor =>
     listNotifications({ query: { cursor } }),
   );
 }
@@ -43,9 +47,17 @@ export function useMarkRead() {
   });
 }
 
+/** A notification that is newer than the loaded list stays unread. */
 export function useMarkAllRead() {
+  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => markAllNotificationsRead(),
+    mutationFn() {
+      const list =
+        queryClient.getQueryData<InfiniteData<NotificationPage>>(LIST_KEY);
+      return markAllNotificationsRead({
+        query: { maxSequence: list?.pages[0]?.latestUnreadSequence },
+      });
+    },
     onSuccess: useRefreshNotifications(),
   });
 }

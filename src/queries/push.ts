@@ -1,19 +1,27 @@
 import {
+  type QueryState,
   skipToken,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
+import { getCalendars } from 'expo-localization';
 import { useEffect, useRef } from 'react';
 
 import { registerPushToken } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
 import type { PushToken } from '../services/pushGateway';
+import { is24HourClock } from '../utils/formatTime';
 
 const PERMISSION_KEY = ['pushPermission'];
 const TOKEN_KEY = ['pushToken'];
 const DEVICE_STATE_META = { isTransient: true, ignoresEvents: true };
+const RETRY_INTERVAL_MS = 10_000;
+
+function getRetryInterval({ state }: { state: Pick<QueryState, 'status'> }) {
+  return state.status === 'error' ? RETRY_INTERVAL_MS : false;
+}
 
 export function usePushPermission() {
   const { pushGateway } = useServices();
@@ -38,7 +46,7 @@ export function useRequestPushPermission() {
 
 /**
  * Keeps this phone's token registered for the session. Both steps are idempotent queries, so a
- * failed one runs again on reconnect and on foreground.
+ * failed one runs again on an interval, on reconnect and on foreground.
  */
 export function usePushTokenRegistration(): void {
   const { pushGateway } = useServices();
@@ -48,6 +56,7 @@ export function usePushTokenRegistration(): void {
     queryKey: TOKEN_KEY,
     queryFn: () => pushGateway.registerToken(),
     staleTime: millisecondsInDay,
+    refetchInterval: getRetryInterval,
     meta: DEVICE_STATE_META,
   });
 
@@ -63,7 +72,12 @@ export function usePushTokenRegistration(): void {
   const previousRequest = useRef<Promise<unknown>>(Promise.resolve());
 
   /** One request at a time: otherwise the server could store a rotated token's predecessor last. */
-  async function sendToken(body: PushToken): Promise<number> {
+  async function sendToken(pushToken: PushToken): Promise<number> {
+    const body = {
+      ...pushToken,
+      timeZone: getCalendars()[0].timeZone ?? undefined,
+      uses24HourClock: is24HourClock(),
+    };
     const request = Promise.allSettled([previousRequest.current]).then(() =>
       registerPushToken({ body }),
     );
@@ -74,7 +88,9 @@ export function usePushTokenRegistration(): void {
   useQuery({
     queryKey: ['pushTokenRegistration', token],
     queryFn: token ? () => sendToken(token) : skipToken,
-    staleTime: millisecondsInDay,
+    // The zone and the clock format can change while the app is in the background.
+    staleTime: 0,
+    refetchInterval: getRetryInterval,
     meta: DEVICE_STATE_META,
   });
 }

@@ -30,7 +30,7 @@ function buildNotification(data: object = reference) {
 
 beforeEach(() => jest.resetAllMocks());
 
-test.each([
+it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'denied'],
@@ -45,7 +45,7 @@ test.each([
   },
 );
 
-test('registerToken creates the Android channels and returns the native token', async () => {
+it('registerToken creates the Android channels and returns the native token', async () => {
   native.getDevicePushTokenAsync.mockResolvedValue({
     type: 'android',
     data: 'fcm-token',
@@ -62,7 +62,7 @@ test('registerToken creates the Android channels and returns the native token', 
   ).toEqual(['runs', 'problems', 'care', 'supplies']);
 });
 
-test('unregisterToken removes the delivered pushes even if the token cannot be deleted', async () => {
+it('unregisterToken removes the delivered pushes even if the token cannot be deleted', async () => {
   native.unregisterForNotificationsAsync.mockRejectedValue(
     new Error('SERVICE_NOT_AVAILABLE'),
   );
@@ -74,7 +74,7 @@ test('unregisterToken removes the delivered pushes even if the token cannot be d
   expect(native.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
-test('onNotification delivers a push from the server and ignores one without its data', () => {
+it('onNotification delivers a push from the server and ignores one without its data', () => {
   const handler = jest.fn();
   createPushGateway().onNotification(handler);
   const [receive] = native.addNotificationReceivedListener.mock.calls[0]!;
@@ -87,7 +87,7 @@ test('onNotification delivers a push from the server and ignores one without its
   ]);
 });
 
-test('onNotificationOpen delivers and clears the tap that launched the app', () => {
+it('onNotificationOpen delivers and clears the tap that launched the app', () => {
   native.getLastNotificationResponse.mockReturnValue({
     notification: buildNotification(),
     actionIdentifier: 'default',

@@ -46,13 +46,13 @@ async function openActivity(
 }
 
 describe('the notification list', () => {
-  test('shows an empty state without notifications', async () => {
+  it('shows an empty state without notifications', async () => {
     await openActivity((await createHousehold()).owner);
 
     expect(await screen.findByText('No notices yet')).toBeOnTheScreen();
   });
 
-  test('groups notifications by day', async () => {
+  it('groups notifications by day', async () => {
     const household = await createHousehold();
     await completeRun(household);
     await advanceTime({ days: 1 });
@@ -71,7 +71,7 @@ describe('the notification list', () => {
     ]);
   });
 
-  test('Mark all read clears the tab badge', async () => {
+  it('Mark all read clears the tab badge', async () => {
     const household = await createHousehold();
     await completeRun(household);
     await openActivity(household.owner);
@@ -84,7 +84,59 @@ describe('the notification list', () => {
     );
   });
 
-  test('a finished notification opens its run', async () => {
+  it('Mark all read leaves a notification unread that the list has not loaded', async () => {
+    const household = await createHousehold();
+    await completeRun(household);
+    await renderApp({
+      user: household.owner,
+      services: { eventStream: { open: () => () => {} } },
+    });
+    await pressTab('Activity');
+    await screen.findByText('Laundry room has finished');
+    await household.appliance.setStatus({ state: 'error', errorCode: 'E03' });
+
+    await pressButton('Mark all read');
+
+    await screen.findByLabelText(/^Laundry room has finished/);
+    expect(
+      screen.getByLabelText(/^Unread. Laundry room needs attention/),
+    ).toBeOnTheScreen();
+  });
+
+  it("states a moved finish in the phone's clock format", async () => {
+    const stack = await getStack();
+    const household = await createHousehold();
+    const { owner, appliance } = household;
+    const member = await stack.addMember(household, { displayName: 'Sam' });
+    await stack.sendCommand(owner, appliance, 'reserve', {
+      courseId: 'standard',
+      options: {},
+      finishAt: '2027-01-12T18:00:00Z',
+    });
+    await stack.sendCommand(member, appliance, 'changeReserve', {
+      finishAt: '2027-01-12T19:00:00Z',
+    });
+
+    await openActivity(owner);
+
+    expect(
+      await screen.findByText(/^Sam moved the finish to Jan 12 at 19:00\./),
+    ).toBeOnTheScreen();
+  });
+
+  it("names the phone's zone when the appliance is in another", async () => {
+    const stack = await getStack();
+    const household = await stack.createHousehold({ timeZone: 'Asia/Tokyo' });
+    await completeRun(household);
+
+    await openActivity(household.owner);
+
+    expect(
+      await screen.findByText(/^Times are in London time/),
+    ).toBeOnTheScreen();
+  });
+
+  it('a finished notification opens its run', async () => {
     const household = await createHousehold();
     await completeRun(household);
     await openActivity(household.owner);
@@ -113,13 +165,13 @@ describe('the notification list', () => {
     const countListItems = () =>
       screen.UNSAFE_getByType(SectionList).props.sections[0]?.data.length ?? 0;
 
-    test('loads the second page at the end of the list', async () => {
+    it('loads the second page at the end of the list', async () => {
       await loadSecondPage();
 
       expect(countListItems()).toBe(31);
     });
 
-    test('reopens with the first page only', async () => {
+    it('reopens with the first page only', async () => {
       await loadSecondPage();
 
       fireEvent.press(screen.getByRole('tab', { name: 'Runs' }));
@@ -129,7 +181,7 @@ describe('the notification list', () => {
     });
   });
 
-  test('shows the cached notifications after an offline restart', async () => {
+  it('shows the cached notifications after an offline restart', async () => {
     const household = await createHousehold();
     await completeRun(household);
     const app = await openActivity(household.owner);
@@ -149,7 +201,7 @@ describe('the notification list', () => {
 });
 
 describe('the run list', () => {
-  test('adds a run that ends while it is open, with the member who started it', async () => {
+  it('adds a run that ends while it is open, with the member who started it', async () => {
     const household = await createHousehold();
     const member = await (
       await getStack()
@@ -165,7 +217,21 @@ describe('the run list', () => {
     ).toBeOnTheScreen();
   });
 
-  test('the chart switches between loads, energy and water', async () => {
+  it('keeps the appliance choice when the runs of the chosen one fail to load', async () => {
+    const { owner } = await createHousehold();
+    await (await getStack()).createHousehold({ owner, nickname: 'Cabin' });
+    const app = await openActivity(owner, 'Runs');
+    await screen.findByText('No runs yet');
+    app.setNetworkConnected(false);
+
+    await pressControl('radio', 'Cabin');
+    await screen.findByRole('button', { name: 'Retry' });
+    await pressControl('radio', 'Laundry room');
+
+    expect(await screen.findByText('No runs yet')).toBeOnTheScreen();
+  });
+
+  it('the chart switches between loads, energy and water', async () => {
     const household = await createHousehold();
     await completeRun(household);
     await openActivity(household.owner, 'Runs');
@@ -180,7 +246,7 @@ describe('the run list', () => {
     ).toBeOnTheScreen();
   });
 
-  test('Run again starts the same course with the same options', async () => {
+  it('Run again starts the same course with the same options', async () => {
     const household = await createHousehold();
     await completeRun(household, { options: { rinseCount: 3 } });
     await openActivity(household.owner, 'Runs');
@@ -198,7 +264,7 @@ describe('the run list', () => {
     );
   });
 
-  test('a run of an unknown course has a generic name and no Run again', async () => {
+  it('a run of an unknown course has a generic name and no Run again', async () => {
     const { owner, appliance } = await createHousehold();
     await appliance.sendReport({
       lastRun: {

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderAppWithPush } from '../support/notifications';
 import { getStack } from '../support/stack/getStack';
 
-test('with the error toggle off, a finish followed by an error sends one push, for the finish', async () => {
+it('with the error toggle off, a finish followed by an error sends one push, for the finish', async () => {
   const stack = await getStack();
   const { owner, appliance } = await stack.createHousehold();
   const { app, pushGateway } = await renderAppWithPush(owner);

@@ -28,20 +28,20 @@ async function openSettings({
 
 const getToggle = (name: string) => screen.getByRole('switch', { name });
 
-test('all five toggles are on by default', async () => {
+it('all five toggles are on by default', async () => {
   await openSettings();
 
   expect(screen.getAllByRole('switch', { checked: true })).toHaveLength(5);
 });
 
-test('the toggle of a feature that the model lacks is hidden', async () => {
+it('the toggle of a feature that the model lacks is hidden', async () => {
   await openSettings({ modelCode: 'SW-T300' });
 
   expect(getToggle('Care reminders')).toBeOnTheScreen();
   expect(screen.queryByRole('switch', { name: 'Low detergent' })).toBeNull();
 });
 
-test('two toggles pressed in quick succession are both saved', async () => {
+it('two toggles pressed in quick succession are both saved', async () => {
   const { getSavedPrefs } = await openSettings();
 
   fireEvent.press(getToggle('Unload reminder'));
@@ -56,7 +56,7 @@ test('two toggles pressed in quick succession are both saved', async () => {
   expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(2);
 });
 
-test('a failed save is reported and restores the toggle', async () => {
+it('a failed save is reported and restores the toggle', async () => {
   const { app } = await openSettings();
   app.setServerMode('refuse');
 
@@ -66,7 +66,7 @@ test('a failed save is reported and restores the toggle', async () => {
   await waitFor(() => expect(getToggle('Errors')).toBeChecked());
 });
 
-test('a denied permission is explained with a link to the system settings', async () => {
+it('a denied permission is explained with a link to the system settings', async () => {
   const openSystemSettings = jest
     .spyOn(Linking, 'openSettings')
     .mockResolvedValue();
@@ -77,7 +77,7 @@ test('a denied permission is explained with a link to the system settings', asyn
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
-test('the warning disappears on return from granting the permission in the system settings', async () => {
+it('the warning disappears on return from granting the permission in the system settings', async () => {
   const { app, pushGateway } = await openSettings({ permission: 'denied' });
   await screen.findByText('Notifications are off on this phone');
 
@@ -92,7 +92,7 @@ test('the warning disappears on return from granting the permission in the syste
   );
 });
 
-test('an undetermined permission can be requested from the screen', async () => {
+it('an undetermined permission can be requested from the screen', async () => {
   const { pushGateway } = await openSettings({ permission: 'undetermined' });
 
   await pressButton('Allow notifications');

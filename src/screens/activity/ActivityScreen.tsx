@@ -27,7 +27,7 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
 
   function renderList() {
     if (selectedList === 'notifications')
-      return <NotificationList hasAppliance={Boolean(appliance)} />;
+      return <NotificationList appliance={appliance} />;
     if (appliance) return <RunList key={appliance.id} appliance={appliance} />;
     return (
       <RegistrationPrompt
@@ -45,7 +45,7 @@ export function ActivityScreen({ navigation }: TabScreenProps<'Activity'>) {
       headerRight={
         appliance && (
           <IconButton
-            icon="options-outline"
+            icon="settings-outline"
             label="Notification settings"
             onPress={() =>
               navigation.navigate('NotificationSettings', {

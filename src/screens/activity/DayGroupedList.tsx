@@ -22,6 +22,8 @@ interface Props<Item> {
   getInstant: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   onRefresh: () => Promise<unknown>;
+  /** Above the list in every state, unlike `header`, which needs a loaded list. */
+  filter?: ReactNode;
   header?: ReactNode;
   emptyState: ReactElement;
 }
@@ -33,6 +35,7 @@ export function DayGroupedList<Item extends { id: string }>({
   getInstant,
   renderItem,
   onRefresh,
+  filter,
   header,
   emptyState,
 }: Props<Item>) {
@@ -71,13 +74,16 @@ export function DayGroupedList<Item extends { id: string }>({
       renderSectionHeader={({ section }) => <DayHeading day={section.key} />}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={
-        query.data && (
-          <View style={styles.header}>
-            <OfflineBanner message="Showing what was saved on this phone." />
-            {isConnected && query.isRefetchError && failureBanner}
-            {header}
-          </View>
-        )
+        <>
+          {filter}
+          {query.data && (
+            <View style={styles.header}>
+              <OfflineBanner message="Showing what was saved on this phone." />
+              {isConnected && query.isRefetchError && failureBanner}
+              {header}
+            </View>
+          )}
+        </>
       }
       ListEmptyComponent={
         <QueryView query={query}>{() => emptyState}</QueryView>

@@ -1,4 +1,5 @@
 import { getErrorMessage } from '../../api/errors';
+import type { Appliance } from '../../api/generated';
 import { EmptyState, SectionTitle, useToast } from '../../components/ui';
 import {
   useMarkAllRead,
@@ -8,10 +9,11 @@ import {
 } from '../../queries/notifications';
 import { PushPermissionBanner } from '../notifications/PushPermissionBanner';
 import { useOpenNotification } from '../notifications/useOpenNotification';
+import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { DayGroupedList } from './DayGroupedList';
 import { NotificationRow } from './NotificationRow';
 
-export function NotificationList({ hasAppliance }: { hasAppliance: boolean }) {
+export function NotificationList({ appliance }: { appliance?: Appliance }) {
   const notificationsQuery = useNotifications();
   const refreshNotifications = useRefreshNotifications();
   const openNotification = useOpenNotification();
@@ -35,7 +37,10 @@ export function NotificationList({ hasAppliance }: { hasAppliance: boolean }) {
       )}
       header={
         <>
-          {hasAppliance && <PushPermissionBanner />}
+          {appliance && <PushPermissionBanner />}
+          {appliance && Boolean(notificationsQuery.data?.length) && (
+            <TimeZoneNote applianceTimeZone={appliance.timeZone} />
+          )}
           <UnreadSummary />
         </>
       }

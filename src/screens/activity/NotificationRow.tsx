@@ -10,18 +10,18 @@ import {
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { formatTime } from '../../utils/formatTime';
+import { formatNotificationBody } from '../notifications/formatNotificationBody';
 import { getKindPresentation } from '../notifications/notificationKinds';
 
 type Props = { notification: Notification; onPress: () => void };
 
-export function NotificationRow({
-  notification: { kind, title, body, occurredAt, readAt },
-  onPress,
-}: Props) {
+export function NotificationRow({ notification, onPress }: Props) {
+  const { kind, title, occurredAt, readAt } = notification;
   const { colors } = useTheme();
   const isCompact = useIsCompactLayout();
   const { icon, tone } = getKindPresentation(kind);
   const isUnread = readAt === null;
+  const body = formatNotificationBody(notification);
   const time = formatTime(occurredAt);
 
   return (

@@ -13,13 +13,10 @@ import { useCourses } from '../../queries/courses';
 import { useRun } from '../../queries/runs';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { findCourse } from '../../utils/courseLabels';
-import {
-  capitalize,
-  formatDayAndTime,
-  getPhoneZoneLabel,
-} from '../../utils/formatTime';
+import { capitalize, formatDayAndTime } from '../../utils/formatTime';
 import { hasFeature } from '../../utils/hasFeature';
 import { summarizeRunOptions } from '../../utils/runOptionLabels';
+import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { formatStarter } from './runLabels';
 import { RunSummaryCard } from './RunSummaryCard';
 
@@ -38,7 +35,6 @@ export function RunDetailScreen({
   const runQuery = useRun(applianceId, runId);
   const { data: courses } = useCourses(appliance.modelCode);
   const course = findCourse(courses, runQuery.data?.courseId ?? null);
-  const zoneLabel = getPhoneZoneLabel(appliance.timeZone);
 
   return (
     <Screen
@@ -69,7 +65,7 @@ export function RunDetailScreen({
               nickname={appliance.nickname}
             />
             <RunFacts run={run} />
-            {zoneLabel && <Note>Times are in {zoneLabel}.</Note>}
+            <TimeZoneNote applianceTimeZone={appliance.timeZone} />
             {courses && !course && (
               <Note>
                 The app doesn’t know this course. To run it again, choose it on

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Appliance } from '../../api/generated';
 import {
@@ -11,9 +12,10 @@ import {
 import { useAppliances, useSelectedAppliance } from '../../queries/appliances';
 import { useCourses } from '../../queries/courses';
 import { useMonthlyUsage, useRefreshRuns, useRuns } from '../../queries/runs';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { findCourse } from '../../utils/courseLabels';
 import { hasFeature } from '../../utils/hasFeature';
+import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { DayGroupedList } from './DayGroupedList';
 import { RunRow } from './RunRow';
 import { UsageChart } from './UsageChart';
@@ -43,10 +45,10 @@ export function RunList({ appliance }: { appliance: Appliance }) {
           }
         />
       )}
+      filter={<ApplianceChips />}
       header={
-        <>
-          <ApplianceChips />
-          {Boolean(runsQuery.data?.length) && (
+        Boolean(runsQuery.data?.length) && (
+          <>
             <QueryView
               compact
               query={usageQuery}
@@ -56,8 +58,9 @@ export function RunList({ appliance }: { appliance: Appliance }) {
             >
               {months => <UsageChart months={months} />}
             </QueryView>
-          )}
-        </>
+            <TimeZoneNote applianceTimeZone={appliance.timeZone} />
+          </>
+        )
       }
       emptyState={
         <EmptyState
@@ -81,15 +84,21 @@ function ApplianceChips() {
 
   if (appliances.length < 2) return null;
   return (
-    <ChipGroup label="Washer">
-      {appliances.map(({ id, nickname }) => (
-        <Chip
-          key={id}
-          label={nickname}
-          selected={id === selectedAppliance?.id}
-          onPress={() => selectAppliance(id)}
-        />
-      ))}
-    </ChipGroup>
+    <View style={styles.chips}>
+      <ChipGroup label="Washer">
+        {appliances.map(({ id, nickname }) => (
+          <Chip
+            key={id}
+            label={nickname}
+            selected={id === selectedAppliance?.id}
+            onPress={() => selectAppliance(id)}
+          />
+        ))}
+      </ChipGroup>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { paddingBottom: spacing.md },
+});

@@ -1,7 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Course, Run } from '../../api/generated';
-import { AppText, Badge, Card, IconBox } from '../../components/ui';
+import {
+  AppText,
+  Badge,
+  Card,
+  IconBox,
+  useIsCompactLayout,
+} from '../../components/ui';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { getCourseIcon, getCourseName } from '../../utils/courseLabels';
@@ -19,6 +25,7 @@ const MIN_FIGURE_WIDTH = 64;
 export function RunSummaryCard({ run, course, nickname }: Props) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const figures = [
     { label: 'Duration', value: formatRunDuration(run) },
     {
@@ -54,6 +61,7 @@ export function RunSummaryCard({ run, course, nickname }: Props) {
               style={[
                 styles.figure,
                 {
+                  flexBasis: isCompact ? 'auto' : 0,
                   minWidth: MIN_FIGURE_WIDTH * fontScale,
                   backgroundColor: colors.background,
                 },

@@ -3,7 +3,7 @@ import { groupByDay } from './groupByDay';
 const groupInstants = (instants: string[]) =>
   groupByDay(instants, instant => instant).map(({ data }) => data);
 
-test('a section ends at midnight in the phone’s zone, not in UTC', () => {
+it('a section ends at midnight in the phone’s zone, not in UTC', () => {
   expect(
     groupInstants([
       '2027-07-14T08:00:00Z',
@@ -16,7 +16,7 @@ test('a section ends at midnight in the phone’s zone, not in UTC', () => {
   ]);
 });
 
-test('the 25-hour day of a clock change is one section', () => {
+it('the 25-hour day of a clock change is one section', () => {
   const instants = ['2027-10-31T23:59:59Z', '2027-10-30T23:00:00Z'];
 
   expect(groupInstants(instants)).toEqual([instants]);

@@ -1,6 +1,6 @@
 import { formatEnergy, formatRunDuration, formatStarter } from './runLabels';
 
-test.each([
+it.each([
   ['2027-01-12T10:00:00Z', '1 h 5 min'],
   ['2027-01-12T11:04:40Z', 'Under 1 min'],
   ['2027-01-12T11:30:00Z', null],
@@ -14,7 +14,7 @@ test.each([
   },
 );
 
-test.each([
+it.each([
   [{ isRemote: false, startedBy: null }, 'At the washer'],
   [{ isRemote: true, startedBy: null }, 'By a former member'],
   [
@@ -29,7 +29,7 @@ test.each([
   expect(formatStarter(run, 'self')).toBe(expectedLabel);
 });
 
-test.each([
+it.each([
   [0, '0 kWh'],
   [74, '0.07 kWh'],
   [12_460, '12.5 kWh'],

@@ -7,21 +7,21 @@ import { usePushTokenRegistration } from '../../queries/push';
 import { useServerEvent } from '../../queries/serverEvents';
 import type { PushNotification } from '../../services/pushGateway';
 import { formatDayAndTime } from '../../utils/formatTime';
+import { formatNotificationBody } from './formatNotificationBody';
 import { NotificationBanner } from './NotificationBanner';
 import { useOpenNotification } from './useOpenNotification';
 import { usePermissionPrompt } from './usePermissionPrompt';
 
 const LATE_THRESHOLD_MS = 5 * 60_000;
 
-function toBannerContent({
-  id,
-  applianceId,
-  kind,
-  title,
-  body,
-  occurredAt,
-  createdAt,
-}: Notification): PushNotification {
+interface BannerState {
+  notification: PushNotification;
+  replacedCount: number;
+}
+
+function toBannerContent(notification: Notification): PushNotification {
+  const { id, applianceId, kind, title, occurredAt, createdAt } = notification;
+  const body = formatNotificationBody(notification);
   const isLate =
     Date.parse(createdAt) - Date.parse(occurredAt) >= LATE_THRESHOLD_MS;
   return {
@@ -40,7 +40,7 @@ export function NotificationListener() {
   const { pushGateway } = useServices();
   const openNotification = useOpenNotification();
   const refreshNotifications = useRefreshNotifications();
-  const [banner, setBanner] = useState<PushNotification | null>(null);
+  const [banner, setBanner] = useState<BannerState | null>(null);
   const displayedIds = useRef(new Set<string>());
   usePushTokenRegistration();
   usePermissionPrompt();
@@ -49,7 +49,10 @@ export function NotificationListener() {
   function displayOnce(notification: PushNotification): boolean {
     if (displayedIds.current.has(notification.notificationId)) return false;
     displayedIds.current.add(notification.notificationId);
-    setBanner(notification);
+    setBanner(previous => ({
+      notification,
+      replacedCount: previous ? previous.replacedCount + 1 : 0,
+    }));
     return true;
   }
 
@@ -76,12 +79,12 @@ export function NotificationListener() {
   if (!banner) return null;
   return (
     <NotificationBanner
-      key={banner.notificationId}
-      notification={banner}
+      key={banner.notification.notificationId}
+      {...banner}
       onDismiss={() => setBanner(null)}
       onOpen={() => {
         setBanner(null);
-        void openNotification(banner);
+        void openNotification(banner.notification);
       }}
     />
   );

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import type { Stack } from '../../support/stack/getStack';
 import type { Scenes } from '../scene';
 
 /** Sets what the browser's PushGateway reports. Call before `app.open`. */
@@ -8,6 +9,24 @@ function setPermission(page: Page, permission: 'undetermined' | 'denied') {
     value => localStorage.setItem('dev.pushPermission', value),
     permission,
   );
+}
+
+async function createReservation(stack: Stack) {
+  const household = await stack.createHousehold({
+    timeZone: 'America/New_York',
+  });
+  const { owner, appliance } = household;
+  const member = await stack.addMember(household);
+  await stack.sendCommand(owner, appliance, 'reserve', {
+    courseId: 'standard',
+    options: {},
+    finishAt: '2027-01-12T18:00:00Z',
+  });
+  const moveFinishAsMember = () =>
+    stack.sendCommand(member, appliance, 'changeReserve', {
+      finishAt: '2027-01-12T19:00:00Z',
+    });
+  return { owner, appliance, moveFinishAsMember };
 }
 
 export const scenes: Scenes = {
@@ -49,5 +68,24 @@ export const scenes: Scenes = {
     await app.waitForText('Laundry room');
     await appliance.setStatus({ state: 'finished' });
     await app.waitForText('Laundry room has finished');
+  },
+
+  async secondBanner({ stack, app }) {
+    const { owner, appliance, moveFinishAsMember } =
+      await createReservation(stack);
+    await app.open({ user: owner });
+    await app.navigate('NotificationSettings', { applianceId: appliance.id });
+    await app.waitForText('Run finished');
+    await appliance.setStatus({ tankLevels: { detergent: 'low' } });
+    await moveFinishAsMember();
+    await app.waitForText('Reservation changed on Laundry room');
+  },
+
+  async otherTimeZone({ stack, app }) {
+    const { owner, moveFinishAsMember } = await createReservation(stack);
+    await moveFinishAsMember();
+    await app.open({ user: owner });
+    await app.navigate('Tabs', { screen: 'Activity' });
+    await app.waitForText('1 unread');
   },
 };
