@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing, toneColorNames, type Tone } from '../../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { TextIcon } from './TextIcon';
 
 interface Props {
   label: string;
@@ -15,7 +16,7 @@ export function Badge({ label, tone = 'primary', icon }: Props) {
   const { foreground, background } = toneColorNames[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={13} color={foreground} />}
+      {icon && <TextIcon name={icon} size={13} color={foreground} />}
       <AppText variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </AppText>

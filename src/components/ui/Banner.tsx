@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import {
@@ -8,7 +10,8 @@ import {
   type Tone,
 } from '../../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { TextIcon } from './TextIcon';
 import { toneIcons } from './toneIcons';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -34,14 +37,16 @@ export function Banner({
   const { foreground, background } = toneColorNames[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
   const fullText = title ? `${title}. ${message}` : message;
-  useAnnouncement(isAlert ? fullText : null, { onMount: true });
+  // Covered screens stay mounted, and each would announce the same lost connection.
+  const isCovered = use(NavigationContext)?.isFocused() === false;
+  useAnnouncement(isAlert && !isCovered ? fullText : null, { onMount: true });
 
   return (
     <View
       role={isAlert ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} color={foreground} />
+      <TextIcon name={icon} color={foreground} />
       <View style={styles.texts}>
         {title && (
           <AppText variant="bodyStrong" color={foreground}>
@@ -63,7 +68,7 @@ export function Banner({
             >
               {actionLabel}
             </AppText>
-            <Icon name="chevron-forward" size={14} color={foreground} />
+            <TextIcon name="chevron-forward" size={14} color={foreground} />
           </Touchable>
         )}
       </View>
@@ -74,6 +79,7 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     gap: spacing.md,
     padding: spacing.card,
     borderRadius: radii.card,

@@ -7,8 +7,10 @@ import {
 import { useTheme } from '../../context/ThemeContext';
 import { MIN_TOUCH_TARGET, radii, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { TextIcon } from './TextIcon';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 type ButtonVariant =
   | 'primary'
@@ -70,6 +72,7 @@ export function Button({
   'aria-label': accessibleName = label,
 }: Props) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = getButtonColors(
     variant,
     disabled && !loading,
@@ -88,7 +91,9 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-      {!loading && icon && <Icon name={icon} size={18} color={foreground} />}
+      {icon && !loading && !isLargeText && (
+        <TextIcon name={icon} size={18} color={foreground} />
+      )}
       <AppText
         variant={compact ? 'bodyStrong' : 'cardTitle'}
         color={foreground}

@@ -37,6 +37,7 @@ export function ConfirmSheet({
       onClose={onCancel}
       footer={
         <>
+          {error ? <Banner tone="danger" message={error} /> : null}
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
@@ -53,7 +54,6 @@ export function ConfirmSheet({
       }
     >
       <AppText color="textSecondary">{message}</AppText>
-      {error ? <Banner tone="danger" message={error} /> : null}
       {children}
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { Illustration, type IllustrationName } from '../illustrations';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsLargeText } from './useIsLargeText';
 
 type Props = PropsWithChildren<{
   illustration: IllustrationName;
@@ -26,11 +27,12 @@ export function EmptyState({
   children,
 }: Props) {
   const isCompactLayout = useIsCompactLayout();
+  const isLargeText = useIsLargeText();
   const fullWidth = isCompactLayout ? 180 : 240;
   return (
     <View style={[styles.container, !compact && styles.filling]}>
       <Illustration name={illustration} width={compact ? 140 : fullWidth} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.wide]}>
         <AppText
           variant={compact ? 'cardTitle' : 'headerTitle'}
           role="heading"
@@ -44,7 +46,7 @@ export function EmptyState({
           </AppText>
         ) : null}
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isLargeText && styles.wide]}>
         {actionLabel && onAction && (
           <Button
             label={actionLabel}
@@ -68,4 +70,5 @@ const styles = StyleSheet.create({
   },
   texts: { maxWidth: 280, gap: spacing.xs },
   actions: { width: '100%', maxWidth: 260, gap: spacing.sm },
+  wide: { maxWidth: '100%' },
 });

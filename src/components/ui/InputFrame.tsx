@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { MAX_FONT_SCALE, radii, spacing, typography } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { useIsLargeText } from './useIsLargeText';
 
 export type InputFrameProps = Omit<TextInputProps, 'style'> & {
   icon?: IconName;
@@ -21,6 +22,7 @@ export function InputFrame({
   ...inputProps
 }: InputFrameProps) {
   const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.borderStrong;
   const borderColor = isInvalid ? colors.danger : validBorderColor;
@@ -35,7 +37,7 @@ export function InputFrame({
         isFocused && { boxShadow: `inset 0 0 0 1px ${borderColor}` },
       ]}
     >
-      {icon && <Icon name={icon} color="textSecondary" />}
+      {icon && !isLargeText && <Icon name={icon} color="textSecondary" />}
       <TextInput
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={isDark ? 'dark' : 'light'}

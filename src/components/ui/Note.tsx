@@ -2,7 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { TextIcon } from './TextIcon';
 
 export function Note({
   icon = 'information-circle-outline',
@@ -10,7 +11,7 @@ export function Note({
 }: PropsWithChildren<{ icon?: IconName }>) {
   return (
     <View style={styles.note}>
-      <Icon name={icon} size={18} color="textSecondary" />
+      <TextIcon name={icon} size={18} color="textSecondary" />
       <AppText variant="secondary" style={styles.text}>
         {children}
       </AppText>
@@ -21,6 +22,7 @@ export function Note({
 const styles = StyleSheet.create({
   note: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
   },

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBox } from './IconBox';
 import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface RowContentProps {
   title: string;
@@ -17,8 +18,6 @@ export interface RowContentProps {
   destructive?: boolean;
 }
 
-// Above this text scale a decorative icon would force words to break.
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
 const MIN_INLINE_TEXT_WIDTH = 104;
 
 /** The icon, texts and details that every kind of row shares. */
@@ -35,11 +34,11 @@ export function RowContent({
 }: RowContentProps & { hasChevron?: boolean }) {
   const isCompact = useIsCompactLayout();
   const { fontScale } = useWindowDimensions();
-  const hasIconSpace = fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const isLargeText = useIsLargeText();
   const isStacked = isCompact && (fontScale > 1 || Boolean(icon && hasChevron));
   return (
     <>
-      {icon ? hasIconSpace && <IconBox icon={icon} tone={iconTone} /> : leading}
+      {icon ? !isLargeText && <IconBox icon={icon} tone={iconTone} /> : leading}
       <View style={[styles.body, isStacked ? styles.stacked : styles.inline]}>
         <View style={isStacked ? styles.stackedTexts : styles.inlineTexts}>
           <AppText variant="cardTitle" color={destructive ? 'danger' : 'text'}>

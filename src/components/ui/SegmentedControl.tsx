@@ -3,6 +3,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface SelectOption<Value> {
   value: Value;
@@ -25,6 +26,7 @@ export function SegmentedControl<Value extends string | number>({
   disabled,
 }: Props<Value>) {
   const { colors } = useTheme();
+  const hasTwoColumns = useIsLargeText() && options.length > 3;
   return (
     <View
       role="radiogroup"
@@ -46,6 +48,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              hasTwoColumns && styles.column,
               isSelected && { backgroundColor: colors.primary },
             ]}
           >
@@ -76,8 +79,9 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.control - 3,
   },
+  column: { minWidth: '49%' },
   disabled: { opacity: 0.5 },
 });

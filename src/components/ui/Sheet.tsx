@@ -91,7 +91,7 @@ function SheetPanel({
           <AppText
             variant="headerTitle"
             role="heading"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.7}
             style={styles.title}
           >
             {title}

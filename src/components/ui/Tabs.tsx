@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import type { SelectOption } from './SegmentedControl';
 import { Touchable } from './Touchable';
 import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props<Value> {
   options: readonly SelectOption<Value>[];
@@ -20,6 +21,7 @@ export function Tabs<Value extends string>({
 }: Props<Value>) {
   const { colors } = useTheme();
   const isCompact = useIsCompactLayout();
+  const hasTwoColumns = useIsLargeText() && options.length > 3;
   return (
     <View
       role="tablist"
@@ -38,6 +40,7 @@ export function Tabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.tab,
+              hasTwoColumns && styles.column,
               isSelected && { borderBottomColor: colors.primary },
             ]}
           >
@@ -70,4 +73,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
+  column: { minWidth: '49%' },
 });

@@ -10,7 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useRequiredContext } from '../../context/useRequiredContext';
 import { spacing, toneColorNames, type Tone } from '../../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { TextIcon } from './TextIcon';
 import { toneIcons } from './toneIcons';
 import { TopOverlay } from './TopOverlay';
 import { useAnnouncement } from './useAnnouncement';
@@ -78,7 +78,7 @@ function Toast({ message, tone, offset }: ToastContent & { offset: number }) {
         },
       ]}
     >
-      <Icon name={toneIcons[tone]} color="onStatus" />
+      <TextIcon name={toneIcons[tone]} color="onStatus" />
       <AppText variant="bodyStrong" color="onStatus" style={styles.message}>
         {message}
       </AppText>

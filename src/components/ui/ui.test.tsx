@@ -1,4 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  NavigationContext,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
@@ -112,6 +115,17 @@ describe('screen reader announcements', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       'The door is open',
     );
+  });
+
+  it('exclude the banner of a covered screen', async () => {
+    renderThemed(
+      <NavigationContext value={{ isFocused: () => false }}>
+        <Banner tone="warning" message="No connection" />
+      </NavigationContext>,
+    );
+    await screen.findByText('No connection');
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
   it('include a changed stepper value but not the initial one', async () => {
