@@ -47,6 +47,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: TEST_FILES,
+    rules: {
+      // Files for Node's test runner import its `test`, so the rule does not match them.
+      'no-restricted-globals': [
+        'error',
+        { name: 'test', message: 'Declare a Jest test with `it`.' },
+      ],
+    },
+  },
+  {
     files: ['*.js', '{config,dev}/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -34,7 +34,7 @@ type RenderAppOptions = {
 
 export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 
-// A file's first launch loads React Native's lazy modules, and transforms them if Jest's cache is empty.
+// A file's first launch also loads modules that React Native requires lazily.
 const LAUNCH_TIMEOUT_MS = 60_000;
 
 const proxies: ApiProxy[] = [];

@@ -28,6 +28,25 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
 
+// React Native loads these on first use. With an empty transform cache that can take a minute,
+// which would count against the first test's timeout.
+for (const exportName of [
+  'ActivityIndicator',
+  'Animated',
+  'AppState',
+  'FlatList',
+  'KeyboardAvoidingView',
+  'Modal',
+  'Pressable',
+  'RefreshControl',
+  'ScrollView',
+  'SectionList',
+  'StatusBar',
+  'TextInput',
+]) {
+  void jest.requireActual('react-native')[exportName];
+}
+
 // The preset reports version 1000, for which the stack navigator uses a deprecated API.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
 

@@ -12,6 +12,9 @@ export default class StackEnvironment extends TestEnvironment {
 
   async setup() {
     await super.setup();
-    this.global.getWorkerStack = () => (workerStack ??= spawnStack());
+    // Awaited here, so that the start does not count against a test's timeout.
+    this.global.stackControlUrl = (
+      await (workerStack ??= spawnStack())
+    ).controlUrl;
   }
 }

@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { ForecastBehavior } from '../../../dev/fakes/forecastSource.ts';
 import type { RetailerBehavior } from '../../../dev/fakes/retailer.ts';
 import { getDatabaseUrl } from '../../../server/tools/temporaryDatabase.ts';
+import { setErrorLogMuted } from './errorLog.ts';
 import { emptyTestDatabase } from './testDatabase.ts';
 import {
   startTestEnvironment,
@@ -20,9 +21,11 @@ export function buildControlApp(databaseName: string): FastifyInstance {
   }
 
   app.post<{ Body: { corsOrigins: string[] } }>('/reset', async ({ body }) => {
+    setErrorLogMuted(true);
     await environment?.close();
     environment = undefined;
     await emptyTestDatabase(databaseName);
+    setErrorLogMuted(false);
     environment = await startTestEnvironment(
       getDatabaseUrl(databaseName),
       body.corsOrigins,

@@ -3,8 +3,8 @@ import {
   dropDatabase,
 } from '../../../server/tools/temporaryDatabase.ts';
 import { buildControlApp } from './controlApp.ts';
+import { setErrorLogMuted } from './errorLog.ts';
 import { prepareTestDatabase } from './testDatabase.ts';
-import { logger } from './testEnvironment.ts';
 
 const databaseName = await createTemporaryDatabase();
 
@@ -13,8 +13,7 @@ let isExiting = false;
 async function exitProcess(exitCode: number) {
   if (isExiting) return;
   isExiting = true;
-  // The forced drop ends the server's connections, which it would log as errors.
-  logger.level = 'silent';
+  setErrorLogMuted(true);
   await dropDatabase(databaseName).finally(() => process.exit(exitCode));
 }
 

@@ -7,7 +7,12 @@ import {
   getDatabaseUrl,
 } from '../../../server/tools/temporaryDatabase.ts';
 
-const REFERENCE_TABLES = ['purchase_sites', 'cities', 'postcodes'];
+const REFERENCE_TABLES = [
+  'purchase_sites',
+  'cities',
+  'city_alternate_names',
+  'postcodes',
+];
 
 export async function prepareTestDatabase(name: string): Promise<void> {
   const config = { url: getDatabaseUrl(name), poolSize: 2 };

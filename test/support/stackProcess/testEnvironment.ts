@@ -9,14 +9,13 @@ import { buildSimulatorApp } from '../../../dev/simulator/httpApp.ts';
 import { Simulator } from '../../../dev/simulator/simulator.ts';
 import { loadConfig } from '../../../server/src/config.ts';
 import { createRetailerClient } from '../../../server/src/gateways/retailerClient.ts';
-import { createLogger } from '../../../server/src/logger.ts';
 import { loadCatalog } from '../../../server/src/modules/catalog/catalog.ts';
 import { createDevice } from '../../../server/src/modules/device/repository.ts';
+import { logger } from './errorLog.ts';
 import { createTestClock } from './testClock.ts';
 import { startTestServer, type TestServer } from './testServer.ts';
 
 const catalog = loadCatalog();
-export const logger = createLogger('error', process.stderr);
 
 export type TestEnvironment = Awaited<ReturnType<typeof startTestEnvironment>>;
 
