@@ -18,6 +18,7 @@ import {
   shareAppliance,
   type Login,
 } from './accountSetup.ts';
+import { insertSampleRuns } from './sampleRuns.ts';
 import { TEST_LOGINS } from './testLogins.ts';
 
 const OWNER_MODEL_CODE = 'SW-DD900';
@@ -25,9 +26,9 @@ const SIMULATOR_START_TIMEOUT_MS = 60_000;
 
 async function hasRows(
   database: ServerContext['database'],
-  table: 'cities' | 'users',
+  table: 'cityAlternateNames' | 'users',
 ) {
-  const rows = await database.selectFrom(table).select('id').limit(1).execute();
+  const rows = await database.selectFrom(table).selectAll().limit(1).execute();
   return rows.length > 0;
 }
 
@@ -42,17 +43,17 @@ export async function seedReferenceData({
     }
   }
   await seedPurchaseSites(database);
-  if (!(await hasRows(database, 'cities'))) {
+  if (!(await hasRows(database, 'cityAlternateNames'))) {
     await importBundledLocations(database);
   }
 }
 
 /** Does nothing once an account exists, so it never undoes a developer's changes. */
 export async function seedAccounts(
-  { database }: ServerContext,
+  context: ServerContext,
   urls: DevSettings['localUrls'],
 ) {
-  if (await hasRows(database, 'users')) return;
+  if (await hasRows(context.database, 'users')) return;
 
   const control = createApplianceControl(
     urls.simulator,
@@ -76,6 +77,10 @@ export async function seedAccounts(
   const { id } = await registerAppliance(owner, control, {
     nickname: 'Laundry room',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+  await insertSampleRuns(context, {
+    applianceId: id,
+    modelCode: OWNER_MODEL_CODE,
   });
   await shareAppliance(owner, id, await signUp(TEST_LOGINS.sharedUser));
   await signUp(TEST_LOGINS.emptyAccount);
