@@ -6,6 +6,7 @@ import {
   useState,
 } from 'react';
 import { useRequiredContext } from '../context/useRequiredContext';
+import { getApplianceLabel } from './applianceLabel';
 import { appliancesQueryOptions } from './appliances';
 import {
   type CommandAttempt,
@@ -48,22 +49,16 @@ export function CommandProvider({ onDetachedFailure, children }: Props) {
     if (event.type === 'command') sender.receiveEvent(event.command);
   });
 
-  /** Home shows only the selected appliance, so the title names one of several. */
-  function addNickname(title: string, applianceId: string): string {
-    const appliances =
-      queryClient.getQueryData(appliancesQueryOptions.queryKey) ?? [];
-    const appliance = appliances.find(({ id }) => id === applianceId);
-    return appliance && appliances.length > 1
-      ? `${appliance.nickname}: ${title}`
-      : title;
-  }
-
   function setDetachedCommand(command: CommandState) {
     const { applianceId, type } = command.attempt;
     setDetachedCommands(commands => ({ ...commands, [applianceId]: command }));
     if (!command.failureReason) return;
     const title = getCommandFailureTitle(type, command.failureReason);
-    onDetachedFailure(addNickname(title, applianceId));
+    const label = getApplianceLabel(
+      queryClient.getQueryData(appliancesQueryOptions.queryKey),
+      applianceId,
+    );
+    onDetachedFailure(label ? `${label}: ${title}` : title);
   }
 
   function clearDetachedCommand(attempt: CommandAttempt) {

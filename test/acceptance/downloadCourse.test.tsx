@@ -71,6 +71,19 @@ it('shows the failure on the list when the sheet was closed while the command wa
   expect(screen.queryByText('Download Down Jacket?')).not.toBeOnTheScreen();
 });
 
+it('shows no progress while the appliance is offline', async () => {
+  const { appliance } = await openDownloads();
+  await appliance.setBehavior({ downloadMode: 'stall' });
+  await pressButton(/^Down Jacket,/);
+  await pressButton('Download');
+  await screen.findByText('Downloading Down Jacket');
+
+  await appliance.setOnline(false);
+
+  await screen.findByText(/^To download a course, check its power/);
+  expect(screen.queryByText('Downloading Down Jacket')).not.toBeOnTheScreen();
+});
+
 it('keeps the earlier course when the transfer fails', async () => {
   const { appliance } = await openDownloads({ downloadedCourseId: 'cashmere' });
   await appliance.setBehavior({ downloadMode: 'fail' });

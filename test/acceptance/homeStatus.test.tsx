@@ -146,6 +146,34 @@ it('switches to another appliance', async () => {
   expect(await findDial('Washer is Off')).toBeOnTheScreen();
 });
 
+it('shows the state of each appliance in the switcher', async () => {
+  const { stack, owner } = await createReadyHousehold();
+  const { appliance } = await stack.createHousehold({
+    owner,
+    nickname: 'Garage',
+  });
+  await appliance.startAtPanel('standard');
+  await renderApp({ user: owner });
+
+  await pressButton(/switch washer$/);
+
+  expect(
+    await screen.findByRole('radio', { name: /^Running/ }),
+  ).toHaveTextContent(/Garage/);
+});
+
+it('does not call the appliance ready during a download', async () => {
+  const { stack, owner, appliance } = await renderHome();
+  await appliance.setBehavior({ downloadMode: 'stall' });
+
+  await stack.sendCommand(owner, appliance, 'download', { courseId: 'silk' });
+
+  expect(
+    await findDial(/^Washer is Busy, Downloading \d+%$/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('First let the download finish')).toBeOnTheScreen();
+});
+
 it('counts down as reports arrive', async () => {
   const { appliance } = await renderHome();
   await appliance.startAtPanel('standard');

@@ -94,6 +94,39 @@ it('gives the Celsius value of the chosen temperature on a Fahrenheit phone', as
   ).toBeOnTheScreen();
 });
 
+it('names the appliance that will run when the account has several', async () => {
+  const { stack, owner } = await createReadyHousehold();
+  const { appliance } = await stack.createHousehold({
+    owner,
+    nickname: 'Garage',
+  });
+  const app = await renderApp({ user: owner });
+  await screen.findByText('Start Remotely');
+
+  app.navigate('RunSettings', {
+    applianceId: appliance.id,
+    courseId: 'standard',
+  });
+
+  await screen.findByRole('button', { name: 'Start now' });
+  expect(screen.getByText('Garage')).toBeOnTheScreen();
+});
+
+it('keeps the warning of an empty detergent tank after a failed start', async () => {
+  const { owner, appliance } = await createReadyHousehold();
+  await appliance.setStatus({ tankLevels: { detergent: 'empty' } });
+  await appliance.setBehavior({
+    commandMode: 'reject',
+    rejectReason: 'unknown',
+  });
+  await openRunSettings(owner, 'Standard');
+
+  await pressButton('Start now');
+
+  await screen.findByText(/turned down the request/);
+  expect(screen.getByText(/^The detergent tank is empty/)).toBeOnTheScreen();
+});
+
 it('does not carry an option over to the next course', async () => {
   const { owner } = await createReadyHousehold();
   await openRunSettings(owner, 'Standard');

@@ -13,6 +13,7 @@ import {
   Screen,
   Tabs,
 } from '../../components/ui';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useAppliance } from '../../queries/appliances';
 import { useCourses } from '../../queries/courses';
 import { useDownloadedCourseId } from '../../queries/downloadedCourse';
@@ -47,6 +48,7 @@ export function CoursePickerScreen({
 }: RootStackScreenProps<'CoursePicker'>) {
   const { applianceId, intent } = route.params;
   const appliance = useAppliance(applianceId);
+  const applianceLabel = useApplianceLabel(applianceId);
   const coursesQuery = useCourses(appliance.modelCode);
   const historyQuery = useCourseHistory(applianceId);
   const downloadedCourseId = useDownloadedCourseId(applianceId);
@@ -129,6 +131,7 @@ export function CoursePickerScreen({
   return (
     <Screen
       title={isReserving ? 'Reserve a course' : 'Choose a course'}
+      subtitle={applianceLabel}
       headerRight={
         <IconButton
           icon="search-outline"

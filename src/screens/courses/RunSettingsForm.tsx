@@ -20,6 +20,7 @@ import {
   useToast,
 } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useSelectedAppliance } from '../../queries/appliances';
 import { useCommand } from '../../queries/commands';
 import { useApplianceStatus } from '../../queries/status';
@@ -49,6 +50,7 @@ type Props = {
 export function RunSettingsForm({ appliance, course, params }: Props) {
   const navigation = useNavigation<ScreenProps['navigation']>();
   const showToast = useToast();
+  const applianceLabel = useApplianceLabel(appliance.id);
   const isConnected = useIsConnected();
   const { selectAppliance } = useSelectedAppliance();
   const { data: status } = useApplianceStatus(appliance.id);
@@ -67,8 +69,6 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
     course.reservable && Boolean(params.intent ?? plannedFinishAt);
   const lacksDetergent =
     options.autoDose && status?.tankLevels.detergent === 'empty';
-  // The footer of a small phone has no space for both banners.
-  const hasFeedback = command.isPending || Boolean(command.failureMessage);
 
   function isDisabled(type: 'start' | 'reserve') {
     const blockReason = status?.commandAvailability[type].reason;
@@ -117,6 +117,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
   return (
     <Screen
       title={course.name}
+      subtitle={applianceLabel}
       footer={
         <>
           {params.careSymbolIds && (
@@ -126,7 +127,7 @@ export function RunSettingsForm({ appliance, course, params }: Props) {
               careSymbolIds={params.careSymbolIds}
             />
           )}
-          {lacksDetergent && !hasFeedback && (
+          {lacksDetergent && !command.isPending && (
             <Banner
               tone="warning"
               message="The detergent tank is empty. Refill it or add some by hand."

@@ -10,6 +10,7 @@ import {
   Screen,
   SectionTitle,
 } from '../../components/ui';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useAppliance } from '../../queries/appliances';
 import { combineQueries } from '../../queries/combineQueries';
 import { useCourses } from '../../queries/courses';
@@ -25,6 +26,7 @@ export function DownloadCourseScreen({
 }: RootStackScreenProps<'DownloadCourse'>) {
   const { applianceId } = route.params;
   const appliance = useAppliance(applianceId);
+  const applianceLabel = useApplianceLabel(applianceId);
   const coursesQuery = useCourses(appliance.modelCode);
   const statusQuery = useApplianceStatus(applianceId);
   const download = useCourseDownload(appliance, statusQuery.data);
@@ -87,6 +89,7 @@ export function DownloadCourseScreen({
   return (
     <Screen
       title="Download a course"
+      subtitle={applianceLabel}
       footer={
         hasFeedback && !selectedCourse && <CommandFeedback command={command} />
       }

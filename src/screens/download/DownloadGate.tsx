@@ -12,6 +12,7 @@ import {
   QueryView,
   Screen,
 } from '../../components/ui';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useApplianceStatus } from '../../queries/status';
 import { spacing } from '../../theme';
 import { getCourseIcon } from '../../utils/courseLabels';
@@ -25,6 +26,7 @@ type Props = PropsWithChildren<{ appliance: Appliance; course: Course }>;
 /** Renders `children` once the appliance has `course`, and offers the download until then. */
 export function DownloadGate({ appliance, course, children }: Props) {
   const statusQuery = useApplianceStatus(appliance.id);
+  const applianceLabel = useApplianceLabel(appliance.id);
   const download = useCourseDownload(appliance, statusQuery.data);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -39,6 +41,7 @@ export function DownloadGate({ appliance, course, children }: Props) {
   return (
     <Screen
       title={course.name}
+      subtitle={applianceLabel}
       footer={
         <>
           {!isConfirming && <CommandFeedback command={download.command} />}

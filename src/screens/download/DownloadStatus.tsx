@@ -25,7 +25,8 @@ export function DownloadStatus({ download, courseId }: Props) {
     <>
       {obstacle && <Banner tone="warning" {...obstacle} />}
       {download.isLocked && <UnlockCard />}
-      {download.isTransferring && (
+      {/* Without reports the progress is unknown. */}
+      {download.isTransferring && !obstacle && (
         <Card>
           <View style={styles.heading}>
             <AppText variant="cardTitle" style={styles.title}>

@@ -11,6 +11,7 @@ import {
   SegmentedControl,
   useAnnouncement,
 } from '../../components/ui';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useAppliance } from '../../queries/appliances';
 import { useCourses } from '../../queries/courses';
 import type { RootStackScreenProps } from '../../types/navigation';
@@ -52,11 +53,12 @@ export function CourseSearchScreen({
   route,
 }: RootStackScreenProps<'CourseSearch'>) {
   const { applianceId, intent } = route.params;
+  const applianceLabel = useApplianceLabel(applianceId);
   const coursesQuery = useCourses(useAppliance(applianceId).modelCode);
   const [criteria, setCriteria] = useState<SearchCriteria>({});
 
   return (
-    <Screen title="Course Search">
+    <Screen title="Course Search" subtitle={applianceLabel}>
       <ListGroup>
         <CriterionRow
           title="Item"

@@ -4,7 +4,12 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { AppText, Icon, type IconName, Touchable } from '../../components/ui';
+import {
+  AppText,
+  type IconName,
+  TextIcon,
+  Touchable,
+} from '../../components/ui';
 import { useTheme } from '../../context/ThemeContext';
 import { type ColorName, MIN_TOUCH_TARGET, radii, spacing } from '../../theme';
 
@@ -63,7 +68,7 @@ function ActionButton({
       {loading ? (
         <ActivityIndicator color={colors[textColor]} aria-hidden />
       ) : (
-        <Icon name={icon} size={16} color={textColor} />
+        <TextIcon name={icon} size={16} color={textColor} />
       )}
       <AppText variant="bodyStrong" color={textColor}>
         {label}
@@ -123,6 +128,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderRadius: radii.pill,

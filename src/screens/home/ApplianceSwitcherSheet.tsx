@@ -1,7 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Appliance } from '../../api/generated';
 import { WasherIcon } from '../../components/illustrations';
 import { ListGroup, ListRow, RadioRow, Sheet } from '../../components/ui';
 import { useAppliances, useSelectedAppliance } from '../../queries/appliances';
+import { useStatusView } from './useStatusView';
+
+type RowProps = {
+  appliance: Appliance;
+  selected: boolean;
+  onPress: () => void;
+};
+
+function ApplianceRow({ appliance, ...radioProps }: RowProps) {
+  const { id, nickname, model, family, role } = appliance;
+  const { statusLine } = useStatusView(id);
+  const description =
+    role === 'shared' ? `${model.name} · Shared with you` : model.name;
+  return (
+    <RadioRow
+      title={nickname}
+      subtitle={`${statusLine.text}\n${description}`}
+      leading={<WasherIcon family={family} />}
+      {...radioProps}
+    />
+  );
+}
 
 export function ApplianceSwitcherSheet({ onClose }: { onClose: () => void }) {
   const navigation = useNavigation();
@@ -17,18 +40,14 @@ export function ApplianceSwitcherSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet visible title="Your washers" onClose={onClose}>
       <ListGroup role="radiogroup" aria-label="Your washers">
-        {appliances.map(({ id, nickname, model, family, role }) => (
-          <RadioRow
-            key={id}
-            title={nickname}
-            subtitle={
-              role === 'shared' ? `${model.name} · Shared with you` : model.name
-            }
-            leading={<WasherIcon family={family} />}
-            selected={id === selectedAppliance?.id}
+        {appliances.map(appliance => (
+          <ApplianceRow
+            key={appliance.id}
+            appliance={appliance}
+            selected={appliance.id === selectedAppliance?.id}
             onPress={() => {
               onClose();
-              selectAppliance(id);
+              selectAppliance(appliance.id);
             }}
           />
         ))}

@@ -56,6 +56,7 @@ export function HomeHeader({ appliance, statusLine, children }: Props) {
             <AppText
               variant="secondary"
               color="onHeader"
+              maxFontSizeMultiplier={1.6}
               style={styles.shrinking}
             >
               {statusLine.text}

@@ -1,6 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Icon, type IconName, Touchable } from '../../components/ui';
+import {
+  AppText,
+  type IconName,
+  TextIcon,
+  Touchable,
+} from '../../components/ui';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 
@@ -34,7 +39,7 @@ export function Shortcut({ label, icon, onPress, disabled = false }: Props) {
         },
       ]}
     >
-      <Icon name={icon} size={22} color={color} />
+      <TextIcon name={icon} size={22} color={color} />
       <AppText variant="label" color={color} align="center">
         {label}
       </AppText>

@@ -1,27 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Appliance, ApplianceStatus, Course } from '../../api/generated';
+import type { ApplianceStatus, Course } from '../../api/generated';
 import { findCourse } from '../../utils/courseLabels';
 import { getDialContent, getDrumContent } from './dialContent';
 import { PhaseBar } from './PhaseBar';
 import { StatusDial } from './StatusDial';
-import { StatusTileRow } from './StatusTileRow';
-import { listStatusTiles } from './statusTiles';
 
 type Props = {
-  appliance: Appliance;
   status: ApplianceStatus;
   courses: Course[] | undefined;
   isStale: boolean;
   now: Date;
 };
 
-export function StatusDisplay({
-  appliance,
-  status,
-  courses,
-  isStale,
-  now,
-}: Props) {
+export function StatusDisplay({ status, courses, isStale, now }: Props) {
   const isFocused = useIsFocused();
   const { state, phase, courseId, options } = status;
   const isInRun = state === 'running' || state === 'paused';
@@ -42,7 +33,6 @@ export function StatusDisplay({
           isStale={isStale}
         />
       )}
-      <StatusTileRow tiles={listStatusTiles(appliance, status, courses)} />
     </>
   );
 }

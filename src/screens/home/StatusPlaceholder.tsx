@@ -1,4 +1,5 @@
 import { getErrorCode, getErrorMessage } from '../../api/errors';
+import { useIsLargeText } from '../../components/ui';
 import { ActionCard } from './ActionCard';
 import { StatusDial } from './StatusDial';
 import { StatusTileRow } from './StatusTileRow';
@@ -8,8 +9,9 @@ const EMPTY_TILES = [
   { label: 'Remote', value: '–' },
 ];
 
-/** Has the layout of StatusDisplay, so that nothing moves when the first status arrives. */
+/** Has the layout of the loaded header, so that nothing moves when the first status arrives. */
 export function PlaceholderDisplay({ hasFailed }: { hasFailed: boolean }) {
+  const isLargeText = useIsLargeText();
   return (
     <>
       <StatusDial
@@ -22,7 +24,7 @@ export function PlaceholderDisplay({ hasFailed }: { hasFailed: boolean }) {
         drumContent={hasFailed ? null : 'air'}
         isMoving
       />
-      <StatusTileRow tiles={EMPTY_TILES} />
+      {!isLargeText && <StatusTileRow tiles={EMPTY_TILES} />}
     </>
   );
 }

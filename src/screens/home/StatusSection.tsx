@@ -1,45 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 import type { Appliance } from '../../api/generated';
-import { useIsConnected } from '../../context/connection';
+import { useIsLargeText } from '../../components/ui';
 import { useCourses } from '../../queries/courses';
-import { useApplianceStatus } from '../../queries/status';
 import { spacing } from '../../theme';
-import { useNow } from '../../utils/useNow';
 import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { ApplianceOfflineAdvice } from './ApplianceOfflineAdvice';
 import { DetachedCommandBanner } from './DetachedCommandBanner';
 import { HomeHeader } from './HomeHeader';
-import { getStaleness } from './staleness';
 import { StateActions } from './StateActions';
 import { StatusDisplay } from './StatusDisplay';
-import {
-  getPlaceholderStatusLine,
-  getStaleStatusLine,
-  getStatusLine,
-} from './statusLine';
 import { PlaceholderActionCard, PlaceholderDisplay } from './StatusPlaceholder';
+import { StatusTileList } from './StatusTileList';
+import { StatusTileRow } from './StatusTileRow';
+import { listStatusTiles } from './statusTiles';
+import { useStatusView } from './useStatusView';
 
 /** The only part of Home that subscribes to the whole status. */
 export function StatusSection({ appliance }: { appliance: Appliance }) {
-  const isConnected = useIsConnected();
-  const now = useNow();
+  const isLargeText = useIsLargeText();
   const { data: courses } = useCourses(appliance.modelCode);
-  const {
-    data: status,
-    dataUpdatedAt,
-    error,
-    isFetching,
-    refetch,
-  } = useApplianceStatus(appliance.id);
+  const { status, staleness, statusLine, now, error, refetch } = useStatusView(
+    appliance.id,
+    courses,
+  );
 
   // Both branches have HomeHeader at the same position, so the first status does not remount it.
   if (!status)
     return (
       <>
-        <HomeHeader
-          appliance={appliance}
-          statusLine={getPlaceholderStatusLine(error)}
-        >
+        <HomeHeader appliance={appliance} statusLine={statusLine}>
           <PlaceholderDisplay hasFailed={error !== null} />
         </HomeHeader>
         <View style={styles.actions}>
@@ -48,13 +37,7 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
       </>
     );
 
-  const staleness = getStaleness({
-    status,
-    confirmedAt: new Date(dataUpdatedAt),
-    isConnected,
-    isRefetchUnresolved: isFetching || error !== null,
-    now,
-  });
+  const tiles = listStatusTiles(appliance, status, courses);
   const offlineCause =
     staleness && staleness.cause !== 'updating' ? staleness.cause : null;
   const showsTimes =
@@ -64,21 +47,14 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
 
   return (
     <>
-      <HomeHeader
-        appliance={appliance}
-        statusLine={
-          staleness
-            ? getStaleStatusLine(staleness, now)
-            : getStatusLine(status, courses)
-        }
-      >
+      <HomeHeader appliance={appliance} statusLine={statusLine}>
         <StatusDisplay
-          appliance={appliance}
           status={status}
           courses={courses}
           isStale={staleness !== null}
           now={now}
         />
+        {!isLargeText && <StatusTileRow tiles={tiles} />}
       </HomeHeader>
       <View style={styles.actions}>
         <StateActions
@@ -91,6 +67,8 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
         {offlineCause === 'applianceOffline' && (
           <ApplianceOfflineAdvice status={status} now={now} />
         )}
+        {/* In the header, large tiles would push the main action off the screen. */}
+        {isLargeText && <StatusTileList tiles={tiles} />}
         {showsTimes && <TimeZoneNote applianceTimeZone={appliance.timeZone} />}
       </View>
     </>

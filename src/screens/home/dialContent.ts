@@ -126,6 +126,12 @@ export function getDialContent(
     case 'off':
       return { caption, value: 'Off', detail: describeLastRun(status, now) };
     case 'idle':
+      if (status.download?.state === 'transferring')
+        return {
+          caption,
+          value: 'Busy',
+          detail: `Downloading ${status.download.progressPercent}%`,
+        };
       return {
         caption,
         value: status.doorClosed && status.remoteEnabled ? 'Ready' : 'Idle',

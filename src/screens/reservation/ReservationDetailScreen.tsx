@@ -12,6 +12,7 @@ import {
   useToast,
 } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useAppliance } from '../../queries/appliances';
 import { useCommand } from '../../queries/commands';
 import { useCourses } from '../../queries/courses';
@@ -36,6 +37,7 @@ export function ReservationDetailScreen({
   route,
 }: RootStackScreenProps<'ReservationDetail'>) {
   const appliance = useAppliance(route.params.applianceId);
+  const applianceLabel = useApplianceLabel(appliance.id);
   const statusQuery = useApplianceStatus(appliance.id);
   const { data: courses } = useCourses(appliance.modelCode);
   const isConnected = useIsConnected();
@@ -63,7 +65,7 @@ export function ReservationDetailScreen({
     // A sheet for the ended reservation must not reopen for the next one.
     if (sheetName) setSheetName(null);
     return (
-      <Screen title="Reservation">
+      <Screen title="Reservation" subtitle={applianceLabel}>
         <QueryView query={statusQuery}>
           {({ state }) => <NoReservation state={state} onGoHome={goHome} />}
         </QueryView>
@@ -79,6 +81,7 @@ export function ReservationDetailScreen({
   return (
     <Screen
       title="Reservation"
+      subtitle={applianceLabel}
       footer={
         <>
           {!sheetName && <CommandFeedback command={command} />}

@@ -17,6 +17,9 @@ export const scenes: Scenes = {
     await app.press(/^Down Jacket,/);
     await app.press('Replace Cashmere');
     await app.waitForText('Downloading Down Jacket');
+    await capture('progress');
+    await app.press('Back');
+    await app.waitForText('First let the download finish');
   },
 
   async offer({ stack, app, capture }) {

@@ -181,12 +181,18 @@ export const scenes: Scenes = {
       modelCode: 'SW-T300',
       nickname: 'Downstairs mud rooms',
     });
-    await stack.createHousehold({ owner });
+    const { appliance } = await stack.createHousehold({ owner });
+    await appliance.startAtPanel('standard');
     await app.open({ user: owner });
     await app.waitForText('Start Remotely');
     await capture('basicModel');
 
     await app.press(/switch washer/);
     await app.waitForText('Add a washer');
+    await capture('sheet');
+
+    await app.press('Close');
+    await app.press('Choose course');
+    await app.press(/^Standard,/);
   },
 };
