@@ -119,6 +119,15 @@ it('stamps the last status and invents no finish when the appliance goes offline
   expect(screen.getByRole('button', { name: 'Pause' })).toBeDisabled();
 });
 
+it('names the course of a run while the appliance is offline', async () => {
+  const { appliance } = await renderHome();
+  await appliance.startAtPanel('towels');
+
+  await appliance.setOnline(false);
+
+  expect(await screen.findByLabelText('Course: Towels')).toBeOnTheScreen();
+});
+
 it('enables the controls again when the appliance reconnects', async () => {
   const { appliance } = await renderHome();
   await appliance.setOnline(false);

@@ -8,6 +8,7 @@ export { Chip, ChipGroup } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { ControlRow } from './ControlRow';
 export { Divider } from './Divider';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { FocusedStatusBar } from './FocusedStatusBar';

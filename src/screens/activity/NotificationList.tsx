@@ -1,5 +1,6 @@
 import { getErrorMessage } from '../../api/errors';
 import type { Appliance } from '../../api/generated';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { EmptyState, SectionTitle, useToast } from '../../components/ui';
 import {
   useMarkAllRead,
@@ -9,7 +10,6 @@ import {
 } from '../../queries/notifications';
 import { PushPermissionBanner } from '../notifications/PushPermissionBanner';
 import { useOpenNotification } from '../notifications/useOpenNotification';
-import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { DayGroupedList } from './DayGroupedList';
 import { NotificationRow } from './NotificationRow';
 

@@ -1,4 +1,5 @@
 import type { Run } from '../../api/generated';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import {
   Button,
   ListGroup,
@@ -16,7 +17,6 @@ import { findCourse } from '../../utils/courseLabels';
 import { capitalize, formatDayAndTime } from '../../utils/formatTime';
 import { hasFeature } from '../../utils/hasFeature';
 import { summarizeRunOptions } from '../../utils/runOptionLabels';
-import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { formatStarter } from './runLabels';
 import { RunSummaryCard } from './RunSummaryCard';
 

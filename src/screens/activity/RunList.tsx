@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { Appliance } from '../../api/generated';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import {
   Chip,
   ChipGroup,
@@ -15,7 +16,6 @@ import { useMonthlyUsage, useRefreshRuns, useRuns } from '../../queries/runs';
 import { radii, spacing } from '../../theme';
 import { findCourse } from '../../utils/courseLabels';
 import { hasFeature } from '../../utils/hasFeature';
-import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { DayGroupedList } from './DayGroupedList';
 import { RunRow } from './RunRow';
 import { UsageChart } from './UsageChart';

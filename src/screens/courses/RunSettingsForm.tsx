@@ -13,6 +13,7 @@ import { CommandFeedback } from '../../components/CommandFeedback';
 import {
   Banner,
   Button,
+  DoubleTapGuard,
   Note,
   OfflineBanner,
   Screen,
@@ -32,7 +33,6 @@ import {
   createRunOptionsSchema,
   resolveRunOptions,
 } from '../../utils/runOptions';
-import { DoubleTapGuard } from '../reservation/DoubleTapGuard';
 import { FinishTimeSheet } from '../reservation/FinishTimeSheet';
 import { LabelConfirmation, LabelWarning } from './LabelWarning';
 import { RunOptionFields } from './RunOptionFields';

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import type { ApplianceStatus } from '../../api/generated';
 import { CommandFeedback } from '../../components/CommandFeedback';
-import { Button, ConfirmSheet } from '../../components/ui';
+import { Button, ConfirmSheet, DoubleTapGuard } from '../../components/ui';
 import { useCommand } from '../../queries/commands';
 import { getPhaseActivity } from '../../utils/courseLabels';
 import { hasFeature } from '../../utils/hasFeature';
-import { DoubleTapGuard } from '../reservation/DoubleTapGuard';
 import type { CardAction } from './ActionCard';
 import { MainActionCard, type StateActionsProps } from './MainActionCard';
 import { describeRemoteStep } from './remoteStep';

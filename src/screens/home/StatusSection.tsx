@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { Appliance } from '../../api/generated';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { useIsLargeText } from '../../components/ui';
 import { useCourses } from '../../queries/courses';
 import { spacing } from '../../theme';
-import { TimeZoneNote } from '../reservation/TimeZoneNote';
 import { ApplianceOfflineAdvice } from './ApplianceOfflineAdvice';
 import { DetachedCommandBanner } from './DetachedCommandBanner';
 import { HomeHeader } from './HomeHeader';
@@ -37,7 +37,7 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
       </>
     );
 
-  const tiles = listStatusTiles(appliance, status, courses);
+  const tiles = listStatusTiles(appliance, status, courses, staleness !== null);
   const offlineCause =
     staleness && staleness.cause !== 'updating' ? staleness.cause : null;
   const showsTimes =

@@ -41,7 +41,7 @@ function listOptionTiles(options: RunOptions): StatusTile[] {
     tiles.push({ label: 'Drying', value: formatPhaseMinutes(dryMinutes) });
   if (spinMinutes !== undefined)
     tiles.push({ label: 'Spin', value: formatPhaseMinutes(spinMinutes) });
-  return tiles.slice(0, MAX_TILE_COUNT);
+  return tiles;
 }
 
 function formatFlag(
@@ -57,6 +57,7 @@ export function listStatusTiles(
   appliance: Appliance,
   status: ApplianceStatus,
   courses: Course[] | undefined,
+  isStale: boolean,
 ): StatusTile[] {
   const {
     state,
@@ -70,7 +71,20 @@ export function listStatusTiles(
   // A paused run keeps its tiles unless the door or the remote switch blocks Resume.
   const showsOptions =
     state === 'running' || (state === 'paused' && doorClosed && remoteEnabled);
-  if (showsOptions && optionTiles.length > 0) return optionTiles;
+  const courseTiles =
+    courses && courseId
+      ? [
+          {
+            label: 'Course',
+            value: getCourseName(findCourse(courses, courseId)),
+          },
+        ]
+      : [];
+  if (showsOptions && optionTiles.length > 0) {
+    // The stamp of a stale status replaces the course's name in the status line.
+    const runTiles = isStale ? [...courseTiles, ...optionTiles] : optionTiles;
+    return runTiles.slice(0, MAX_TILE_COUNT);
+  }
 
   const blocksStart = state === 'idle' || state === 'paused';
   const accessTiles = [
@@ -86,12 +100,8 @@ export function listStatusTiles(
     },
   ];
   if (!courses) return accessTiles;
-  if (courseId && state !== 'idle' && state !== 'off') {
-    return [
-      { label: 'Course', value: getCourseName(findCourse(courses, courseId)) },
-      ...accessTiles,
-    ];
-  }
+  if (courseId && state !== 'idle' && state !== 'off')
+    return [...courseTiles, ...accessTiles];
   if (!hasFeature(appliance, 'download')) return accessTiles;
   const downloadName = downloadedCourseId
     ? getCourseName(findCourse(courses, downloadedCourseId))

@@ -2,10 +2,12 @@ import { isEqual, subMinutes } from 'date-fns';
 import { useState } from 'react';
 import type { Appliance, RunOptions } from '../../api/generated';
 import { CommandFeedback } from '../../components/CommandFeedback';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import {
   AppText,
   Banner,
   Button,
+  DoubleTapGuard,
   EmptyState,
   QueryView,
   Sheet,
@@ -16,7 +18,6 @@ import { useCourseHistory } from '../../queries/history';
 import { useRunEstimate } from '../../queries/runEstimate';
 import { formatDayAndTime, formatTime } from '../../utils/formatTime';
 import { useNow } from '../../utils/useNow';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import {
   findLastFinishAt,
   getFinishTimeError,
@@ -24,7 +25,6 @@ import {
 } from './finishTime';
 import { FinishTimeFields } from './FinishTimeFields';
 import { QuickChoices } from './QuickChoices';
-import { TimeZoneNote } from './TimeZoneNote';
 
 const PURPOSE_LABELS = {
   reserve: { title: 'Reserve finish', confirmPrefix: 'Reserve for' },

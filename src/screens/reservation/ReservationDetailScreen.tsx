@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { CommandRequest } from '../../api/generated';
 import { CommandFeedback } from '../../components/CommandFeedback';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import {
   Banner,
   Button,
@@ -28,7 +29,6 @@ import {
   describeUnobservedStart,
   hasReservedStartPassed,
 } from './reservedStart';
-import { TimeZoneNote } from './TimeZoneNote';
 
 type SheetName = 'change' | 'cancel';
 

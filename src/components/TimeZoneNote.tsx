@@ -1,5 +1,5 @@
-import { Note } from '../../components/ui';
-import { formatTimeZone, getPhoneZoneLabel } from '../../utils/formatTime';
+import { Note } from './ui';
+import { formatTimeZone, getPhoneZoneLabel } from '../utils/formatTime';
 
 /** Renders only when the phone is in another zone than the appliance. */
 export function TimeZoneNote({
