@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { createCapturedLog } from './support/capturedLog.ts';
 import { openEventStream } from './support/eventStream.ts';
 import { createHousehold } from './support/factories.ts';
@@ -34,11 +34,16 @@ async function abortBlockedRequest(method, path, body?) {
   await abortion;
 }
 
-/** Closes `peer`, and releases `locks` only after its last connection has closed. */
+/** Closes `peer`, and releases `locks` only when nothing but the blocked work delays its shutdown. */
 async function closePeerWhileBlocked(locks) {
-  const listenerClosure = once(peer.app.server, 'close');
+  const { jobQueue, eventBus } = peer.context;
+  const stopJobQueue = vi.spyOn(jobQueue, 'stop');
+  const stopEventBus = vi.spyOn(eventBus, 'stop');
   const closure = peer.close();
-  await listenerClosure;
+  await expect.poll(() => stopJobQueue).toHaveResolved();
+  await waitForBlockedQuery(server);
+  // A shutdown that does not wait for the blocked work ends the pool right after this.
+  await stopEventBus.mock.results[0]?.value;
   await locks.commit();
   await closure;
 }
