@@ -19,7 +19,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: { email?: string } | undefined;
   ForgotPassword: { email?: string } | undefined;
   ResetPassword: { email: string };
 

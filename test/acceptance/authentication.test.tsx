@@ -107,6 +107,17 @@ describe('sign-up', () => {
     expect(await getSignInStatus('sam@example.com', NEW_PASSWORD)).toBe(200);
   });
 
+  it('starts with the email that was typed on Sign-in', async () => {
+    await renderApp();
+
+    await submitForm('Create an account', { Email: 'sam@example.com' });
+
+    await screen.findByText('Create your account');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(
+      'sam@example.com',
+    );
+  });
+
   it('shows the address for correction before it sends a request', async () => {
     const app = await submitSignUp(' Sam@Exmaple.com');
     await screen.findByText('sam@exmaple.com');

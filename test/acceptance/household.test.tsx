@@ -51,6 +51,12 @@ describe('Appliance Settings', () => {
     ]);
   });
 
+  it('the count of shared users omits the owner', async () => {
+    await openScreen('ApplianceSettings');
+
+    expect(await screen.findByText('1 person')).toBeVisible();
+  });
+
   it('a failed rename keeps the typed text', async () => {
     const { app } = await openScreen('ApplianceSettings');
     await pressButton(/Nickname/);

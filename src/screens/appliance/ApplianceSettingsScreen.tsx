@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Appliance } from '../../api/generated';
+import type { Appliance, Member } from '../../api/generated';
 import { Illustration } from '../../components/illustrations';
 import {
   AppText,
@@ -50,8 +50,10 @@ const FEATURE_LINKS = [
   },
 ] as const;
 
-function describeMemberCount(memberCount: number): string {
-  return memberCount === 1 ? 'Only you' : `${memberCount} people`;
+function describeSharedUserCount(members: Member[]): string {
+  const userCount = members.filter(({ role }) => role === 'shared').length;
+  if (userCount === 0) return 'None';
+  return userCount === 1 ? '1 person' : `${userCount} people`;
 }
 
 export function ApplianceSettingsScreen({
@@ -73,7 +75,7 @@ export function ApplianceSettingsScreen({
         <ListRow
           icon="people-outline"
           title="Shared users"
-          value={members && describeMemberCount(members.length)}
+          value={members && describeSharedUserCount(members)}
           onPress={() => navigation.navigate('Members', { applianceId })}
         />
         <ListRow

@@ -55,7 +55,9 @@ export function SignInScreen({ navigation }: RootStackScreenProps<'SignIn'>) {
       <PromptLink
         prompt="New here?"
         label="Create an account"
-        onPress={() => navigation.navigate('SignUp')}
+        onPress={() =>
+          navigation.navigate('SignUp', { email: form.getValues('email') })
+        }
       />
     </AuthLayout>
   );

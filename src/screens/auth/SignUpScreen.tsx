@@ -36,11 +36,18 @@ const formSchema = z.object({
   password: newPasswordField,
 });
 
-export function SignUpScreen({ navigation }: RootStackScreenProps<'SignUp'>) {
+export function SignUpScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'SignUp'>) {
   const signUp = useSignUp();
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: {
+      displayName: '',
+      email: route.params?.email ?? '',
+      password: '',
+    },
   });
   const { discardSheet } = useDiscardGuard(form.formState.isDirty);
   // The server does not verify the address, so the user confirms it before the request.
