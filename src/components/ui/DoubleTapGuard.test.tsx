@@ -1,29 +1,35 @@
-import { render, screen } from '@testing-library/react-native';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { act, render, screen } from '@testing-library/react-native';
 
-afterEach(() => jest.restoreAllMocks());
+import { DOUBLE_TAP_TIMEOUT_MS, DoubleTapGuard } from './DoubleTapGuard';
 
-it.each([
-  [150, true],
-  [400, false],
-])(
-  'decides whether to capture a touch %i ms after mounting: %s',
-  (elapsedMs, expected) => {
-    const getTime = jest.spyOn(performance, 'now').mockReturnValue(1000);
-    render(<DoubleTapGuard />);
+const queryBlocker = () => screen.queryByTestId('touchBlocker');
+const advanceTimers = (durationMs: number) =>
+  act(() => jest.advanceTimersByTime(durationMs));
 
-    getTime.mockReturnValue(1000 + elapsedMs);
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
-    expect(screen.root.props.onStartShouldSetResponderCapture()).toBe(expected);
-  },
-);
+it('blocks touches until the timeout', () => {
+  render(<DoubleTapGuard />);
 
-it('captures a touch just after resetKey has changed', () => {
-  const getTime = jest.spyOn(performance, 'now').mockReturnValue(1000);
+  advanceTimers(DOUBLE_TAP_TIMEOUT_MS - 1);
+
+  expect(queryBlocker()).toBeOnTheScreen();
+});
+
+it('lets touches through after the timeout', () => {
+  render(<DoubleTapGuard />);
+
+  advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
+
+  expect(queryBlocker()).not.toBeOnTheScreen();
+});
+
+it('blocks touches again when resetKey changes', () => {
   render(<DoubleTapGuard resetKey="pause" />);
-  getTime.mockReturnValue(60_000);
+  advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
 
   screen.rerender(<DoubleTapGuard resetKey="resume" />);
 
-  expect(screen.root.props.onStartShouldSetResponderCapture()).toBe(true);
+  expect(queryBlocker()).toBeOnTheScreen();
 });

@@ -1,30 +1,42 @@
-import { type PropsWithChildren, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+export const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 type Props = PropsWithChildren<{
-  /** Changes when the button in `children` takes another meaning. */
+  /** Changes when a button in `children` takes another meaning. */
   resetKey?: string;
+  style?: ViewProps['style'];
 }>;
 
 /**
- * Captures a touch that begins just after mounting or a reset: it is the second half of the double
- * tap that brought up the button, and must not start the appliance.
+ * Ignores a touch just after mounting or a reset: it is the second half of the double tap that
+ * brought up `children`, and must not confirm or start anything.
  */
-export function DoubleTapGuard({ resetKey, children }: Props) {
-  const shownAtMs = useRef(0);
-  useLayoutEffect(() => {
-    shownAtMs.current = performance.now();
-  }, [resetKey]);
+export function DoubleTapGuard({ resetKey, style, children }: Props) {
+  return (
+    <View style={style}>
+      {children}
+      <TouchBlocker key={resetKey} />
+    </View>
+  );
+}
 
+function TouchBlocker() {
+  const [isActive, setIsActive] = useState(true);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  if (!isActive) return null;
   return (
     <View
-      onStartShouldSetResponderCapture={() =>
-        performance.now() - shownAtMs.current < DOUBLE_TAP_TIMEOUT_MS
-      }
-    >
-      {children}
-    </View>
+      testID="touchBlocker"
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }

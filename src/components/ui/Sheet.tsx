@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Footer } from './Footer';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
@@ -38,7 +39,9 @@ export function Sheet({
       aria-label={panelProps.title}
       onRequestClose={panelProps.onClose}
     >
-      <SheetPanel {...panelProps} />
+      <DoubleTapGuard style={styles.fill}>
+        <SheetPanel {...panelProps} />
+      </DoubleTapGuard>
     </Modal>
   );
 }
@@ -120,6 +123,7 @@ function SheetPanel({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   frame: { justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,

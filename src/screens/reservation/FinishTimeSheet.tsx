@@ -7,7 +7,6 @@ import {
   AppText,
   Banner,
   Button,
-  DoubleTapGuard,
   EmptyState,
   QueryView,
   Sheet,
@@ -125,14 +124,12 @@ export function FinishTimeSheet({
               message={`Starts ${formatDayAndTime(startAt, now)}`}
             />
           )}
-          <DoubleTapGuard>
-            <Button
-              label={`${confirmPrefix} ${formatTime(finishAt)}`}
-              loading={command.isPending}
-              disabled={error !== null || isUnchanged}
-              onPress={() => onConfirm(finishAt)}
-            />
-          </DoubleTapGuard>
+          <Button
+            label={`${confirmPrefix} ${formatTime(finishAt)}`}
+            loading={command.isPending}
+            disabled={error !== null || isUnchanged}
+            onPress={() => onConfirm(finishAt)}
+          />
         </>
       }
     >
