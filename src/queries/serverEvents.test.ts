@@ -18,7 +18,7 @@ it.each([changedEvent, { type: 'ready' } as const])(
   'refetches a query whose first request was in flight during a $type event',
   async event => {
     const queryClient = createQueryClient();
-    new QueryObserver(queryClient, {
+    const unsubscribe = new QueryObserver(queryClient, {
       queryKey,
       queryFn: createQueryFn(),
     }).subscribe(() => {});
@@ -28,6 +28,7 @@ it.each([changedEvent, { type: 'ready' } as const])(
     await waitFor(() =>
       expect(queryClient.getQueryData(queryKey)).toBe('after'),
     );
+    unsubscribe();
   },
 );
 

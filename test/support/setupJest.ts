@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { Platform, ReactNativeVersion } from 'react-native';
+import { Dimensions, Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
@@ -45,6 +45,11 @@ for (const exportName of [
   'TextInput',
 ]) {
   void jest.requireActual('react-native')[exportName];
+}
+
+// The presets report a font scale of 2. Android keeps it, so that both layouts are tested.
+if (Platform.OS === 'ios') {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 }
 
 // The preset reports version 1000, for which the stack navigator uses a deprecated API.
