@@ -44,7 +44,7 @@ async function findHistory() {
   return within(await screen.findByLabelText('Order history'));
 }
 
-test('with automatic reorder on, two empty reports place one order', async () => {
+it('with automatic reorder on, two empty reports place one order', async () => {
   const { stack, owner, appliance } = await createHousehold({
     level: 'ok',
     setting: null,
@@ -73,7 +73,7 @@ test('with automatic reorder on, two empty reports place one order', async () =>
   ]);
 });
 
-test('canceling the confirmation leaves automatic reorder off', async () => {
+it('canceling the confirmation leaves automatic reorder off', async () => {
   const { owner, getStoredSetting } = await createHousehold();
   await openSupplies(owner);
 
@@ -86,7 +86,7 @@ test('canceling the confirmation leaves automatic reorder off', async () => {
   expect((await getStoredSetting()).autoReorder).toBe(false);
 });
 
-test('turning automatic reorder off without a server leaves it on and says so', async () => {
+it('turning automatic reorder off without a server leaves it on and says so', async () => {
   const { owner } = await createHousehold({
     setting: { ...RETAILER_SETTING, autoReorder: true },
   });
@@ -101,7 +101,7 @@ test('turning automatic reorder off without a server leaves it on and says so', 
   await waitFor(() => expect(getSwitch()).toBeChecked());
 });
 
-test('Home shows a badge for a low tank', async () => {
+it('Home shows a badge for a low tank', async () => {
   const { owner } = await createHousehold();
 
   await renderApp({ user: owner });
@@ -111,7 +111,22 @@ test('Home shows a badge for a low tank', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a tank at level ok has no order button', async () => {
+it('Home tells a shared user that a refill is ordered', async () => {
+  const { stack, household } = await createHousehold({
+    level: 'empty',
+    setting: { ...RETAILER_SETTING, autoReorder: true },
+  });
+
+  await renderApp({ user: await stack.addMember(household) });
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Supplies: Detergent, Empty, Refill ordered',
+    }),
+  ).toBeOnTheScreen();
+});
+
+it('a tank at level ok has no order button', async () => {
   const { owner } = await createHousehold({ level: 'ok' });
 
   await openSupplies(owner);
@@ -119,7 +134,7 @@ test('a tank at level ok has no order button', async () => {
   expect(screen.queryByRole('button', { name: 'Order now' })).toBeNull();
 });
 
-test('a manual order is sent only after its confirmation, and then replaces the button', async () => {
+it('a manual order is sent only after its confirmation, and then replaces the button', async () => {
   const { stack, owner } = await createHousehold();
   const app = await openSupplies(owner);
 
@@ -129,11 +144,24 @@ test('a manual order is sent only after its confirmation, and then replaces the 
   await pressButton('Place order');
 
   expect(await screen.findByText('Ordered today')).toBeOnTheScreen();
+  expect(screen.getByText(/has it as order R-1\./)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Order now' })).toBeNull();
   expect(await stack.listRetailerOrders()).toHaveLength(1);
 });
 
-test('a refused order shows its reason in the history and can be ordered again', async () => {
+it('with two appliances, the order confirmation names its appliance', async () => {
+  const { stack, owner } = await createHousehold();
+  await stack.createHousehold({ owner, nickname: 'Garage' });
+  await openSupplies(owner);
+
+  await pressButton('Order now');
+
+  expect(
+    await screen.findByText('1 item from Home Supply for Laundry room'),
+  ).toBeOnTheScreen();
+});
+
+it('a refused order shows its reason in the history and can be ordered again', async () => {
   const { stack, owner } = await createHousehold();
   await stack.setRetailerBehavior('refuse');
   await openSupplies(owner);
@@ -147,7 +175,7 @@ test('a refused order shows its reason in the history and can be ordered again',
   expect(screen.getByRole('button', { name: 'Order now' })).toBeEnabled();
 });
 
-test('trying an unconfirmed order again sends the same idempotency key', async () => {
+it('trying an unconfirmed order again sends the same idempotency key', async () => {
   const { stack, owner, appliance } = await createHousehold();
   await stack.setRetailerBehavior('outage');
   const { data: order } = await owner.api.post('/orders', {
@@ -168,7 +196,7 @@ test('trying an unconfirmed order again sends the same idempotency key', async (
   ]);
 });
 
-test('another site opens its product page with the product code encoded', async () => {
+it('another site opens its product page with the product code encoded', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const { owner } = await createHousehold({
     setting: { siteId: 'bulk-depot', productRef: 'A&B #7/ü' },
@@ -185,7 +213,7 @@ test('another site opens its product page with the product code encoded', async 
   ).toBeNull();
 });
 
-test('changing the site warns that automatic reorder ends, and ends it', async () => {
+it('changing the site warns that automatic reorder ends, and ends it', async () => {
   const { owner, getStoredSetting } = await createHousehold({
     setting: { ...RETAILER_SETTING, autoReorder: true },
   });
@@ -207,7 +235,7 @@ test('changing the site warns that automatic reorder ends, and ends it', async (
   );
 });
 
-test('removing the purchase site returns to Supplies without a setting', async () => {
+it('removing the purchase site returns to Supplies without a setting', async () => {
   const { owner, getStoredSetting } = await createHousehold();
   await openSupplies(owner);
   openPurchaseSite();
@@ -221,7 +249,7 @@ test('removing the purchase site returns to Supplies without a setting', async (
   expect(await getStoredSetting()).toBeUndefined();
 });
 
-test('a shared user sees levels and history but no control', async () => {
+it('a shared user sees levels and history but no control', async () => {
   const { stack, household, owner, appliance } = await createHousehold();
   await stack.setRetailerBehavior('refuse');
   await owner.api.post('/orders', {
@@ -238,7 +266,7 @@ test('a shared user sees levels and history but no control', async () => {
   expect(card.queryByRole('switch')).toBeNull();
 });
 
-test('a model without dosing and ordering has no Supplies tile', async () => {
+it('a model without dosing and ordering has no Supplies tile', async () => {
   const stack = await getStack();
   const { owner } = await stack.createHousehold({ modelCode: 'SW-T300' });
 

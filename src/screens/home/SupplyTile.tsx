@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import type { ApplianceStatus } from '../../api/generated';
+import type { ApplianceStatus, Order, Tank } from '../../api/generated';
+import { ordersQueryOptions } from '../../queries/orders';
 import { statusQueryOptions } from '../../queries/status';
 import { hasFeature } from '../../utils/hasFeature';
 import {
@@ -12,14 +13,26 @@ import {
 } from '../../utils/tanks';
 import { type UpkeepProps, UpkeepTile } from './UpkeepTile';
 
-function describeLevels(levels: ApplianceStatus['tankLevels'] | undefined) {
+function hasPlacedOrder(orders: Order[], tank: Tank): boolean {
+  return orders.some(
+    order => order.tank === tank && order.active && order.status === 'placed',
+  );
+}
+
+function describeLevels(
+  levels: ApplianceStatus['tankLevels'] | undefined,
+  orders: Order[],
+) {
   for (const level of ['empty', 'low'] as const) {
-    const [tank, otherTank] = TANKS.filter(name => levels?.[name] === level);
+    const tanks = TANKS.filter(name => levels?.[name] === level);
+    const [tank, otherTank] = tanks;
     if (!tank) continue;
+    const isOrdered = tanks.every(name => hasPlacedOrder(orders, name));
     return {
       title: otherTank ? 'Both tanks' : TANK_NAMES[tank],
       subtitle: TANK_LEVEL_HINTS[level],
       badge: TANK_LEVEL_BADGES[level],
+      remark: isOrdered ? 'Refill ordered' : undefined,
     };
   }
   const areBothOk = TANKS.every(tank => levels?.[tank] === 'ok');
@@ -35,14 +48,19 @@ export function SupplyTile({ appliance, layout }: UpkeepProps) {
     ...statusQueryOptions(appliance.id),
     select: status => status.tankLevels,
   });
+  const canOrder = hasFeature(appliance, 'ordering');
+  const { data: orders = [] } = useQuery({
+    ...ordersQueryOptions(appliance.id),
+    enabled: canOrder,
+  });
   // Without ordering, Auto-Dosing is the screen that shows the levels.
-  const route = hasFeature(appliance, 'ordering') ? 'Supplies' : 'AutoDosing';
+  const route = canOrder ? 'Supplies' : 'AutoDosing';
   return (
     <UpkeepTile
       layout={layout}
       destination="Supplies"
       icon="water-outline"
-      {...describeLevels(levels)}
+      {...describeLevels(levels, orders)}
       onPress={() => navigation.navigate(route, { applianceId: appliance.id })}
     />
   );

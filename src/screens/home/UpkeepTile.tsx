@@ -26,6 +26,8 @@ interface Props {
   title: string;
   subtitle: string;
   badge?: { label: string; tone: Tone };
+  /** News that the badge does not imply. It replaces `subtitle`, and screen readers hear it too. */
+  remark?: string;
   onPress: () => void;
 }
 
@@ -36,10 +38,13 @@ export function UpkeepTile({
   title,
   subtitle,
   badge,
+  remark,
   onPress,
 }: Props) {
   const summary = badge ? `${title}, ${badge.label}` : subtitle;
-  const accessibleName = `${destination}: ${summary}`;
+  const accessibleName = [`${destination}: ${summary}`, remark]
+    .filter(Boolean)
+    .join(', ');
 
   if (layout === 'row') {
     return (
@@ -48,7 +53,7 @@ export function UpkeepTile({
           aria-label={accessibleName}
           icon={icon}
           title={title}
-          subtitle={subtitle}
+          subtitle={remark ?? subtitle}
           trailing={badge && <Badge {...badge} />}
           onPress={onPress}
         />
@@ -63,7 +68,7 @@ export function UpkeepTile({
       </View>
       <View>
         <AppText variant="cardTitle">{title}</AppText>
-        <AppText variant="secondary">{subtitle}</AppText>
+        <AppText variant="secondary">{remark ?? subtitle}</AppText>
       </View>
     </Card>
   );

@@ -40,7 +40,7 @@ export function AutoReorderRow({ setting, isTankEmpty }: Props) {
     <>
       <ToggleRow
         title="Reorder automatically"
-        subtitle="One order when the tank is empty"
+        subtitle="One order when it runs out"
         value={
           updateSetting.isPending
             ? updateSetting.variables.autoReorder === true

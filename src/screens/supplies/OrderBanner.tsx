@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function OrderBanner({ order, isOwner }: Props) {
-  const { siteName, placedAt, failureReason } = order;
+  const { siteName, placedAt, retailerOrderId, failureReason } = order;
   useAnnouncement(placedAt && `Order placed with ${siteName}`);
 
   if (failureReason) {
@@ -22,12 +22,12 @@ export function OrderBanner({ order, isOwner }: Props) {
       />
     );
   }
-  if (placedAt) {
+  if (placedAt && retailerOrderId) {
     return (
       <Banner
         tone="success"
         title={`Ordered ${formatDay(placedAt)}`}
-        message={`${siteName} has the order. No more will be placed until the tank is refilled.`}
+        message={`${siteName} has it as order ${retailerOrderId}. No more will be placed until the tank is refilled.`}
       />
     );
   }

@@ -8,6 +8,7 @@ import {
   RadioRow,
   SectionTitle,
 } from '../../components/ui';
+import { formatProductName } from './orderLabels';
 import type { PurchaseFormValues } from './purchaseFormSchema';
 
 interface Props {
@@ -33,7 +34,7 @@ export function ProductPicker({ control, site, tank }: Props) {
             {products.map(({ productRef, name }) => (
               <RadioRow
                 key={productRef}
-                title={name}
+                title={formatProductName(name)}
                 selected={!isCodeEntry && productRef === field.value}
                 onPress={() => {
                   setIsCodeEntry(false);

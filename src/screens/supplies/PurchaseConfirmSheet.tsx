@@ -2,11 +2,15 @@ import type { ComponentProps } from 'react';
 
 import type { PurchaseSetting } from '../../api/generated';
 import { ConfirmSheet, ListGroup, ListRow } from '../../components/ui';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { getProductLabel } from './orderLabels';
 import { useOpenShopPage } from './useOpenShopPage';
 
 type Props = ComponentProps<typeof ConfirmSheet> & {
-  purchase: Pick<PurchaseSetting, 'siteName' | 'productName' | 'productRef'>;
+  purchase: Pick<
+    PurchaseSetting,
+    'applianceId' | 'siteName' | 'productName' | 'productRef'
+  >;
   retailerAccountUrl: string | null;
 };
 
@@ -17,13 +21,17 @@ export function PurchaseConfirmSheet({
   ...sheetProps
 }: Props) {
   const openShopPage = useOpenShopPage();
+  const applianceLabel = useApplianceLabel(purchase.applianceId);
+  const itemText = `1 item from ${purchase.siteName}`;
   return (
     <ConfirmSheet {...sheetProps}>
       <ListGroup>
         <ListRow
           icon="cube-outline"
           title={getProductLabel(purchase)}
-          subtitle={`1 item from ${purchase.siteName}`}
+          subtitle={
+            applianceLabel ? `${itemText} for ${applianceLabel}` : itemText
+          }
         />
         {retailerAccountUrl && (
           <ListRow

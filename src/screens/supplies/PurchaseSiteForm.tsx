@@ -24,6 +24,7 @@ import { RemoveSiteButton } from './RemoveSiteButton';
 
 interface Props {
   title: string;
+  subtitle: string | undefined;
   applianceId: string;
   tank: Tank;
   sites: PurchaseSite[];
@@ -32,6 +33,7 @@ interface Props {
 
 export function PurchaseSiteForm({
   title,
+  subtitle,
   applianceId,
   tank,
   sites,
@@ -49,14 +51,22 @@ export function PurchaseSiteForm({
     },
   });
   const { discardSheet, allowLeave } = useDiscardGuard(formState.isDirty);
-  const siteId = useWatch({ control, name: 'siteId' });
+  const { siteId, productRef } = useWatch({ control });
   const selectedSite = sites.find(site => site.id === siteId);
+  // The code field takes the focus and shows its own error; the product list cannot.
+  const isChoiceMissing =
+    formState.errors.productRef !== undefined &&
+    productRef === '' &&
+    selectedSite?.products.some(product => product.tank === tank);
 
   function selectSite({ id }: PurchaseSite) {
     if (id === siteId) return;
     // A product code is valid at one site only.
-    const productRef = id === setting?.siteId ? setting.productRef : '';
-    reset({ siteId: id, productRef }, { keepDefaultValues: true });
+    const savedProductRef = id === setting?.siteId ? setting.productRef : '';
+    reset(
+      { siteId: id, productRef: savedProductRef },
+      { keepDefaultValues: true },
+    );
   }
 
   function closeScreen(message: string) {
@@ -74,12 +84,13 @@ export function PurchaseSiteForm({
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       footer={
         <>
-          {formState.errors.productRef && (
+          {isChoiceMissing && (
             <Banner
               tone="danger"
-              message="Choose a product, or enter a valid product code."
+              message="Choose a product, or enter its code."
             />
           )}
           <ErrorBanner error={updateSetting.error} />

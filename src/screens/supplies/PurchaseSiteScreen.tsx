@@ -1,4 +1,5 @@
 import { EmptyState, QueryView, Screen } from '../../components/ui';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useAppliance } from '../../queries/appliances';
 import { combineQueries } from '../../queries/combineQueries';
 import {
@@ -15,6 +16,7 @@ export function PurchaseSiteScreen({
 }: RootStackScreenProps<'PurchaseSite'>) {
   const { applianceId, tank } = route.params;
   const appliance = useAppliance(applianceId);
+  const applianceLabel = useApplianceLabel(applianceId);
   const query = combineQueries({
     sites: usePurchaseSites(),
     settings: usePurchaseSettings(appliance),
@@ -24,6 +26,7 @@ export function PurchaseSiteScreen({
     return (
       <PurchaseSiteForm
         title={TITLE}
+        subtitle={applianceLabel}
         applianceId={applianceId}
         tank={tank}
         sites={query.data.sites}
@@ -32,13 +35,13 @@ export function PurchaseSiteScreen({
     );
   }
   return (
-    <Screen title={TITLE}>
+    <Screen title={TITLE} subtitle={applianceLabel}>
       <QueryView query={query}>
         {() => (
           <EmptyState
             illustration="noOrders"
             title="No shops yet"
-            message="We’ll still let you know when a tank runs low."
+            message="Ordering isn’t available yet. We’ll still let you know when a tank runs low."
             actionLabel="Check again"
             onAction={query.refetch}
           />

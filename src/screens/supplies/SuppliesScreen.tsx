@@ -6,6 +6,7 @@ import {
   Screen,
 } from '../../components/ui';
 import { useIsConnected } from '../../context/connection';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useAppliance } from '../../queries/appliances';
 import { combineQueries } from '../../queries/combineQueries';
 import { useOrders } from '../../queries/orders';
@@ -19,6 +20,7 @@ import { TankCard } from './TankCard';
 
 export function SuppliesScreen({ route }: RootStackScreenProps<'Supplies'>) {
   const appliance = useAppliance(route.params.applianceId);
+  const applianceLabel = useApplianceLabel(appliance.id);
   const isOwner = appliance.role === 'owner';
   const isConnected = useIsConnected();
   const query = combineQueries({
@@ -28,7 +30,11 @@ export function SuppliesScreen({ route }: RootStackScreenProps<'Supplies'>) {
   });
 
   return (
-    <Screen title="Supplies" onRefresh={query.refetch}>
+    <Screen
+      title="Supplies"
+      subtitle={applianceLabel}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
         {({ status, settings, orders }) => (
           <>

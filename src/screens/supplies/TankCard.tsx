@@ -49,6 +49,26 @@ export function TankCard({ tank, status, orders, setting, isOwner }: Props) {
         level={level}
         subtitle={dose ? formatDose(dose.mlPerLoad) : 'No dose set'}
       />
+      {(currentOrder || canOrder) && (
+        <View style={styles.actions}>
+          {currentOrder && (
+            <OrderBanner order={currentOrder} isOwner={isOwner} />
+          )}
+          {canOrder && setting && (
+            <OrderButton
+              setting={setting}
+              orderToRetry={currentOrder?.active ? currentOrder : undefined}
+            />
+          )}
+          {canOrder && !setting && (
+            <Button
+              icon="cart-outline"
+              label="Choose where to order"
+              onPress={openPurchaseSite}
+            />
+          )}
+        </View>
+      )}
       {isOwner && (
         <>
           <Divider />
@@ -82,31 +102,11 @@ export function TankCard({ tank, status, orders, setting, isOwner }: Props) {
           <AutoReorderRow setting={setting} isTankEmpty={level === 'empty'} />
         </>
       )}
-      {(currentOrder || canOrder) && (
-        <View style={styles.actions}>
-          {currentOrder && (
-            <OrderBanner order={currentOrder} isOwner={isOwner} />
-          )}
-          {canOrder && setting && (
-            <OrderButton
-              setting={setting}
-              orderToRetry={currentOrder?.active ? currentOrder : undefined}
-            />
-          )}
-          {canOrder && !setting && (
-            <Button
-              icon="cart-outline"
-              label="Choose where to order"
-              onPress={openPurchaseSite}
-            />
-          )}
-        </View>
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xxs },
-  actions: { gap: spacing.md, paddingBottom: spacing.md },
+  actions: { gap: spacing.md, paddingBottom: spacing.card },
 });

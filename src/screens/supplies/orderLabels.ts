@@ -1,5 +1,6 @@
 import type { Order, OrderFailureReason } from '../../api/generated';
 import type { Tone } from '../../theme';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 
 export const ORDER_STATUS_BADGES: Record<
   Order['status'],
@@ -45,9 +46,16 @@ export const ORDER_FAILURES: Record<
   },
 };
 
+const QUANTITY_PATTERN = /\d (?:fl\.? oz|oz|gal|lbs?|ml|l|kg|g)\b/gi;
+
+/** Keeps a quantity, such as "50 fl oz", on one line. */
+export function formatProductName(name: string): string {
+  return name.replace(QUANTITY_PATTERN, preventLineBreaks);
+}
+
 export function getProductLabel({
   productName,
   productRef,
 }: Pick<Order, 'productName' | 'productRef'>): string {
-  return productName ?? `Code ${productRef}`;
+  return productName ? formatProductName(productName) : `Code ${productRef}`;
 }

@@ -4,6 +4,7 @@ export const purchaseFormSchema = z.object({
   siteId: z.string().min(1),
   productRef: z
     .string()
+    .normalize('NFKC')
     .trim()
     .min(1, 'Enter the code from the product’s page.')
     .max(100, 'A product code has at most 100 characters.')

@@ -51,10 +51,15 @@ export const scenes: Scenes = {
     await app.waitForText('Ordered today');
     await capture('placed');
     await app.scrollToEnd();
+    await capture('history');
+    await app.press('Back');
+    await app.waitForText('Refill ordered');
+    await app.scrollToEnd();
   },
 
   async suppliesFailure({ stack, app, capture }) {
     const { owner, appliance } = await createLowHousehold(stack);
+    await stack.createHousehold({ owner, nickname: 'Garage' });
     await stack.setRetailerBehavior('outage');
     await app.open({ user: owner });
     await app.navigate('Supplies', { applianceId: appliance.id });
