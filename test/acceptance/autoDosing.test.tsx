@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
@@ -31,7 +32,7 @@ function pressSave() {
   fireEvent.press(screen.getByRole('button', { name: 'Save to washer' }));
 }
 
-test('a brand found without its accent sets its standard dose on the appliance', async () => {
+it('a brand found without its accent sets its standard dose on the appliance', async () => {
   const { appliance } = await openBrandPicker();
   fireEvent.changeText(screen.getByLabelText('Search brands'), ' CREME ');
   selectBrand(/Crème de Linge/);
@@ -46,7 +47,7 @@ test('a brand found without its accent sets its standard dose on the appliance',
   });
 });
 
-test('a dose typed with a decimal comma and a unit is saved in whole milliliters', async () => {
+it('a dose typed with a decimal comma and a unit is saved in whole milliliters', async () => {
   const { appliance } = await openBrandPicker();
   enterOtherDose('22,5 ml');
 
@@ -59,7 +60,7 @@ test('a dose typed with a decimal comma and a unit is saved in whole milliliters
   });
 });
 
-test('a dose outside the limits gets an error and sends no command', async () => {
+it('a dose outside the limits gets an error and sends no command', async () => {
   const { appliance } = await openBrandPicker();
   enterOtherDose('900');
 
@@ -69,7 +70,17 @@ test('a dose outside the limits gets an error and sends no command', async () =>
   expect(await appliance.listCommands()).toEqual([]);
 });
 
-test('a dose that the appliance rejects stays unsaved and keeps its input', async () => {
+it('saving an invalid dose focuses its field', async () => {
+  await openBrandPicker();
+  enterOtherDose('900');
+  const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+  pressSave();
+
+  expect(focus.mock.contexts).toMatchObject([{ props: { value: '900' } }]);
+});
+
+it('a dose that the appliance rejects stays unsaved and keeps its input', async () => {
   const { appliance } = await openBrandPicker();
   await appliance.setBehavior({
     commandMode: 'reject',
@@ -86,7 +97,7 @@ test('a dose that the appliance rejects stays unsaved and keeps its input', asyn
   );
 });
 
-test('saving is disabled without a connection', async () => {
+it('saving is disabled without a connection', async () => {
   const { app } = await openBrandPicker();
   selectBrand(/Aldermist Ultra/);
 

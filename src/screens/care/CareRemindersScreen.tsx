@@ -5,6 +5,7 @@ import {
   Screen,
   SkeletonList,
 } from '../../components/ui';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useAppliance } from '../../queries/appliances';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { formatTimeZone, getPhoneZoneLabel } from '../../utils/formatTime';
@@ -15,11 +16,16 @@ export function CareRemindersScreen({
   route,
 }: RootStackScreenProps<'CareReminders'>) {
   const appliance = useAppliance(route.params.applianceId);
+  const applianceLabel = useApplianceLabel(appliance.id);
   const { timeZone } = appliance;
   const remindersQuery = useCareReminders(appliance);
 
   return (
-    <Screen title="Care reminders" onRefresh={remindersQuery.refetch}>
+    <Screen
+      title="Care reminders"
+      subtitle={applianceLabel}
+      onRefresh={remindersQuery.refetch}
+    >
       <QueryView
         query={remindersQuery}
         skeleton={<SkeletonList rowCount={2} />}

@@ -1,6 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Icon, useAnnouncement } from '../../components/ui';
+import {
+  AppText,
+  Button,
+  TextIcon,
+  useAnnouncement,
+} from '../../components/ui';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 
@@ -12,7 +17,7 @@ export function CleanedConfirmation({ onUndo }: { onUndo: () => void }) {
   useAnnouncement(MESSAGE, { onMount: true });
   return (
     <View style={[styles.row, { backgroundColor: colors.successTint }]}>
-      <Icon name="checkmark-circle" color="success" />
+      <TextIcon name="checkmark-circle" color="success" />
       <AppText variant="bodyStrong" color="success" style={styles.message}>
         {MESSAGE}
       </AppText>
@@ -29,5 +34,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.sm },
 });

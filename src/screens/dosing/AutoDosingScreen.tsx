@@ -1,4 +1,5 @@
 import { QueryView, Screen } from '../../components/ui';
+import { useApplianceLabel } from '../../queries/applianceLabel';
 import { useAppliance } from '../../queries/appliances';
 import { useBrands } from '../../queries/brands';
 import { combineQueries } from '../../queries/combineQueries';
@@ -12,6 +13,7 @@ export function AutoDosingScreen({
   route,
 }: RootStackScreenProps<'AutoDosing'>) {
   const { id, model } = useAppliance(route.params.applianceId);
+  const applianceLabel = useApplianceLabel(id);
   const query = combineQueries({
     status: useApplianceStatus(id),
     brands: useBrands(),
@@ -19,11 +21,16 @@ export function AutoDosingScreen({
 
   if (query.data && model.doseLimits) {
     return (
-      <DosingForm title={TITLE} limits={model.doseLimits} {...query.data} />
+      <DosingForm
+        title={TITLE}
+        subtitle={applianceLabel}
+        limits={model.doseLimits}
+        {...query.data}
+      />
     );
   }
   return (
-    <Screen title={TITLE}>
+    <Screen title={TITLE} subtitle={applianceLabel}>
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );

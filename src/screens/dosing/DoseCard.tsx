@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Ref, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import type { ApplianceStatus, Brand, Tank } from '../../api/generated';
 import { TankRow } from '../../components/TankRow';
@@ -25,6 +25,7 @@ interface Props {
   isUnsaved: boolean;
   error: string | undefined;
   disabled: boolean;
+  inputRef: Ref<TextInput>;
   onChange: (draft: DoseDraft) => void;
 }
 
@@ -37,6 +38,7 @@ export function DoseCard({
   isUnsaved,
   error,
   disabled,
+  inputRef,
   onChange,
 }: Props) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -82,6 +84,7 @@ export function DoseCard({
         {value?.brandId === null && (
           <View style={styles.field}>
             <TextField
+              ref={inputRef}
               label="Dose from the bottle (ml)"
               hint={`For a medium load, from ${limits.minMl} to ${limits.maxMl} ml`}
               error={error}

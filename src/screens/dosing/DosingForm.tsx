@@ -1,8 +1,8 @@
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { getErrorCodeMessage } from '../../api/errors';
-import type { ApplianceStatus, Brand } from '../../api/generated';
+import type { ApplianceStatus, Brand, Tank } from '../../api/generated';
 import { CommandFeedback } from '../../components/CommandFeedback';
 import {
   AppText,
@@ -23,17 +23,19 @@ import type { DoseLimits } from './parseDose';
 
 interface Props {
   title: string;
+  subtitle: string | undefined;
   status: ApplianceStatus;
   brands: Brand[];
   limits: DoseLimits;
 }
 
-export function DosingForm({ title, status, brands, limits }: Props) {
+export function DosingForm({ title, subtitle, status, brands, limits }: Props) {
   const command = useCommand(status.applianceId);
   const isConnected = useIsConnected();
   const showToast = useToast();
   const [drafts, setDrafts] = useState<DoseDrafts>({});
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const doseInputs = useRef<Partial<Record<Tank, TextInput | null>>>({});
   const { payload, errors, unsavedTanks } = reviewDoseDrafts(
     drafts,
     status.doses,
@@ -47,7 +49,10 @@ export function DosingForm({ title, status, brands, limits }: Props) {
 
   async function saveDoses() {
     setAreErrorsVisible(invalidTank !== undefined);
-    if (invalidTank) return;
+    if (invalidTank) {
+      doseInputs.current[invalidTank]?.focus();
+      return;
+    }
     Keyboard.dismiss();
     if (await command.send({ type: 'doseSettings', payload })) {
       setDrafts({});
@@ -58,12 +63,10 @@ export function DosingForm({ title, status, brands, limits }: Props) {
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       footer={
         <>
           <CommandFeedback command={command} />
-          {areErrorsVisible && invalidTank && (
-            <Banner tone="danger" message={`Check the ${invalidTank} dose.`} />
-          )}
           <Button
             label="Save to washer"
             loading={command.isPending}
@@ -102,6 +105,9 @@ export function DosingForm({ title, status, brands, limits }: Props) {
           isUnsaved={unsavedTanks.includes(tank)}
           error={areErrorsVisible ? errors[tank] : undefined}
           disabled={command.isPending}
+          inputRef={input => {
+            doseInputs.current[tank] = input;
+          }}
           onChange={draft => {
             command.reset();
             setDrafts({ ...drafts, [tank]: draft });

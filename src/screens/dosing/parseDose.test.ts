@@ -2,7 +2,7 @@ import { parseDose } from './parseDose';
 
 const limits = { minMl: 5, maxMl: 120 };
 
-test.each([
+it.each([
   ['25', 25],
   [' 25 \n', 25],
   ['25ml', 25],
@@ -18,7 +18,7 @@ test.each([
   expect(parseDose(input, limits)).toEqual({ mlPerLoad });
 });
 
-test.each(['4', '121', '0', '9'.repeat(400)])(
+it.each(['4', '121', '0', '9'.repeat(400)])(
   'a dose outside the limits gets an error that names them (%#)',
   input => {
     expect(parseDose(input, limits)).toEqual({
@@ -27,7 +27,7 @@ test.each(['4', '121', '0', '9'.repeat(400)])(
   },
 );
 
-test.each(['1.5 fl oz', '1/2 cap', '30g'])(
+it.each(['1.5 fl oz', '1/2 cap', '30g'])(
   'the other unit in %j gets an error that asks for milliliters',
   input => {
     expect(parseDose(input, limits)).toEqual({
@@ -36,7 +36,7 @@ test.each(['1.5 fl oz', '1/2 cap', '30g'])(
   },
 );
 
-test.each(['', 'ml', '-20', '20-30 ml', '10,000'])(
+it.each(['', 'ml', '-20', '20-30 ml', '10,000'])(
   'the input %j gets an error that asks for one number',
   input => {
     expect(parseDose(input, limits)).toEqual({
