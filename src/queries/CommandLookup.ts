@@ -15,7 +15,8 @@ async function fetchCommandState(
   attempt: CommandAttempt,
 ): Promise<CommandState | null> {
   const { applianceId, idempotencyKey, sentAtMs } = attempt;
-  const ageMs = Date.now() - sentAtMs;
+  // Absolute, so that a clock that was set back cannot keep the command pending.
+  const ageMs = Math.abs(Date.now() - sentAtMs);
   if (ageMs > millisecondsInDay) return null;
 
   try {

@@ -60,22 +60,25 @@ it('follows a start that is still pending at the next launch', async () => {
   expect(await screen.findByText(TIMEOUT_MESSAGE)).toBeOnTheScreen();
 });
 
-it('reports a start whose request never reached the server', async () => {
-  const { app, appliance } = await openStandard();
-  app.setServerMode('hang');
-  await pressButton('Start now');
-  await waitUntil(async () => countCommandRequests(app) === 1);
-  await app.quit();
-  app.setServerMode('forward');
-  await advanceTime({ minutes: 5 });
+it.each([5, -5])(
+  'reports a start whose request never reached the server, with the clock moved by %i minutes',
+  async minutes => {
+    const { app, appliance } = await openStandard();
+    app.setServerMode('hang');
+    await pressButton('Start now');
+    await waitUntil(async () => countCommandRequests(app) === 1);
+    await app.quit();
+    app.setServerMode('forward');
+    await advanceTime({ minutes });
 
-  await app.launch();
+    await app.launch();
 
-  expect(
-    await screen.findByText(/never reached your washer/),
-  ).toBeOnTheScreen();
-  expect(await appliance.listCommands()).toEqual([]);
-});
+    expect(
+      await screen.findByText(/never reached your washer/),
+    ).toBeOnTheScreen();
+    expect(await appliance.listCommands()).toEqual([]);
+  },
+);
 
 it('reports the failure once connected after a launch without a connection', async () => {
   const { app } = await sendPendingStart();
