@@ -48,6 +48,20 @@ describe('weather without location permission', () => {
     expect(screen.getByText('Texas, United States')).toBeOnTheScreen();
   });
 
+  it('asks for the town when a postcode is unknown', async () => {
+    await launchWeatherApp({ location: { permission: 'blocked' } });
+    await openWeather();
+
+    fireEvent.changeText(
+      await screen.findByLabelText('City or postcode'),
+      'EH1 1YZ',
+    );
+
+    expect(
+      await screen.findByText(/Enter your town instead/),
+    ).toBeOnTheScreen();
+  });
+
   it('takes the only match of a postcode on the return key', async () => {
     await launchWeatherApp({ location: { permission: 'blocked' } });
     await openWeather();

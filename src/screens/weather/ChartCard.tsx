@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card } from '../../components/ui';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
-import { getTemperatureUnit } from './weatherLabels';
+import { getTemperatureUnit } from '../../utils/temperature';
 
 export function ChartCard({
   title,

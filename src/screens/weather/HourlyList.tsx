@@ -3,10 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   AppText,
-  Icon,
   type IconName,
   ListGroup,
   SectionTitle,
+  TextIcon,
+  useIsLargeText,
 } from '../../components/ui';
 import { spacing } from '../../theme';
 import { isDryingHour, isWetHour } from './dryingVerdict';
@@ -45,6 +46,11 @@ function ColumnPair({ children }: PropsWithChildren) {
   );
 }
 
+/** When the pairs wrap, equal columns line up with the pair below. */
+function useTimeColumnStyle() {
+  return useIsLargeText() ? styles.column : styles.timeColumn;
+}
+
 function PercentValue({
   icon,
   percent,
@@ -57,7 +63,7 @@ function PercentValue({
   const color = isHigh ? 'primary' : 'textSecondary';
   return (
     <View style={[styles.column, styles.percent]}>
-      <Icon name={icon} size={15} color={color} />
+      <TextIcon name={icon} size={15} color={color} />
       <AppText variant={isHigh ? 'bodyStrong' : 'body'} color={color} tabular>
         {formatPercent(percent)}
       </AppText>
@@ -66,10 +72,11 @@ function PercentValue({
 }
 
 function HeaderRow() {
+  const timeColumnStyle = useTimeColumnStyle();
   return (
     <View aria-hidden style={[styles.row, styles.headerRow]}>
       <ColumnPair>
-        <AppText variant="caption" style={styles.timeColumn}>
+        <AppText variant="caption" style={timeColumnStyle}>
           Time
         </AppText>
         <AppText variant="caption" style={styles.column}>
@@ -89,6 +96,7 @@ function HeaderRow() {
 }
 
 function HourRow({ hour }: { hour: DayHour }) {
+  const timeColumnStyle = useTimeColumnStyle();
   const isWet = isWetHour(hour);
   return (
     <View
@@ -102,7 +110,7 @@ function HourRow({ hour }: { hour: DayHour }) {
           variant="bodyStrong"
           color={isDryingHour(hour) ? 'text' : 'textSecondary'}
           tabular
-          style={styles.timeColumn}
+          style={timeColumnStyle}
         >
           {formatHour(hour.localHour)}
         </AppText>

@@ -50,7 +50,7 @@ export function LocationPicker({ onSelected }: { onSelected?: () => void }) {
         onSubmitEditing={submitQuery}
       />
       {isSearching ? (
-        <LocationResults search={search} onSelect={selectMatch} />
+        <LocationResults query={query} search={search} onSelect={selectMatch} />
       ) : (
         <>
           <DeviceLocationOption onSelected={onSelected} />

@@ -10,6 +10,7 @@ import {
 } from '../../components/ui';
 
 interface Props {
+  query: string;
   search: UseQueryResult<LocationMatch[]>;
   onSelect: (match: LocationMatch) => void;
 }
@@ -18,7 +19,13 @@ function describeArea({ region, country }: LocationMatch): string {
   return region ? `${region}, ${country}` : country;
 }
 
-export function LocationResults({ search, onSelect }: Props) {
+function getNoMatchAdvice(query: string): string {
+  return /\d/.test(query.normalize('NFKC'))
+    ? 'We don’t know that postcode. Enter your town instead.'
+    : 'Check the spelling, type the town’s name alone, or try a larger town nearby.';
+}
+
+export function LocationResults({ query, search, onSelect }: Props) {
   return (
     <QueryView query={search} skeleton={<SkeletonList rowCount={3} />} compact>
       {matches =>
@@ -27,7 +34,7 @@ export function LocationResults({ search, onSelect }: Props) {
             compact
             illustration="location"
             title="No place found"
-            message="Check the spelling, or try the English name or a larger town nearby."
+            message={getNoMatchAdvice(query)}
           />
         ) : (
           <ListGroup>

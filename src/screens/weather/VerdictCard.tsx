@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   Icon,
+  TextIcon,
   useIsCompactLayout,
 } from '../../components/ui';
 import { useSelectedAppliance } from '../../queries/appliances';
@@ -49,7 +50,7 @@ export function VerdictCard({ days, dayName, onShowTomorrow }: Props) {
         {!isCompact && <Icon name={icon} size={44} color={color} />}
         <View style={styles.texts}>
           <View style={styles.heading}>
-            {isCompact && <Icon name={icon} size={26} color={color} />}
+            {isCompact && <TextIcon name={icon} size={26} color={color} />}
             <AppText variant="title" color={color} style={styles.texts}>
               {label}
             </AppText>

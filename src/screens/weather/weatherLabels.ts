@@ -1,9 +1,9 @@
 import { format } from 'date-fns';
-import { getLocales } from 'expo-localization';
 
 import type { IconName } from '../../components/ui';
 import type { Tone } from '../../theme';
 import { formatTime, is24HourClock } from '../../utils/formatTime';
+import { toPhoneDegrees } from '../../utils/temperature';
 import {
   type DryingRating,
   type DryingVerdict,
@@ -25,13 +25,8 @@ export const RATING_STYLES: Record<
 
 const MISSING_VALUE = '–';
 
-export function getTemperatureUnit(): '°C' | '°F' {
-  return getLocales()[0].temperatureUnit === 'fahrenheit' ? '°F' : '°C';
-}
-
 export function formatTemperature(tempC: number | null): string {
-  if (tempC === null) return MISSING_VALUE;
-  return `${Math.round(getTemperatureUnit() === '°F' ? tempC * 1.8 + 32 : tempC)}°`;
+  return tempC === null ? MISSING_VALUE : `${toPhoneDegrees(tempC)}°`;
 }
 
 export function formatPercent(percent: number | null): string {
