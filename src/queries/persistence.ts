@@ -9,7 +9,10 @@ import type {
 
 export const QUERY_CACHE_KEY = 'spinwell.queryCache';
 
-/** Increment this when a release cannot read the responses that an earlier release cached. */
+/**
+ * Increment this when a release cannot read the responses that an earlier release cached. A field
+ * that is only added needs no increment, but its readers must accept `undefined`.
+ */
 const CACHE_FORMAT_VERSION = 1;
 
 /** Queries that no request can restore. They outlive the format version, so their shapes are fixed. */

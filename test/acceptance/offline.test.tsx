@@ -133,6 +133,58 @@ describe('with a network but no server', () => {
   });
 });
 
+describe('a cache written by version 1.0.0', () => {
+  const ADDED_FIELDS = [
+    'isCleaningAssumed',
+    'bodyTime',
+    'latestUnreadSequence',
+  ];
+
+  async function launchOffline() {
+    const { app, appliance } = await openHome();
+    await screen.findByText(/Next in/);
+    await appliance.setStatus({ state: 'finished' });
+    await screen.findByText('Done');
+    await pressTab('Activity');
+    await waitFor(async () =>
+      expect(await readCache()).toContain('Time to unload.'),
+    );
+    await app.quit();
+    const cache = { ...JSON.parse(await readCache()), formatVersion: 1 };
+    await AsyncStorage.setItem(
+      QUERY_CACHE_KEY,
+      JSON.stringify(cache, (key, value) =>
+        ADDED_FIELDS.includes(key) ? undefined : value,
+      ),
+    );
+    app.setNetworkConnected(false);
+    await app.launch();
+    return { app, appliance };
+  }
+
+  it('shows the status on Home', async () => {
+    await launchOffline();
+
+    expect(await screen.findByText('Done')).toBeVisible();
+  });
+
+  it('shows the care reminders', async () => {
+    const { app, appliance } = await launchOffline();
+
+    app.navigate('CareReminders', { applianceId: appliance.id });
+
+    expect(await screen.findByText('7 days to go')).toBeVisible();
+  });
+
+  it('shows the notifications in Activity', async () => {
+    await launchOffline();
+
+    await pressTab('Activity');
+
+    expect(await screen.findByText(/Time to unload\./)).toBeVisible();
+  });
+});
+
 describe('the persisted cache', () => {
   it.each([
     ['is truncated', json => json.slice(0, 100)],
