@@ -18,6 +18,18 @@ const commaListSchema = z
       .filter(Boolean),
   );
 
+/** The names are ranges that Fastify's `trustProxy` knows. */
+const proxySchema = z.union(
+  [
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  ],
+  'must be an IP address or a CIDR range',
+);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
@@ -36,7 +48,7 @@ const environmentSchema = z.object({
     .enum(['fatal', 'error', 'warn', 'info', 'debug', 'silent'])
     .default('info'),
   CORS_ORIGINS: commaListSchema,
-  TRUSTED_PROXIES: commaListSchema,
+  TRUSTED_PROXIES: commaListSchema.pipe(z.array(proxySchema)),
   PUSH_RELAY_URL: httpUrlSchema.optional(),
   PUSH_RELAY_TOKEN: z.string().optional(),
   PUSH_IOS_TOPIC: z.string().optional(),

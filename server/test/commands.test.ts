@@ -242,6 +242,21 @@ describe('timeout', () => {
     });
   });
 
+  it('deletes a backlog of old commands that is larger than one batch', async () => {
+    await server.context.pool.query(
+      `insert into commands
+       select gen_random_uuid(), $1, null, n, '', 'pause', '{}', 'accepted', null, '2026-01-01', '2026-01-02'
+       from generate_series(1, 5001) n`,
+      [household.applianceId],
+    );
+
+    await server.runPeriodicTasks();
+
+    expect(
+      await server.database.selectFrom('commands').select('id').execute(),
+    ).toEqual([]);
+  });
+
   it('deletes commands after 30 days', async () => {
     const { body } = await sendStart();
 

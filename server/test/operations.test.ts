@@ -36,6 +36,15 @@ describe('configuration', () => {
     expect(() => loadConfig({})).toThrow('DATABASE_URL');
   });
 
+  it('names TRUSTED_PROXIES when it has a host name', () => {
+    const environment = {
+      DATABASE_URL: 'postgres://localhost/spinwell',
+      TRUSTED_PROXIES: '10.0.0.0/8, ::1, proxy.example.com',
+    };
+
+    expect(() => loadConfig(environment)).toThrow('TRUSTED_PROXIES[2]');
+  });
+
   it('refuses a gateway URL with credentials', () => {
     const environment = {
       DATABASE_URL: 'postgres://localhost/spinwell',
