@@ -30,7 +30,7 @@ const CREDITS: Credit[] = [
   {
     icon: 'earth-outline',
     title: 'GeoNames',
-    subtitle: 'Place data · CC BY 4.0',
+    subtitle: 'Place data · CC BY 3.0 and 4.0',
     url: 'https://www.geonames.org/',
   },
   {
