@@ -66,7 +66,7 @@ function keepUserChoices(cache: PersistedClient): StoredCache {
 }
 
 export function createCachePersister(): Persister {
-  const persister = createAsyncStoragePersister({
+  return createAsyncStoragePersister({
     storage: AsyncStorage,
     key: QUERY_CACHE_KEY,
     throttleTime: 0,
@@ -81,18 +81,6 @@ export function createCachePersister(): Persister {
         : keepUserChoices(cache);
     },
   });
-  let pendingWrites = Promise.resolve();
-
-  return {
-    ...persister,
-    persistClient(cache) {
-      const write = persister.persistClient(cache);
-      pendingWrites = pendingWrites.then(() => write);
-      return write;
-    },
-    // The library removes at once, so a queued write would bring the data back after sign-out.
-    removeClient: () => pendingWrites.then(persister.removeClient),
-  };
 }
 
 export async function discardCachedResponses(): Promise<void> {
