@@ -6,6 +6,7 @@ export interface Operation {
   operationId: string;
   method: string;
   path: string;
+  needsToken: boolean;
 }
 
 export interface RequestParts {
@@ -28,13 +29,17 @@ export function listOperations(): Operation[] {
     'utf8',
   );
   const { paths } = JSON.parse(text) as {
-    paths: Record<string, Record<string, { operationId: string }>>;
+    paths: Record<
+      string,
+      Record<string, { operationId: string; security: object[] }>
+    >;
   };
   return Object.entries(paths).flatMap(([path, methods]) =>
-    Object.entries(methods).map(([method, { operationId }]) => ({
+    Object.entries(methods).map(([method, { operationId, security }]) => ({
       operationId,
       method: method.toUpperCase(),
       path,
+      needsToken: security.length > 0,
     })),
   );
 }
