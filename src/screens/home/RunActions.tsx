@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ApplianceStatus } from '../../api/generated';
 import { CommandFeedback } from '../../components/CommandFeedback';
 import { Button, ConfirmSheet, DoubleTapGuard } from '../../components/ui';
 import { useCommand } from '../../queries/commands';
 import { getPhaseActivity } from '../../utils/courseLabels';
 import { hasFeature } from '../../utils/hasFeature';
-import type { CardAction } from './ActionCard';
+import { ACTION_CARD_OVERLAP, type CardAction } from './ActionCard';
 import { MainActionCard, type StateActionsProps } from './MainActionCard';
 import { describeRemoteStep } from './remoteStep';
 
@@ -55,7 +56,7 @@ export function RunActions({
   return (
     <>
       {/* A fast appliance turns Pause into Resume between the two halves of a double tap. */}
-      <DoubleTapGuard resetKey={type}>
+      <DoubleTapGuard resetKey={type} style={styles.guard}>
         <MainActionCard
           offlineCause={offlineCause}
           {...describeRun(status, hasRunControl)}
@@ -97,3 +98,8 @@ export function RunActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Also covers the part of the card that reaches into the header.
+  guard: { marginTop: -ACTION_CARD_OVERLAP, paddingTop: ACTION_CARD_OVERLAP },
+});
