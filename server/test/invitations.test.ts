@@ -187,6 +187,19 @@ describe('revoking an invitation', () => {
     );
   });
 
+  it("publishes a change to the owner's other sessions", async () => {
+    const invitation = await createInvitation();
+    const stream = await openEventStream(server, household.owner);
+
+    await revokeInvitation(invitation);
+
+    await stream.waitForEvent({
+      type: 'changed',
+      resource: 'members',
+      applianceId: household.applianceId,
+    });
+  });
+
   it("does not reach another household's invitation", async () => {
     const response = await revokeInvitation(
       await createInvitation(),

@@ -1,4 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
   acceptInvitation,
@@ -25,14 +30,18 @@ export function useMembers(applianceId: string) {
   });
 }
 
-export function useInvitations(applianceId: string) {
-  return useQuery({
+function invitationsQueryOptions(applianceId: string) {
+  return queryOptions({
     // Under the members' key, because a new member uses up an invitation.
     queryKey: [...getMembersKey(applianceId), 'invitations'],
     queryFn: async () =>
       (await listInvitations({ path: { id: applianceId } })).data,
     meta: { isTransient: true },
   });
+}
+
+export function useInvitations(applianceId: string) {
+  return useQuery(invitationsQueryOptions(applianceId));
 }
 
 function useMembersMutation<Result, Variables = void>(
@@ -48,10 +57,15 @@ function useMembersMutation<Result, Variables = void>(
 }
 
 export function useCreateInvitation(applianceId: string) {
-  return useMembersMutation(
-    applianceId,
-    async () => (await createInvitation({ path: { id: applianceId } })).data,
-  );
+  const queryClient = useQueryClient();
+  return useMembersMutation(applianceId, async () => {
+    const { data } = await createInvitation({ path: { id: applianceId } });
+    // A list from before the creation would make the invitation appear used.
+    const { queryKey } = invitationsQueryOptions(applianceId);
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, list => list && [data, ...list]);
+    return data;
+  });
 }
 
 export function useRevokeInvitation(applianceId: string) {

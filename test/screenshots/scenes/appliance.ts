@@ -50,6 +50,25 @@ export const scenes: Scenes = {
     await app.press('Remove Sam');
   },
 
+  async closedInvitation({ stack, app, page, capture }) {
+    const { owner, appliance } = await stack.createHousehold();
+    const invitee = await stack.createUser({ displayName: 'Sam' });
+    const path = `/appliances/${appliance.id}/invitations`;
+    await app.open({ user: owner });
+    await app.navigate('Members', { applianceId: appliance.id });
+    await app.press('Invite someone');
+    await app.waitForText('Share invitation');
+    const [{ id }] = (await owner.api.get(path)).data;
+    await owner.api.delete(`${path}/${id}`);
+    await app.waitForText('This code no longer works');
+    await capture('revoked');
+    await app.press('Done');
+    await app.press('Invite someone');
+    const code = await page.getByText(/^\w{4}-\w{4}$/).textContent();
+    await invitee.api.post('/invitations/accept', { code });
+    await app.waitForText('Sam joined');
+  },
+
   async unreadableResponse({ stack, app, page }) {
     const { owner } = await stack.createHousehold();
     await app.open({ user: owner });

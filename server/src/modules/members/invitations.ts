@@ -74,14 +74,17 @@ export function createInvitation(
   });
 }
 
-export async function revokeInvitation(
+export function revokeInvitation(
   database: Database,
   applianceId: string,
   invitationId: string,
 ): Promise<void> {
-  if (!(await deleteInvitation(database, applianceId, invitationId))) {
-    throw new ApiError('notFound', `Invitation ${invitationId} not found`);
-  }
+  return runTransaction(database, async transaction => {
+    if (!(await deleteInvitation(transaction, applianceId, invitationId))) {
+      throw new ApiError('notFound', `Invitation ${invitationId} not found`);
+    }
+    await publishApplianceChange(transaction, applianceId, 'members');
+  });
 }
 
 /** Deletes the invitation and returns its appliance's id, with the household locked. */
