@@ -106,6 +106,7 @@ describe('unregistering', () => {
       const rows = await server.database
         .selectFrom(tableName)
         .select('applianceId')
+        .where('applianceId', '=', household.applianceId)
         .execute();
       tableNames.push(...rows.map(() => tableName));
     }

@@ -123,6 +123,7 @@ describe('DELETE /appliances/:id/members/:userId', () => {
       const rows = await server.database
         .selectFrom(table)
         .select('userId')
+        .where('applianceId', '=', household.applianceId)
         .execute();
       expect(rows, table).toEqual([{ userId: household.owner.id }]);
     }

@@ -279,6 +279,7 @@ describe('a factory reset', () => {
       {
         kind: 'factoryReset',
         applianceId: null,
+        formerApplianceId: household.applianceId,
         title: 'Laundry room was reset',
       },
     ]);

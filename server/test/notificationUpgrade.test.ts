@@ -47,6 +47,13 @@ it('marks stored notifications as read and leaves a later one unread', async () 
   ]);
 });
 
+it('has no formerApplianceId on stored notifications', async () => {
+  expect(await listNotifications(server, user)).toMatchObject([
+    { kind: 'factoryReset', formerApplianceId: null },
+    { kind: 'factoryReset', formerApplianceId: null },
+  ]);
+});
+
 it('pushes to a stored token', async () => {
   await finishRun(await createHousehold(server, { owner: user }));
 

@@ -52,6 +52,19 @@ describe('a late push', () => {
     },
   );
 
+  it('names no zone for a notification without an appliance', async () => {
+    const body = await getPushBody(
+      { timeZone: 'Asia/Tokyo' },
+      {
+        applianceId: null,
+        recipientIds: [household.owner.id],
+        occurredAt: INSTANT,
+      },
+    );
+
+    expect(body).toBe('Body. This happened on Jan 11 at 1:30 PM.');
+  });
+
   it('states no time for a reminder', async () => {
     expect(
       await getPushBody({}, { kind: 'unloadReminder', occurredAt: INSTANT }),

@@ -1,4 +1,3 @@
-import { useToast } from '../components/ui';
 import { useAccount } from '../queries/account';
 import { useApplianceListSync } from '../queries/useApplianceListSync';
 import { useCareEditSync } from '../queries/useCareEditSync';
@@ -7,13 +6,10 @@ import { useUpkeepPrefetch } from '../queries/useUpkeepPrefetch';
 
 /** A component of its own, so that a change of connection does not re-render the navigator. */
 export function ServerSync() {
-  const showToast = useToast();
   useEventStream();
   // Cached now, so that the Account tab also opens offline.
   useAccount();
-  useApplianceListSync(({ nickname }) =>
-    showToast(`${nickname} is no longer in your account`, 'neutral'),
-  );
+  useApplianceListSync();
   useCareEditSync();
   useUpkeepPrefetch();
   return null;

@@ -12,6 +12,7 @@ import {
   listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
+  type Notification,
   type NotificationPage,
   type NotificationPrefs,
   updateNotificationPrefs,
@@ -23,6 +24,17 @@ const LIST_KEY = ['notifications', 'list'];
 export function useNotifications() {
   return usePagedQuery(LIST_KEY, cursor =>
     listNotifications({ query: { cursor } }),
+  );
+}
+
+/** The unread notification that reports the loss of `applianceId`, if it is on the first page. */
+export async function findRemovalNotification(
+  applianceId: string,
+): Promise<Notification | undefined> {
+  const { data } = await listNotifications();
+  return data.items.find(
+    ({ formerApplianceId, readAt }) =>
+      formerApplianceId === applianceId && readAt === null,
   );
 }
 

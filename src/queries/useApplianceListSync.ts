@@ -2,29 +2,16 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Appliance } from '../api/generated';
-import { appliancesQueryOptions } from './appliances';
+import { appliancesQueryOptions, useAppliances } from './appliances';
 import { usePollingInterval } from './polling';
 
-/** Polls the appliance list, and deletes the cached data of each appliance that leaves it. */
-export function useApplianceListSync(
+/** Calls `onRemoved` for each appliance that leaves the appliance list. */
+export function useApplianceRemoval(
   onRemoved: (appliance: Appliance) => void,
 ): void {
-  const queryClient = useQueryClient();
-  // This poll also detects, on any screen, that the server is reachable again.
-  const { data: appliances } = useQuery({
-    ...appliancesQueryOptions,
-    refetchOnMount: 'always',
-    refetchInterval: usePollingInterval(),
-  });
+  const { data: appliances } = useAppliances();
   const previousAppliances = useRef(appliances);
-
-  const handleRemoval = useEffectEvent((appliance: Appliance) => {
-    queryClient.removeQueries({
-      predicate: ({ queryKey }) => queryKey[1] === appliance.id,
-    });
-    void queryClient.resetQueries({ queryKey: ['notifications'] });
-    onRemoved(appliance);
-  });
+  const handleRemoval = useEffectEvent(onRemoved);
 
   useEffect(() => {
     for (const appliance of previousAppliances.current ?? []) {
@@ -33,4 +20,22 @@ export function useApplianceListSync(
     }
     previousAppliances.current = appliances;
   }, [appliances]);
+}
+
+/** Polls the appliance list, and deletes the cached data of each appliance that leaves it. */
+export function useApplianceListSync(): void {
+  const queryClient = useQueryClient();
+  // This poll also detects, on any screen, that the server is reachable again.
+  useQuery({
+    ...appliancesQueryOptions,
+    refetchOnMount: 'always',
+    refetchInterval: usePollingInterval(),
+  });
+
+  useApplianceRemoval(appliance => {
+    queryClient.removeQueries({
+      predicate: ({ queryKey }) => queryKey[1] === appliance.id,
+    });
+    void queryClient.resetQueries({ queryKey: ['notifications'] });
+  });
 }

@@ -1,10 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Notification } from '../../api/generated';
+import { useToast } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
-import { useRefreshNotifications } from '../../queries/notifications';
+import {
+  findRemovalNotification,
+  useRefreshNotifications,
+} from '../../queries/notifications';
 import { usePushTokenRegistration } from '../../queries/push';
 import { useServerEvent } from '../../queries/serverEvents';
+import { useApplianceRemoval } from '../../queries/useApplianceListSync';
 import type { PushNotification } from '../../services/pushGateway';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { formatNotificationBody } from './formatNotificationBody';
@@ -38,6 +43,7 @@ function toBannerContent(notification: Notification): PushNotification {
 /** Registers the phone for pushes, displays notifications in the foreground and handles taps. */
 export function NotificationListener() {
   const { pushGateway } = useServices();
+  const showToast = useToast();
   const openNotification = useOpenNotification();
   const refreshNotifications = useRefreshNotifications();
   const [banner, setBanner] = useState<BannerState | null>(null);
@@ -60,6 +66,15 @@ export function NotificationListener() {
     if (event.type === 'notification' && !event.notification.muted) {
       displayOnce(toBannerContent(event.notification));
     }
+  });
+
+  // The app may have missed the event and the push. The user's own action has no notification.
+  useApplianceRemoval(async ({ id, nickname }) => {
+    const notification = await findRemovalNotification(id).catch(
+      () => undefined,
+    );
+    if (notification) displayOnce(toBannerContent(notification));
+    else showToast(`${nickname} is no longer in your account`, 'neutral');
   });
 
   const handlePush = useEffectEvent((notification: PushNotification) => {

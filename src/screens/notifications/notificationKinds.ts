@@ -37,6 +37,7 @@ const KIND_PRESENTATIONS: Record<string, KindPresentation> = {
     tone: 'neutral',
     screen: 'Activity',
   },
+  accessLost: { icon: 'people-outline', tone: 'warning', screen: 'Activity' },
 } satisfies Record<NotificationKind, KindPresentation>;
 
 const UNKNOWN_KIND: KindPresentation = {

@@ -81,6 +81,18 @@ export const scenes: Scenes = {
     await app.waitForText('Reservation changed on Laundry room');
   },
 
+  async accessLost({ stack, app, capture }) {
+    const household = await stack.createHousehold();
+    await app.open({ user: await stack.addMember(household) });
+    await app.waitForText('Ready');
+    await household.owner.api.delete(`/appliances/${household.appliance.id}`);
+    await app.waitForText('Laundry room is no longer shared with you');
+    await capture('banner');
+    await app.press('Dismiss notice');
+    await app.navigate('Tabs', { screen: 'Activity' });
+    await app.waitForText('1 unread');
+  },
+
   async otherTimeZone({ stack, app }) {
     const { owner, moveFinishAsMember } = await createReservation(stack);
     await moveFinishAsMember();

@@ -120,7 +120,12 @@ export async function deleteAccount(
       userId,
     )) {
       if (role === 'owner') {
-        await unregisterAppliance(transaction, applianceId);
+        await unregisterAppliance(
+          context,
+          transaction,
+          applianceId,
+          'unregistered',
+        );
       } else {
         await publishApplianceChange(transaction, applianceId, 'members');
       }

@@ -84,6 +84,6 @@ export function deleteApplianceRow(database: Database, id: string) {
   return database
     .deleteFrom('appliances')
     .where('id', '=', id)
-    .returning('serialNumber')
+    .returning(['id', 'serialNumber', 'nickname', 'ownerUserId'])
     .executeTakeFirst();
 }

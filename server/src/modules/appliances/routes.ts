@@ -98,7 +98,7 @@ export const applianceRoutes: FastifyPluginAsyncZod = async app => {
     },
     async ({ appliance }, reply) => {
       await runTransaction(context.database, transaction =>
-        unregisterAppliance(transaction, appliance.id),
+        unregisterAppliance(context, transaction, appliance.id, 'unregistered'),
       );
       return reply.status(204).send();
     },

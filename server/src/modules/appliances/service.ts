@@ -12,7 +12,12 @@ import {
   publishOnCommit,
   publishUserChange,
 } from '../events/messages.ts';
-import { listMembers, listMemberships } from '../members/repository.ts';
+import {
+  deleteSharedMembers,
+  listMemberships,
+  lockHousehold,
+} from '../members/repository.ts';
+import { notifyAccessLost } from '../notifications/removals.ts';
 import { lockPairing, updatePairing } from '../pairing/repository.ts';
 import { isOnline } from '../status/presenter.ts';
 import { insertInitialStatus } from '../status/repository.ts';
@@ -148,10 +153,14 @@ export function updateAppliance(
 }
 
 export async function unregisterAppliance(
+  context: ServerContext,
   transaction: Database,
   applianceId: string,
+  cause: 'unregistered' | 'factoryReset',
 ): Promise<void> {
-  const members = await listMembers(transaction, applianceId);
+  // Not left to the cascade: the recipients must be exact when a user joins or leaves concurrently.
+  await lockHousehold(transaction, applianceId);
+  const sharedUserIds = await deleteSharedMembers(transaction, applianceId);
   const deleted = await deleteApplianceRow(transaction, applianceId);
   if (!deleted) {
     return;
@@ -160,7 +169,11 @@ export async function unregisterAppliance(
     type: 'registrationChanged',
     serialNumber: deleted.serialNumber,
   });
-  for (const { userId } of members) {
+  await notifyAccessLost(context, transaction, deleted, {
+    recipientIds: sharedUserIds,
+    cause,
+  });
+  for (const userId of [deleted.ownerUserId, ...sharedUserIds]) {
     await publishUserChange(transaction, userId, 'appliances');
     await publishUserChange(transaction, userId, 'notifications');
   }

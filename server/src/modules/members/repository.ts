@@ -73,6 +73,20 @@ export async function deleteSharedMember(
   return numDeletedRows > 0;
 }
 
+/** Returns the ids of the removed users. */
+export async function deleteSharedMembers(
+  database: Database,
+  applianceId: string,
+): Promise<string[]> {
+  const members = await database
+    .deleteFrom('applianceMembers')
+    .where('applianceId', '=', applianceId)
+    .where('role', '=', 'shared')
+    .returning('userId')
+    .execute();
+  return members.map(({ userId }) => userId);
+}
+
 export function listOpenInvitations(
   database: Database,
   applianceId: string,

@@ -51,7 +51,7 @@ export const memberRoutes: FastifyPluginAsyncZod = async app => {
       },
     },
     async (request, reply) => {
-      await removeMember(context.database, request.appliance, {
+      await removeMember(context, request.appliance, {
         requesterId: request.session.userId,
         userId: request.params.userId,
       });

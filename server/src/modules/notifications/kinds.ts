@@ -21,6 +21,7 @@ export const KIND_RULES: Record<NotificationKind, KindRule> = {
   reservationLost: { preference: 'error', channelId: 'problems' },
   offlineDuringRun: { preference: 'error', channelId: 'problems' },
   factoryReset: { preference: null, channelId: 'problems' },
+  accessLost: { preference: null, channelId: 'problems' },
   careDue: { preference: 'care', channelId: 'care', isReminder: true },
   lowSupply: { preference: 'lowSupply', channelId: 'supplies' },
   orderPlaced: { preference: null, channelId: 'supplies' },

@@ -11,6 +11,7 @@ import type { Notification } from './schemas.ts';
 const NOTIFICATION_COLUMNS = [
   'id',
   'applianceId',
+  'formerApplianceId',
   'kind',
   'runId',
   'title',

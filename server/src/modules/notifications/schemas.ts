@@ -15,8 +15,12 @@ const notificationKindSchema = z
     'orderPlaced',
     'orderFailed',
     'factoryReset',
+    'accessLost',
   ])
-  .meta({ id: 'NotificationKind' });
+  .meta({
+    id: 'NotificationKind',
+    description: 'A later version can add kinds',
+  });
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 const bodyTimeSchema = z
@@ -34,7 +38,11 @@ export const notificationSchema = z
     applianceId: z
       .uuid()
       .nullable()
-      .describe('Null when the appliance is no longer registered'),
+      .describe('Null when the user is no longer a member of the appliance'),
+    formerApplianceId: z
+      .uuid()
+      .nullable()
+      .describe('The appliance whose loss the notification reports'),
     kind: notificationKindSchema,
     runId: z
       .uuid()

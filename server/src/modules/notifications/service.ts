@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { publishUserEvent } from '../events/messages.ts';
@@ -7,11 +6,12 @@ import { KIND_RULES } from './kinds.ts';
 import { lockMembersWithPrefs } from './preferenceRepository.ts';
 import { insertNotifications } from './repository.ts';
 import type { NotificationKind } from './schemas.ts';
-import { describeFactoryReset, type NotificationText } from './texts.ts';
+import type { NotificationText } from './texts.ts';
 
 interface NotificationRequest extends NotificationText {
   /** Null for a notification that outlives its appliance; `recipientIds` is then required. */
   applianceId: string | null;
+  formerApplianceId?: string;
   /** Defaults to all members. A listed user who is not a member is skipped. */
   recipientIds?: string[];
   kind: NotificationKind;
@@ -60,6 +60,7 @@ export async function createNotifications(
     request;
   const sharedValues = {
     applianceId,
+    formerApplianceId: request.formerApplianceId,
     kind,
     runId,
     title,
@@ -85,20 +86,4 @@ export async function createNotifications(
       });
     }
   }
-}
-
-/** Call in the transaction that unregisters the appliance, which makes the event unique. */
-export function notifyFactoryReset(
-  context: ServerContext,
-  transaction: Database,
-  { ownerUserId, nickname }: { ownerUserId: string; nickname: string },
-): Promise<void> {
-  return createNotifications(context, transaction, {
-    ...describeFactoryReset(nickname),
-    applianceId: null,
-    recipientIds: [ownerUserId],
-    kind: 'factoryReset',
-    deduplicationKey: randomUUID(),
-    occurredAt: context.clock.now(),
-  });
 }

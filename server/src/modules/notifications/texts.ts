@@ -44,6 +44,13 @@ const RESERVATION_LOSS_CAUSES = new Map([
 ]);
 const UNKNOWN_LOSS_CAUSE = 'The washer dropped the reservation';
 
+const ACCESS_LOSS_CAUSES = {
+  removed: 'The owner removed you',
+  unregistered: 'The owner unregistered it',
+  factoryReset: 'Someone did a factory reset',
+};
+export type AccessLossCause = keyof typeof ACCESS_LOSS_CAUSES;
+
 export function describeFinishedRun(
   nickname: string,
   course: { id: string; name: string } | undefined,
@@ -133,5 +140,15 @@ export function describeFactoryReset(nickname: string): NotificationText {
   return {
     title: `${nickname} was reset`,
     body: 'Someone did a factory reset on the washer, so it was removed from your account. If it’s still yours, register it again.',
+  };
+}
+
+export function describeLostAccess(
+  nickname: string,
+  cause: AccessLossCause,
+): NotificationText {
+  return {
+    title: `${nickname} is no longer shared with you`,
+    body: `${ACCESS_LOSS_CAUSES[cause]}, so you won’t get its notices. To rejoin, ask for a new invitation.`,
   };
 }

@@ -9,7 +9,7 @@ import { findApplianceBySerialNumber } from '../appliances/repository.ts';
 import { unregisterAppliance } from '../appliances/service.ts';
 import type { HelloMessage, PairingResult } from '../device/protocol.ts';
 import { listMembers } from '../members/repository.ts';
-import { notifyFactoryReset } from '../notifications/service.ts';
+import { notifyFactoryReset } from '../notifications/removals.ts';
 import {
   expireDevicePairings,
   findPairing,
@@ -62,7 +62,12 @@ async function applyFactoryReset(
     serialNumber,
   );
   if (appliance) {
-    await unregisterAppliance(transaction, appliance.id);
+    await unregisterAppliance(
+      context,
+      transaction,
+      appliance.id,
+      'factoryReset',
+    );
     await notifyFactoryReset(context, transaction, appliance);
   }
 }

@@ -44,7 +44,7 @@ type Push = NonNullable<Awaited<ReturnType<typeof findPush>>>;
 function formatBody(push: Push, now: Date): string {
   const { bodyTime, occurredAt, timeZone, uses24HourClock } = push;
   const formatForPhone = (instant: Date) =>
-    formatInstant(instant, push.applianceTimeZone ?? 'UTC', {
+    formatInstant(instant, push.applianceTimeZone ?? timeZone ?? 'UTC', {
       timeZone,
       uses24HourClock,
     });
