@@ -52,6 +52,7 @@ export function SignedInStack() {
           name="RegisterAppliance"
           component={RegisterApplianceScreen}
         />
+        <Stack.Screen name="ChangeWifi" component={ChangeWifiScreen} />
         <Stack.Screen name="JoinHousehold" component={JoinHouseholdScreen} />
         <Stack.Screen name="CareSymbols" component={CareSymbolsScreen} />
         <Stack.Screen name="MatchLabel" component={MatchLabelScreen} />
@@ -97,7 +98,6 @@ export function SignedInStack() {
           />
           <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
-          <Stack.Screen name="ChangeWifi" component={ChangeWifiScreen} />
         </Stack.Group>
       </Stack.Navigator>
       <NotificationListener />

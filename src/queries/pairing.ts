@@ -1,5 +1,6 @@
 import {
   focusManager,
+  type QueryClient,
   useMutation,
   useQueryClient,
 } from '@tanstack/react-query';
@@ -18,7 +19,7 @@ import type {
   ProvisioningResult,
   WifiCredentials,
 } from '../services/applianceProvisioner';
-import { addAppliance } from './appliances';
+import { addAppliance, appliancesQueryOptions } from './appliances';
 
 export const PAIRING_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 1000;
@@ -135,6 +136,21 @@ export async function pairAppliance(
 
   attempt.onCredentialsAccepted();
   return waitForOutcome(attempt);
+}
+
+/**
+ * A factory reset unregisters an appliance as it pairs, so an unregistered appliance is taken to
+ * be the expected one if `expectedApplianceId` has left the appliance list.
+ */
+export async function isExpectedAppliance(
+  queryClient: QueryClient,
+  pairing: Pairing,
+  expectedApplianceId: string,
+): Promise<boolean> {
+  if (pairing.applianceId) return pairing.applianceId === expectedApplianceId;
+  await queryClient.invalidateQueries(appliancesQueryOptions);
+  const appliances = queryClient.getQueryData(appliancesQueryOptions.queryKey);
+  return !appliances?.some(({ id }) => id === expectedApplianceId);
 }
 
 export function useRegisterAppliance() {

@@ -43,7 +43,8 @@ export type RootStackParamList = {
   ReservationDetail: ApplianceParams;
 
   RegisterAppliance: undefined;
-  ChangeWifi: ApplianceParams;
+  /** Not `ApplianceParams`: such a route closes with its appliance, and this one outlives a factory reset. */
+  ChangeWifi: { expectedApplianceId: string; nickname: string };
   JoinHousehold: { code?: string } | undefined;
   ApplianceSettings: ApplianceParams;
   Members: ApplianceParams;

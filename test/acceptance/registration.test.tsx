@@ -2,11 +2,12 @@ import { inspect } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type NetInfoState, useNetInfo } from '@react-native-community/netinfo';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createApplianceProvisioner } from '../../src/services/applianceProvisioner';
 import { fillField, pressButton } from '../support/interactions';
+import { connectAppliance, enterCredentials } from '../support/pairing';
 import { renderApp } from '../support/renderApp';
 import { getStack } from '../support/stack/getStack';
 import { advanceTime } from '../support/time';
@@ -22,19 +23,6 @@ async function startRegistration({
   const app = await renderApp({ user, services });
   await pressButton(/SW-DD900/);
   return { stack, user, appliance, app };
-}
-
-async function enterCredentials(overrides = {}) {
-  const { ssid, password } = { ...(await getStack()).wifi, ...overrides };
-  await fillField('Wi-Fi name', ssid);
-  await fillField('Wi-Fi password', password);
-  await pressButton('Continue');
-  await screen.findByText('Join the washer’s Wi-Fi');
-}
-
-async function connectAppliance(overrides = {}) {
-  await enterCredentials(overrides);
-  await pressButton('Connect washer');
 }
 
 const findNicknameStep = () => screen.findByText('Step 4 of 4');
@@ -259,32 +247,4 @@ it('the hardware back button asks before it stops pairing', async () => {
   await pressButton('Stop');
 
   expect(await screen.findByText('Press the network button')).toBeVisible();
-});
-
-it('Change Wi-Fi keeps the registration', async () => {
-  const { owner, appliance } = await (await getStack()).createHousehold();
-  const app = await renderApp({ user: owner });
-  app.navigate('ApplianceSettings', { applianceId: appliance.id });
-  await pressButton('Change Wi-Fi');
-  await appliance.pressButton('network');
-
-  await connectAppliance();
-
-  await waitFor(() => expect(app.getRouteName()).toBe('ApplianceSettings'));
-  expect(screen.getByText('Your washer is on the new Wi-Fi')).toBeVisible();
-  expect((await owner.api.get('/appliances')).data).toMatchObject([
-    { id: appliance.id },
-  ]);
-});
-
-it('Change Wi-Fi fails when another appliance pairs', async () => {
-  const stack = await getStack();
-  const { owner, appliance } = await stack.createHousehold();
-  await (await stack.createAppliance()).pressButton('network');
-  const app = await renderApp({ user: owner });
-  app.navigate('ChangeWifi', { applianceId: appliance.id });
-
-  await connectAppliance();
-
-  expect(await screen.findByText('That was a different washer')).toBeVisible();
 });

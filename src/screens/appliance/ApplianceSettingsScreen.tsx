@@ -91,7 +91,12 @@ export function ApplianceSettingsScreen({
         <ListRow
           icon="wifi-outline"
           title="Change Wi-Fi"
-          onPress={() => navigation.navigate('ChangeWifi', { applianceId })}
+          onPress={() =>
+            navigation.navigate('ChangeWifi', {
+              expectedApplianceId: applianceId,
+              nickname: appliance.nickname,
+            })
+          }
         />
       </ListGroup>
       {!isOwner && <Note>The owner sets the nickname and time zone.</Note>}

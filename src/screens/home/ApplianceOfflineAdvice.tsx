@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ApplianceStatus } from '../../api/generated';
 import { InstructionList } from '../../components/InstructionList';
 import { Note, SectionTitle } from '../../components/ui';
+import { useAppliance } from '../../queries/appliances';
 import { describeUnobservedStart } from '../reservation/reservedStart';
 
 const STEPS = [
@@ -22,6 +23,7 @@ function describeOutlook({ status, now }: Props): string | null {
 export function ApplianceOfflineAdvice(props: Props) {
   const navigation = useNavigation();
   const { applianceId } = props.status;
+  const { nickname } = useAppliance(applianceId);
   const note = describeOutlook(props);
   return (
     <>
@@ -29,7 +31,12 @@ export function ApplianceOfflineAdvice(props: Props) {
       <SectionTitle
         title="Get it back online"
         actionLabel="Change Wi-Fi"
-        onAction={() => navigation.navigate('ChangeWifi', { applianceId })}
+        onAction={() =>
+          navigation.navigate('ChangeWifi', {
+            expectedApplianceId: applianceId,
+            nickname,
+          })
+        }
       />
       <InstructionList instructions={STEPS} />
     </>

@@ -26,6 +26,13 @@ export function useOpenNotification() {
     runId,
   }: PushReference & { runId?: string | null }) => {
     markRead.mutate(notificationId);
+    // Change Wi-Fi goes on to register the reset appliance, and closing it would discard the pairing.
+    if (
+      kind === 'factoryReset' &&
+      navigation.getState()?.routes.at(-1)?.name === 'ChangeWifi'
+    )
+      return;
+
     // On a cold start the list may not be loaded yet. Without it, Activity shows the failure.
     const appliances = await queryClient
       .ensureQueryData(appliancesQueryOptions)

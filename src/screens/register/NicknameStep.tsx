@@ -22,6 +22,17 @@ import { useStepBack } from './useStepBack';
 
 const SUGGESTED_NICKNAMES = ['Laundry room', 'Kitchen', 'Basement'];
 
+const HEADING = {
+  title: 'Connected. Now name it',
+  message: 'Everyone at home will see this name.',
+};
+
+const REREGISTRATION_HEADING = {
+  title: 'Connected. Now register it again',
+  message:
+    'This washer was reset or unregistered, so its history and settings are gone. Finish here, then invite your household again.',
+};
+
 const RESTART_CONFIRMATION = {
   title: 'Go back without finishing?',
   message:
@@ -33,7 +44,9 @@ const RESTART_CONFIRMATION = {
 type Props = {
   position: StepPosition;
   pairing: Pairing;
-  chosenModel: Model;
+  chosenModel?: Model;
+  /** Set when the appliance is registered again after a factory reset. */
+  formerNickname?: string;
   onRegistered: () => void;
   onRestart: () => void;
 };
@@ -42,6 +55,7 @@ export function NicknameStep({
   position,
   pairing,
   chosenModel,
+  formerNickname,
   onRegistered,
   onRestart,
 }: Props) {
@@ -51,7 +65,7 @@ export function NicknameStep({
   );
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(nicknameFormSchema),
-    defaultValues: { nickname: '' },
+    defaultValues: { nickname: formerNickname ?? '' },
   });
   const currentNickname = useWatch({ control, name: 'nickname' });
   const { goBack, confirmSheet } = useStepBack(onRestart, RESTART_CONFIRMATION);
@@ -90,10 +104,9 @@ export function NicknameStep({
     >
       <StepHeading
         illustration="done"
-        title="Connected. Now name it"
-        message="Everyone at home will see this name."
+        {...(formerNickname ? REREGISTRATION_HEADING : HEADING)}
       />
-      {pairing.modelCode !== chosenModel.modelCode && (
+      {chosenModel && pairing.modelCode !== chosenModel.modelCode && (
         <Banner
           title={`This is the ${pairedModel?.name ?? pairing.modelCode}`}
           message={`You chose the ${chosenModel.name}. We’ll use the model that the washer reports.`}

@@ -1,8 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import type { CreatedPairing, Pairing } from '../../api/generated';
 import { useServices } from '../../context/ServicesContext';
 import {
+  isExpectedAppliance,
   pairAppliance,
   type PairingFailure,
   usePairingToken,
@@ -28,6 +30,7 @@ export function usePairingFlow({
   onPaired,
 }: PairingFlowOptions) {
   const { applianceProvisioner } = useServices();
+  const queryClient = useQueryClient();
   const { request: tokenRequest, discardToken } = usePairingToken();
   const [stage, setStage] = useState<Stage>({ name: 'credentials' });
   const [credentials, setCredentials] = useState<WifiCredentials>({
@@ -60,10 +63,14 @@ export function usePairingFlow({
       onTimeout: () => handleFailure('timeout'),
     });
 
+    const isDifferentAppliance =
+      typeof outcome !== 'string' &&
+      expectedApplianceId !== undefined &&
+      !(await isExpectedAppliance(queryClient, outcome, expectedApplianceId));
+
     if (signal.aborted) return;
     if (typeof outcome === 'string') handleFailure(outcome);
-    else if (expectedApplianceId && outcome.applianceId !== expectedApplianceId)
-      handleFailure('differentAppliance');
+    else if (isDifferentAppliance) handleFailure('differentAppliance');
     else onPaired(outcome);
   }
 

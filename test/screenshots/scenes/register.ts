@@ -82,6 +82,19 @@ export const scenes: Scenes = {
     await context.app.waitForText('Registered to another household');
   },
 
+  async changeWifiAfterReset(context) {
+    const { stack, app, capture } = context;
+    const { owner, appliance } = await stack.createHousehold();
+    await appliance.pressButton('factoryReset');
+    await appliance.pressButton('network');
+    await app.open({ user: owner });
+    await app.press('Change Wi-Fi');
+    await connectAppliance(context);
+    await app.waitForText('Connected. Now register it again');
+    await capture('banner');
+    await app.press('Dismiss notice');
+  },
+
   async modelsUnavailable({ stack, app }) {
     await app.failRequests('GET /models');
     await app.open({ user: await stack.createUser() });
