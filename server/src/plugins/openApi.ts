@@ -64,7 +64,7 @@ export const openApiPlugin = fastifyPlugin(async app => {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Spinwell API', version: '1.0.0' },
+      info: { title: 'Spinwell API', version: '1.1.0' },
       components: {
         securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
       },
