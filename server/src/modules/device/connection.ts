@@ -7,7 +7,7 @@ import { listPendingCommands } from '../commands/repository.ts';
 import { recordCommandResult } from '../commands/service.ts';
 import { applyHello } from '../pairing/service.ts';
 import type { StatusRecord } from '../status/record.ts';
-import { ingestReport } from '../status/service.ts';
+import type { ReportIngester } from '../status/service.ts';
 import { MessageRateLimiter } from './messageRateLimiter.ts';
 import { markConnected } from './presence.ts';
 import {
@@ -43,6 +43,7 @@ export class DeviceConnection {
   readonly #context: ServerContext;
   readonly #socket: WebSocket;
   readonly #limitTask: LimitFunction;
+  readonly #ingestReport: ReportIngester;
   readonly #rateLimiter = new MessageRateLimiter();
   #hasReceivedHello = false;
   #isClosedByServer = false;
@@ -55,11 +56,13 @@ export class DeviceConnection {
     socket: WebSocket,
     device: Device,
     limitTask: LimitFunction,
+    ingestReport: ReportIngester,
   ) {
     this.#context = context;
     this.#socket = socket;
     this.device = device;
     this.#limitTask = limitTask;
+    this.#ingestReport = ingestReport;
     this.lastSeenAt = context.clock.now();
     socket.on('message', (data: Buffer) => this.#receive(data));
   }
@@ -122,9 +125,7 @@ export class DeviceConnection {
       return;
     }
     this.#pendingMessageCount += 1;
-    this.#queue = this.#queue.then(() =>
-      this.#limitTask(() => this.#handleMessage(message)),
-    );
+    this.#queue = this.#queue.then(() => this.#handleMessage(message));
   }
 
   async #handleMessage(
@@ -136,11 +137,16 @@ export class DeviceConnection {
         return;
       }
       if (message.type === 'hello') {
-        await this.#handleHello(message);
+        await this.#limitTask(() => this.#handleHello(message));
       } else if (message.type === 'report') {
         await this.#handleReport(message);
       } else if (this.applianceId) {
-        await recordCommandResult(this.#context, this.applianceId, message);
+        await this.#limitTask(
+          recordCommandResult,
+          this.#context,
+          this.applianceId,
+          message,
+        );
       }
     } catch (err) {
       const { serialNumber } = this.device;
@@ -199,8 +205,7 @@ export class DeviceConnection {
     const registration = this.#registration;
     // A report taken under an earlier registration is acknowledged, and never stored.
     if (report.registrationId === registration?.applianceId) {
-      registration.record = await ingestReport(
-        this.#context,
+      registration.record = await this.#ingestReport(
         registration.record,
         report,
       );

@@ -6,6 +6,10 @@ import { createPoolLimiter } from '../../db/poolLimiter.ts';
 import { createDeviceMessage } from '../commands/messages.ts';
 import { listPendingCommands } from '../commands/repository.ts';
 import type { BusMessage } from '../events/messages.ts';
+import {
+  createReportIngester,
+  type ReportIngester,
+} from '../status/service.ts';
 import { DeviceConnection } from './connection.ts';
 import {
   markDisconnected,
@@ -29,6 +33,7 @@ function listPresences(connections: DeviceConnection[]): Presence[] {
 export class DeviceHub {
   readonly #context: ServerContext;
   readonly #limitTask: LimitFunction;
+  readonly #ingestReport: ReportIngester;
   readonly #connections = new Map<string, DeviceConnection>();
   #isClosed = false;
   /** Every contact before this time is stored. */
@@ -37,6 +42,7 @@ export class DeviceHub {
   constructor(context: ServerContext) {
     this.#context = context;
     this.#limitTask = createPoolLimiter(context.pool, MESSAGE_POOL_SHARE);
+    this.#ingestReport = createReportIngester(context, this.#limitTask);
     context.eventBus.on('message', message => this.#handleBusMessage(message));
     context.eventBus.on('reconnected', () =>
       this.#runInBackground(this.#recoverLostMessages()),
@@ -54,6 +60,7 @@ export class DeviceHub {
       socket,
       device,
       this.#limitTask,
+      this.#ingestReport,
     );
     if (this.#isClosed) {
       return connection.close('shutdown');

@@ -1,4 +1,3 @@
-import type { Pool } from 'pg';
 import type { Database } from '../../db/database.ts';
 import {
   INITIAL_SNAPSHOT,
@@ -58,30 +57,4 @@ export async function updateLockedStatus(
     .set(builder => ({ ...values, version: builder('version', '+', 1) }))
     .where('applianceId', '=', applianceId)
     .execute();
-}
-
-/** A compare-and-set on `expectedSequence`. Most reports take this statement alone; see `ServerContext.pool`. */
-export async function updateStatusIfUnchanged(
-  pool: Pool,
-  applianceId: string,
-  expectedSequence: number,
-  { sequence, snapshot, tracking }: StatusRecord,
-  now: Date,
-): Promise<boolean> {
-  const { rowCount } = await pool.query({
-    name: 'updateStatusIfUnchanged',
-    text: `
-      update appliance_statuses
-      set sequence = $3, snapshot = $4, tracking = $5, last_seen_at = $6, version = version + 1
-      where appliance_id = $1 and sequence = $2`,
-    values: [
-      applianceId,
-      expectedSequence,
-      sequence,
-      snapshot,
-      tracking,
-      now.toISOString(),
-    ],
-  });
-  return rowCount === 1;
 }

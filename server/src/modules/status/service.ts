@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import type { LimitFunction } from 'p-limit';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import type { Report } from '../device/reportSchema.ts';
@@ -7,7 +8,7 @@ import { buildNextRecord } from './nextRecord.ts';
 import type { Snapshot, StatusRecord } from './record.ts';
 import { resolveReportTime, type TimedReport } from './reportTime.ts';
 import { storeReportWithEffects } from './reportTransaction.ts';
-import { updateStatusIfUnchanged } from './repository.ts';
+import { createStatusWriter } from './statusWriter.ts';
 
 function hasSideEffects(
   previous: StatusRecord,
@@ -31,37 +32,45 @@ function hasVisibleChange(previous: Snapshot, next: Snapshot): boolean {
  * Commits a report and returns the stored record, which the caller passes as `previous` next
  * time. `previous` only saves a read: if it is stale, the report takes the locking path.
  */
-export async function ingestReport(
-  context: ServerContext,
+export type ReportIngester = (
   previous: StatusRecord,
-  untimedReport: Report,
-): Promise<StatusRecord> {
+  report: Report,
+) => Promise<StatusRecord>;
+
+/** `limitTask` bounds the connections in use. It admits a whole batch of reports as one task. */
+export function createReportIngester(
+  context: ServerContext,
+  limitTask: LimitFunction,
+): ReportIngester {
   const { database, pool, clock, eventBus } = context;
-  const applianceId = untimedReport.registrationId;
-  if (untimedReport.sequence <= previous.sequence) {
-    return previous;
-  }
-  const now = clock.now();
-  const report = resolveReportTime(previous.snapshot, untimedReport, now);
-  const next = buildNextRecord(previous, report);
+  const writeStatus = createStatusWriter(pool, limitTask);
+  const storeWithEffects = (report: TimedReport) =>
+    runTransaction(database, transaction =>
+      storeReportWithEffects(context, transaction, report),
+    );
 
-  const isStored =
-    !hasSideEffects(previous, next, report) &&
-    (await updateStatusIfUnchanged(
-      pool,
-      applianceId,
-      previous.sequence,
-      next,
-      now,
-    ));
-  const stored = isStored
-    ? next
-    : await runTransaction(database, transaction =>
-        storeReportWithEffects(context, transaction, report),
-      );
+  return async (previous, untimedReport) => {
+    const applianceId = untimedReport.registrationId;
+    if (untimedReport.sequence <= previous.sequence) {
+      return previous;
+    }
+    const now = clock.now();
+    const report = resolveReportTime(previous.snapshot, untimedReport, now);
+    const next = buildNextRecord(previous, report);
 
-  if (!isStored || hasVisibleChange(previous.snapshot, stored.snapshot)) {
-    eventBus.publish({ type: 'statusChanged', applianceId });
-  }
-  return stored;
+    const isStored =
+      !hasSideEffects(previous, next, report) &&
+      (await writeStatus({
+        applianceId,
+        expectedSequence: previous.sequence,
+        record: next,
+        lastSeenAt: now,
+      }));
+    const stored = isStored ? next : await limitTask(storeWithEffects, report);
+
+    if (!isStored || hasVisibleChange(previous.snapshot, stored.snapshot)) {
+      eventBus.publish({ type: 'statusChanged', applianceId });
+    }
+    return stored;
+  };
 }
