@@ -104,3 +104,34 @@ it('unregisters the appliance while a shared user deletes their account', async 
 
   expect((await unregistration).status).toBe(204);
 });
+
+it('leaves the members unlocked while unregistration waits for a report', async () => {
+  const report = await holdLocks(
+    server,
+    'select from appliances for key share',
+  );
+  const unregistration = unregisterAppliance();
+  await waitForBlockedQuery(server);
+
+  await report.execute('select from appliance_members for key share nowait');
+  await report.commit();
+
+  expect((await unregistration).status).toBe(204);
+});
+
+it('marks the notification as read when the user joins again', async () => {
+  await removeSharedUser();
+  const { body } = await server.request(
+    owner,
+    'POST',
+    `${household.path}/invitations`,
+  );
+
+  await server.request(sharedUser, 'POST', '/invitations/accept', {
+    code: body.code,
+  });
+
+  expect(await listNotifications(server, sharedUser)).toMatchObject([
+    { kind: 'accessLost', readAt: expect.any(String) },
+  ]);
+});

@@ -69,7 +69,7 @@ describe.each([
     ]);
   });
 
-  it('is not believed in the first report of a registration', async () => {
+  it('is not trusted in the first report of a registration', async () => {
     const newHousehold = await createHousehold(server, {
       device: await createTestDevice(server, 'SW-DD900', {
         takenAt: getSkewedTime(skew),

@@ -63,7 +63,10 @@ it('keeps an idle LISTEN connection beyond the timeout', async () => {
 
   // Seven pings take longer than the socket's timeout of 5 s.
   await expect
-    .poll(() => query.mock.calls.length, { timeout: 25_000 })
+    .poll(
+      () => query.mock.calls.filter(([text]) => text === 'select 1').length,
+      { timeout: 25_000 },
+    )
     .toBeGreaterThanOrEqual(7);
 
   expect(handleReconnection).not.toHaveBeenCalled();

@@ -27,11 +27,11 @@ async function abortBlockedRequest(method, path, body?) {
       ...(body && { 'content-type': 'application/json' }),
     },
   });
-  const abortion = once(clientRequest, 'error');
+  const requestError = once(clientRequest, 'error');
   clientRequest.end(JSON.stringify(body));
   await waitForBlockedQuery(server);
   clientRequest.destroy();
-  await abortion;
+  await requestError;
 }
 
 /** Closes `peer`, and releases `locks` only when nothing but the blocked work delays its shutdown. */
@@ -39,13 +39,13 @@ async function closePeerWhileBlocked(locks) {
   const { jobQueue, eventBus } = peer.context;
   const stopJobQueue = vi.spyOn(jobQueue, 'stop');
   const stopEventBus = vi.spyOn(eventBus, 'stop');
-  const closure = peer.close();
+  const shutdown = peer.close();
   await expect.poll(() => stopJobQueue).toHaveResolved();
   await waitForBlockedQuery(server);
   // A shutdown that does not wait for the blocked work ends the pool right after this.
   await stopEventBus.mock.results[0]?.value;
   await locks.commit();
-  await closure;
+  await shutdown;
 }
 
 beforeEach(async () => {
@@ -109,4 +109,30 @@ it('refuses an event stream that is authorized after the shutdown began', async 
   await closePeerWhileBlocked(locks);
 
   expect((await response).body.code).toBe('serviceUnavailable');
+});
+
+it('drops the reports that are still queued for the pool', async () => {
+  // More than the pool's share for device messages.
+  const deviceCount = 9;
+  const devices = [];
+  while (devices.length < deviceCount) {
+    const { device } = await createHousehold(server);
+    await device.connect({}, peer);
+    devices.push(device);
+  }
+  const locks = await holdLocks(server, 'select from appliances for update');
+  for (const { connection, registrationId, sequence } of devices) {
+    const report = { registrationId, sequence: sequence + 1, state: 'off' };
+    connection.send({ type: 'report', ...report });
+    // The reply shows that the server has received the report.
+    await connection.exchange({ type: 'heartbeat' }, 'heartbeat');
+  }
+
+  await closePeerWhileBlocked(locks);
+
+  const { rowCount } = await server.context.pool.query(
+    `select from appliance_statuses where last_known_state = 'off'`,
+  );
+  expect(rowCount).toBeLessThan(deviceCount);
+  expect(listLoggedErrors()).toEqual([]);
 });

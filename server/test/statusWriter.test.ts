@@ -96,3 +96,18 @@ it('confirms only the stored one of two updates for the same appliance', async (
     await writer.readRemainingMin(firstId),
   ]);
 });
+
+it('keeps a later lastSeenAt', async () => {
+  const { server, firstId, ...writer } = await setUpWriter();
+  const selectLastSeenAt = server.database
+    .selectFrom('applianceStatuses')
+    .select('lastSeenAt')
+    .where('applianceId', '=', firstId);
+  const expectedRows = await selectLastSeenAt.execute();
+
+  await writer.writeBatch([
+    await writer.buildUpdate(firstId, 10, { lastSeenAt: new Date(0) }),
+  ]);
+
+  expect(await selectLastSeenAt.execute()).toEqual(expectedRows);
+});

@@ -87,3 +87,16 @@ export function deleteApplianceRow(database: Database, id: string) {
     .returning(['id', 'serialNumber', 'nickname', 'ownerUserId'])
     .executeTakeFirst();
 }
+
+/** Also waits for a report in progress, which locks the appliance first and its members later. */
+export async function lockApplianceForDeletion(
+  transaction: Database,
+  applianceId: string,
+): Promise<void> {
+  await transaction
+    .selectFrom('appliances')
+    .select('id')
+    .where('id', '=', applianceId)
+    .forUpdate()
+    .execute();
+}

@@ -12,17 +12,14 @@ import {
   publishOnCommit,
   publishUserChange,
 } from '../events/messages.ts';
-import {
-  deleteSharedMembers,
-  listMemberships,
-  lockHousehold,
-} from '../members/repository.ts';
+import { deleteSharedMembers, listMemberships } from '../members/repository.ts';
 import { notifyAccessLost } from '../notifications/removals.ts';
 import { lockPairing, updatePairing } from '../pairing/repository.ts';
 import { isOnline } from '../status/presenter.ts';
 import { insertInitialStatus } from '../status/repository.ts';
 import {
   deleteApplianceRow,
+  lockApplianceForDeletion,
   insertAppliance,
   listApplianceRows,
   updateApplianceRow,
@@ -158,8 +155,8 @@ export async function unregisterAppliance(
   applianceId: string,
   cause: 'unregistered' | 'factoryReset',
 ): Promise<void> {
+  await lockApplianceForDeletion(transaction, applianceId);
   // Not left to the cascade: the recipients must be exact when a user joins or leaves concurrently.
-  await lockHousehold(transaction, applianceId);
   const sharedUserIds = await deleteSharedMembers(transaction, applianceId);
   const deleted = await deleteApplianceRow(transaction, applianceId);
   if (!deleted) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { WebSocket } from '@fastify/websocket';
-import type { LimitFunction } from 'p-limit';
 import type { ServerContext } from '../../context.ts';
+import type { TaskLimiter } from '../../db/poolLimiter.ts';
 import { createDeviceMessage } from '../commands/messages.ts';
 import { listPendingCommands } from '../commands/repository.ts';
 import { recordCommandResult } from '../commands/service.ts';
@@ -42,7 +42,7 @@ export class DeviceConnection {
   lastSeenAt: Date;
   readonly #context: ServerContext;
   readonly #socket: WebSocket;
-  readonly #limitTask: LimitFunction;
+  readonly #limitTask: TaskLimiter;
   readonly #ingestReport: ReportIngester;
   readonly #rateLimiter = new MessageRateLimiter();
   #hasReceivedHello = false;
@@ -55,7 +55,7 @@ export class DeviceConnection {
     context: ServerContext,
     socket: WebSocket,
     device: Device,
-    limitTask: LimitFunction,
+    limitTask: TaskLimiter,
     ingestReport: ReportIngester,
   ) {
     this.#context = context;
@@ -131,6 +131,7 @@ export class DeviceConnection {
   async #handleMessage(
     message: Exclude<DeviceMessage, { type: 'heartbeat' | 'unknown' }>,
   ): Promise<void> {
+    const { applianceId } = this;
     try {
       // After a failure, storing a later report would drop the resent earlier one as outdated.
       if (this.#isClosedByServer) {
@@ -140,15 +141,16 @@ export class DeviceConnection {
         await this.#limitTask(() => this.#handleHello(message));
       } else if (message.type === 'report') {
         await this.#handleReport(message);
-      } else if (this.applianceId) {
-        await this.#limitTask(
-          recordCommandResult,
-          this.#context,
-          this.applianceId,
-          message,
+      } else if (applianceId) {
+        await this.#limitTask(() =>
+          recordCommandResult(this.#context, applianceId, message),
         );
       }
     } catch (err) {
+      // A shutdown or an unregistration overtook the queued message, which is not an error.
+      if (this.#isClosedByServer) {
+        return;
+      }
       const { serialNumber } = this.device;
       this.#context.logger.error(
         { err, serialNumber, messageType: message.type },

@@ -2,7 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { subMilliseconds } from 'date-fns';
 import type { LimitFunction } from 'p-limit';
 import type { ServerContext } from '../../context.ts';
-import { createPoolLimiter } from '../../db/poolLimiter.ts';
+import { createPoolLimiter, type TaskLimiter } from '../../db/poolLimiter.ts';
 import { createDeviceMessage } from '../commands/messages.ts';
 import { listPendingCommands } from '../commands/repository.ts';
 import type { BusMessage } from '../events/messages.ts';
@@ -39,10 +39,19 @@ export class DeviceHub {
   /** Every contact before this time is stored. */
   #presenceStoredAt = new Date(0);
 
+  /** A shutdown does not wait for queued messages: their devices repeat them after reconnecting. */
+  readonly #limitMessage: TaskLimiter = task =>
+    this.#limitTask(() => {
+      if (this.#isClosed) {
+        throw new Error('The device hub closed before the message was handled');
+      }
+      return task();
+    });
+
   constructor(context: ServerContext) {
     this.#context = context;
     this.#limitTask = createPoolLimiter(context.pool, MESSAGE_POOL_SHARE);
-    this.#ingestReport = createReportIngester(context, this.#limitTask);
+    this.#ingestReport = createReportIngester(context, this.#limitMessage);
     context.eventBus.on('message', message => this.#handleBusMessage(message));
     context.eventBus.on('reconnected', () =>
       this.#runInBackground(this.#recoverLostMessages()),
@@ -59,7 +68,7 @@ export class DeviceHub {
       this.#context,
       socket,
       device,
-      this.#limitTask,
+      this.#limitMessage,
       this.#ingestReport,
     );
     if (this.#isClosed) {

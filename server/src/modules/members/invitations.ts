@@ -11,6 +11,7 @@ import {
   publishApplianceChange,
   publishUserChange,
 } from '../events/messages.ts';
+import { markRemovalsRead } from '../notifications/readRepository.ts';
 import {
   deleteInvitation,
   findOpenInvitation,
@@ -134,7 +135,9 @@ async function joinHousehold(
   await assertApplianceCapacity(transaction, userId);
 
   await insertSharedMember(transaction, { applianceId, userId, joinedAt: now });
+  await markRemovalsRead(transaction, { userId, applianceId }, now);
   await publishUserChange(transaction, userId, 'appliances');
+  await publishUserChange(transaction, userId, 'notifications');
   await publishApplianceChange(transaction, applianceId, 'members');
   return applianceId;
 }

@@ -52,6 +52,21 @@ export async function markRead(
   return numUpdatedRows > 0;
 }
 
+/** Marks the notifications that report the user's loss of `applianceId`. */
+export async function markRemovalsRead(
+  database: Database,
+  { userId, applianceId }: { userId: string; applianceId: string },
+  readAt: Date,
+): Promise<void> {
+  await database
+    .updateTable('notifications')
+    .set({ readAt })
+    .where('userId', '=', userId)
+    .where('formerApplianceId', '=', applianceId)
+    .where(createUnreadFilter(userId))
+    .execute();
+}
+
 /**
  * Moves the user's read marker to the latest committed notification, at most to `maxSequence`.
  * Returns whether it moved.

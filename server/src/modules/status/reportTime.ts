@@ -7,7 +7,7 @@ const CLOCK_TOLERANCE_MS = 60_000;
 /** A report whose time is known and not in the future. */
 export type TimedReport = Omit<Report, 'takenAt'> & {
   takenAt: Date;
-  /** The report's other times came from the same clock, and must not be believed. */
+  /** The report's other times came from the same clock, and must not be trusted. */
   hasWrongClock: boolean;
 };
 

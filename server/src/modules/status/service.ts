@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
-import type { LimitFunction } from 'p-limit';
 import type { ServerContext } from '../../context.ts';
+import type { TaskLimiter } from '../../db/poolLimiter.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import type { Report } from '../device/reportSchema.ts';
 import { detectTransitions } from './detectTransitions.ts';
@@ -40,13 +40,15 @@ export type ReportIngester = (
 /** `limitTask` bounds the connections in use. It admits a whole batch of reports as one task. */
 export function createReportIngester(
   context: ServerContext,
-  limitTask: LimitFunction,
+  limitTask: TaskLimiter,
 ): ReportIngester {
   const { database, pool, clock, eventBus } = context;
   const writeStatus = createStatusWriter(pool, limitTask);
   const storeWithEffects = (report: TimedReport) =>
-    runTransaction(database, transaction =>
-      storeReportWithEffects(context, transaction, report),
+    limitTask(() =>
+      runTransaction(database, transaction =>
+        storeReportWithEffects(context, transaction, report),
+      ),
     );
 
   return async (previous, untimedReport) => {
@@ -66,7 +68,7 @@ export function createReportIngester(
         record: next,
         lastSeenAt: now,
       }));
-    const stored = isStored ? next : await limitTask(storeWithEffects, report);
+    const stored = isStored ? next : await storeWithEffects(report);
 
     if (!isStored || hasVisibleChange(previous.snapshot, stored.snapshot)) {
       eventBus.publish({ type: 'statusChanged', applianceId });

@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
-import type { LimitFunction } from 'p-limit';
 import type { Pool } from 'pg';
+import type { TaskLimiter } from '../../db/poolLimiter.ts';
 import type { StatusRecord } from './record.ts';
 
 interface StatusUpdate {
@@ -28,7 +28,7 @@ async function updateStatuses(pool: Pool, updates: readonly StatusUpdate[]) {
     text: `
       update appliance_statuses statuses
       set sequence = updates.sequence, snapshot = updates.snapshot, tracking = updates.tracking,
-        last_seen_at = updates.last_seen_at, version = version + 1
+        last_seen_at = greatest(statuses.last_seen_at, updates.last_seen_at), version = version + 1
       from jsonb_to_recordset($1) updates(index integer, appliance_id uuid, expected_sequence bigint,
         sequence bigint, snapshot jsonb, tracking jsonb, last_seen_at timestamptz)
       where statuses.appliance_id = updates.appliance_id
@@ -49,9 +49,9 @@ async function updateStatuses(pool: Pool, updates: readonly StatusUpdate[]) {
  * A compare-and-set for reports without side effects. Those of one event loop turn share a commit.
  * A write resolves to false if the row's sequence is not `expectedSequence`, or the row is locked.
  */
-export function createStatusWriter(pool: Pool, limitTask: LimitFunction) {
+export function createStatusWriter(pool: Pool, limitTask: TaskLimiter) {
   const loader = new DataLoader<StatusUpdate, boolean>(
-    updates => limitTask(updateStatuses, pool, updates),
+    updates => limitTask(() => updateStatuses(pool, updates)),
     {
       cache: false,
       maxBatchSize: MAX_BATCH_SIZE,
