@@ -1,6 +1,5 @@
 import {
   focusManager,
-  type QueryClient,
   useMutation,
   useQueryClient,
 } from '@tanstack/react-query';
@@ -10,6 +9,7 @@ import {
   type CreatedPairing,
   createPairing,
   getPairing,
+  listAppliances,
   type Pairing,
   registerAppliance,
   type RegisterApplianceData,
@@ -19,7 +19,7 @@ import type {
   ProvisioningResult,
   WifiCredentials,
 } from '../services/applianceProvisioner';
-import { addAppliance, appliancesQueryOptions } from './appliances';
+import { addAppliance } from './appliances';
 
 export const PAIRING_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 1000;
@@ -143,14 +143,19 @@ export async function pairAppliance(
  * be the expected one if `expectedApplianceId` has left the appliance list.
  */
 export async function isExpectedAppliance(
-  queryClient: QueryClient,
   pairing: Pairing,
   expectedApplianceId: string,
+  signal: AbortSignal,
 ): Promise<boolean> {
   if (pairing.applianceId) return pairing.applianceId === expectedApplianceId;
-  await queryClient.invalidateQueries(appliancesQueryOptions);
-  const appliances = queryClient.getQueryData(appliancesQueryOptions.queryKey);
-  return !appliances?.some(({ id }) => id === expectedApplianceId);
+  while (!signal.aborted) {
+    // The phone may still be changing networks, and the cached list predates the reset.
+    const response = await listAppliances().catch(() => null);
+    if (response)
+      return !response.data.some(({ id }) => id === expectedApplianceId);
+    await sleep(POLL_INTERVAL_MS);
+  }
+  return false;
 }
 
 export function useRegisterAppliance() {

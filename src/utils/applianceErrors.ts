@@ -11,7 +11,7 @@ const APPLIANCE_ERRORS: Record<string, ApplianceErrorDescription> = {
       'The washer couldn’t pump the water out. Don’t force the door.',
     steps: [
       'Straighten any kinks in the drain hose.',
-      'Put a towel and a shallow pan under the drain filter, then clean it.',
+      'Let the water cool. Put a towel and a shallow pan under the drain filter, then clean the filter.',
       'Run the course again to drain and spin.',
     ],
   },

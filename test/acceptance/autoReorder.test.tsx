@@ -184,7 +184,7 @@ it('trying an unconfirmed order again sends the same idempotency key', async () 
   });
   await advanceTime({ minutes: 3 });
   await openSupplies(owner);
-  await screen.findByText('Order failed: the shop didn’t answer');
+  await screen.findByText('Not confirmed: the shop didn’t answer');
   await stack.setRetailerBehavior('succeed');
 
   await pressButton('Try again');

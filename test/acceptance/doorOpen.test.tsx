@@ -57,7 +57,7 @@ it('removes the door message, without starting, once the appliance is ready', as
   expect(countCommandRequests(app)).toBe(0);
 });
 
-it('does not blame remote operation when the door state is unknown', async () => {
+it('does not report remote operation as the cause when the door state is unknown', async () => {
   const { owner, appliance } = await createReadyHousehold();
   await openRunSettings(owner, 'Standard');
 

@@ -203,7 +203,7 @@ it('says what a remote start needs, and keeps Start enabled, while remoteEnabled
   expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
 });
 
-it('does not promise the start of a reservation that came due while the appliance was offline', async () => {
+it('does not state a future start for a reservation that came due while the appliance was offline', async () => {
   const { owner, appliance } = await createReservedHousehold();
   await appliance.setOnline(false);
   await setTime('2027-01-12T17:30:00Z');

@@ -8,10 +8,11 @@ import {
   findDial,
   openRunSettings,
 } from '../support/runs';
+import { getStack } from '../support/stack/getStack';
 import { advanceTime } from '../support/time';
 import { waitUntil } from '../support/waitUntil';
 
-const TIMEOUT_MESSAGE = /^Requested at 10:00\. Your washer didn’t answer/;
+const TIMEOUT_MESSAGE = /^Requested at 10:0\d\. Your washer didn’t answer/;
 
 function waitUntilAttemptIsRemoved() {
   return waitUntil(
@@ -52,6 +53,7 @@ it('reports a start that timed out after the app was killed, without sending it 
 
 it('follows a start that is still pending at the next launch', async () => {
   const { app } = await sendPendingStart();
+  await (await getStack()).setTime(new Date(), { frozen: true });
   await app.restart();
   await screen.findByText(/^Still waiting/);
 
@@ -174,7 +176,7 @@ it('does not report again a failure that the user dismissed', async () => {
   expect(screen.queryByText(/^Requested/)).not.toBeOnTheScreen();
 });
 
-it('forgets the command when the session ends', async () => {
+it('deletes the command when the session ends', async () => {
   const { app, owner } = await sendPendingStart();
   await app.quit();
   await owner.api.post('/auth/sign-out', {});

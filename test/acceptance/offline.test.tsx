@@ -137,6 +137,7 @@ describe('a cache written by version 1.0.0', () => {
   const ADDED_FIELDS = [
     'isCleaningAssumed',
     'bodyTime',
+    'formerApplianceId',
     'latestUnreadSequence',
   ];
 

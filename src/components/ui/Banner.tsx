@@ -22,6 +22,8 @@ interface Props {
   title?: string;
   icon?: IconName;
   actionLabel?: string;
+  /** Replaces the chevron of an action that does not navigate. */
+  actionIcon?: IconName;
   onAction?: () => void;
 }
 
@@ -31,6 +33,7 @@ export function Banner({
   title,
   icon = toneIcons[tone],
   actionLabel,
+  actionIcon = 'chevron-forward',
   onAction,
 }: Props) {
   const { colors } = useTheme();
@@ -68,7 +71,7 @@ export function Banner({
             >
               {actionLabel}
             </AppText>
-            <TextIcon name="chevron-forward" size={14} color={foreground} />
+            <TextIcon name={actionIcon} size={14} color={foreground} />
           </Touchable>
         )}
       </View>

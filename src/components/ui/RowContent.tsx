@@ -35,7 +35,8 @@ export function RowContent({
   const isCompact = useIsCompactLayout();
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const isStacked = isCompact && (fontScale > 1 || Boolean(icon && hasChevron));
+  const isStacked =
+    isCompact && (fontScale > 1 || Boolean(icon && (hasChevron || value)));
   return (
     <>
       {icon ? !isLargeText && <IconBox icon={icon} tone={iconTone} /> : leading}

@@ -40,6 +40,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
           title="Your profile didn’t load"
           message={getErrorMessage(error)}
           actionLabel="Retry"
+          actionIcon="refresh"
           onAction={refetch}
         />
       )}

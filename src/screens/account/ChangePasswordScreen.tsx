@@ -87,7 +87,9 @@ export function ChangePasswordScreen({
         {...newPasswordInputProps}
         {...getSubmitKeyProps(submitForm, changePassword)}
       />
-      <Note>You stay signed in here. Your other phones are signed out.</Note>
+      <Note>
+        You’ll stay signed in here. Your other phones will be signed out.
+      </Note>
       {discardSheet}
     </Screen>
   );

@@ -51,6 +51,7 @@ export function DayGroupedList<Item extends { id: string }>({
       }
       message={getErrorMessage(query.error)}
       actionLabel="Retry"
+      actionIcon="refresh"
       onAction={() =>
         void (query.isFetchNextPageError ? query.fetchNextPage() : onRefresh())
       }

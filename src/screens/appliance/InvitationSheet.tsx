@@ -10,6 +10,7 @@ import {
   EmptyState,
   Note,
   Sheet,
+  SkeletonList,
   useAnnouncement,
 } from '../../components/ui';
 import { useInvitations, useMembers } from '../../queries/members';
@@ -102,16 +103,20 @@ function OpenInvitation({
 }
 
 function ClosedInvitation({ appliance, invitation }: ContentProps) {
+  const { data: members, isFetching } = useMembers(appliance.id);
   // The server does not record which code a member used. It lists the newest member last.
-  const newestMember = useMembers(appliance.id).data?.at(-1);
+  const newestMember = members?.at(-1);
   const hasJoined =
     newestMember &&
     Date.parse(newestMember.joinedAt) > Date.parse(invitation.createdAt);
   const title = hasJoined
     ? `${newestMember.displayName} joined`
     : 'This code no longer works';
-  useAnnouncement(title, { onMount: true });
+  // The invitations can answer before the list that has the new member.
+  const isLoading = isFetching && !hasJoined;
+  useAnnouncement(isLoading ? null : title, { onMount: true });
 
+  if (isLoading) return <SkeletonList rowCount={2} />;
   return (
     <EmptyState
       compact

@@ -29,7 +29,11 @@ export function CareSummary({ reminder, today }: Props) {
     : formatDate(reminder.lastCleanedAt);
   const dates = [
     { label: 'Last cleaned', text: lastCleanedText, align: 'left' },
-    { label: 'Next due', text: formatDate(reminder.nextDueAt), align: 'right' },
+    {
+      label: daysUntilDue < 0 ? 'Was due' : 'Next due',
+      text: formatDate(reminder.nextDueAt),
+      align: 'right',
+    },
   ] as const;
 
   return (

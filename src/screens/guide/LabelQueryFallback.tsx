@@ -11,6 +11,7 @@ export function LabelQueryFallback({ query }: { query: UseQueryResult }) {
       title="Your courses didn’t load"
       message={getErrorMessage(query.error)}
       actionLabel="Retry"
+      actionIcon="refresh"
       onAction={() => void query.refetch()}
     />
   );

@@ -28,6 +28,7 @@ export function DetachedCommandBanner({ applianceId, now }: Props) {
       title={getCommandFailureTitle(attempt.type, failureReason)}
       message={`Requested ${formatTimeWithPreposition(attempt.sentAtMs, now)}. ${getCommandFailureMessage(attempt.type, failureReason)}`}
       actionLabel="Dismiss"
+      actionIcon="close"
       onAction={() => clearDetachedCommand(attempt)}
     />
   );

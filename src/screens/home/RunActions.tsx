@@ -26,7 +26,7 @@ function describeRun(status: ApplianceStatus, hasRunControl: boolean) {
   return {
     title: getPhaseActivity(phase),
     message: predictedFinishAt
-      ? 'Finish time from past washes'
+      ? 'Estimated from past washes'
       : 'We’ll tell you when it’s done',
   };
 }
@@ -80,7 +80,7 @@ export function RunActions({
       <ConfirmSheet
         visible={isConfirmingStop}
         title="Stop this wash?"
-        message="It can’t be resumed, and the laundry may be left wet and soapy."
+        message="It can’t be resumed, and the laundry may be left wet or soapy."
         confirmLabel="Stop wash"
         cancelLabel={
           status.state === 'paused' ? 'Keep it paused' : 'Keep washing'

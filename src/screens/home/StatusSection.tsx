@@ -48,6 +48,7 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
   return (
     <>
       <HomeHeader appliance={appliance} statusLine={statusLine}>
+        <DetachedCommandBanner applianceId={appliance.id} now={now} />
         <StatusDisplay
           status={status}
           courses={courses}
@@ -63,7 +64,6 @@ export function StatusSection({ appliance }: { appliance: Appliance }) {
           offlineCause={offlineCause}
           now={now}
         />
-        <DetachedCommandBanner applianceId={appliance.id} now={now} />
         {offlineCause === 'applianceOffline' && (
           <ApplianceOfflineAdvice status={status} now={now} />
         )}

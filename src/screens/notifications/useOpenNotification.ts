@@ -28,7 +28,7 @@ export function useOpenNotification() {
     markRead.mutate(notificationId);
     // Change Wi-Fi goes on to register the reset appliance, and closing it would discard the pairing.
     if (
-      kind === 'factoryReset' &&
+      (kind === 'factoryReset' || kind === 'accessLost') &&
       navigation.getState()?.routes.at(-1)?.name === 'ChangeWifi'
     )
       return;

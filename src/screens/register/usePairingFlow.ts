@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import type { CreatedPairing, Pairing } from '../../api/generated';
@@ -30,7 +29,6 @@ export function usePairingFlow({
   onPaired,
 }: PairingFlowOptions) {
   const { applianceProvisioner } = useServices();
-  const queryClient = useQueryClient();
   const { request: tokenRequest, discardToken } = usePairingToken();
   const [stage, setStage] = useState<Stage>({ name: 'credentials' });
   const [credentials, setCredentials] = useState<WifiCredentials>({
@@ -66,7 +64,7 @@ export function usePairingFlow({
     const isDifferentAppliance =
       typeof outcome !== 'string' &&
       expectedApplianceId !== undefined &&
-      !(await isExpectedAppliance(queryClient, outcome, expectedApplianceId));
+      !(await isExpectedAppliance(outcome, expectedApplianceId, signal));
 
     if (signal.aborted) return;
     if (typeof outcome === 'string') handleFailure(outcome);

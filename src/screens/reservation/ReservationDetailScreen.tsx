@@ -117,7 +117,9 @@ export function ReservationDetailScreen({
         />
       )}
       <ReservationSummary status={status} course={course} now={now} />
-      <Note>Keep the door closed. Opening it cancels the reservation.</Note>
+      {!isOverdue && (
+        <Note>Keep the door closed. Opening it cancels the reservation.</Note>
+      )}
       <TimeZoneNote applianceTimeZone={appliance.timeZone} />
       {sheetName === 'change' && course && (
         <FinishTimeSheet

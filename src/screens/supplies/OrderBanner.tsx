@@ -14,10 +14,12 @@ export function OrderBanner({ order, isOwner }: Props) {
 
   if (failureReason) {
     const { cause, advice } = ORDER_FAILURES[failureReason];
+    const outcome =
+      failureReason === 'unconfirmed' ? 'Not confirmed' : 'Order failed';
     return (
       <Banner
         tone="danger"
-        title={`Order failed: ${cause}`}
+        title={`${outcome}: ${cause}`}
         message={isOwner ? advice : 'We’ve told the washer’s owner.'}
       />
     );

@@ -38,7 +38,7 @@ export const ORDER_FAILURES: Record<
   unconfirmed: {
     cause: 'the shop didn’t answer',
     advice:
-      'It may still have gone through, so check with the shop before you buy elsewhere.',
+      'It may still have gone through, so check with the shop before you buy elsewhere. Trying again here won’t order twice.',
   },
   notConfigured: {
     cause: 'ordering unavailable',

@@ -97,6 +97,7 @@ export function ForecastView({
           }
           message={`Showing the forecast as of ${fetchTime}.`}
           actionLabel="Retry"
+          actionIcon="refresh"
           onAction={onRetry}
         />
       )}

@@ -20,6 +20,9 @@ import {
   RATING_STYLES,
 } from './weatherLabels';
 
+/** A sunny green card would invite hanging laundry out after the drying hours. */
+const TOO_LATE_STYLE = { icon: 'time-outline', tone: 'neutral' } as const;
+
 interface Props {
   days: ForecastDays;
   dayName: DayName;
@@ -32,13 +35,16 @@ export function VerdictCard({ days, dayName, onShowTomorrow }: Props) {
   const hours = days[dayName];
   const verdict = getDryingVerdict(hours);
   const reason = formatVerdictReason(verdict);
-  const { label, icon, tone } = RATING_STYLES[verdict.rating];
-  const color = toneColorNames[tone].foreground;
 
   const isOver = dayName === 'today' && getNextDryingDay(days) === 'tomorrow';
   const isDryingOutdoors =
     verdict.rating === 'good' || verdict.rating === 'fair';
   const isTooLate = isOver && isDryingOutdoors;
+  const { label, icon, tone } = {
+    ...RATING_STYLES[verdict.rating],
+    ...(isTooLate && TOO_LATE_STYLE),
+  };
+  const color = toneColorNames[tone].foreground;
   const canPlan =
     appliance &&
     verdict.rating !== 'unknown' &&
@@ -67,13 +73,7 @@ export function VerdictCard({ days, dayName, onShowTomorrow }: Props) {
           )}
         </View>
       </View>
-      {isTooLate && (
-        <Button
-          label="See tomorrow"
-          variant={verdict.rating === 'good' ? 'success' : 'primary'}
-          onPress={onShowTomorrow}
-        />
-      )}
+      {isTooLate && <Button label="See tomorrow" onPress={onShowTomorrow} />}
       {!isTooLate && canPlan && (
         <PlanWashButton
           key={dayName}

@@ -79,7 +79,7 @@ export const scenes: Scenes = {
       };
     }`);
     await app.open({ user: owner });
-    await app.waitForText('Finish time from past washes');
+    await app.waitForText('Estimated from past washes');
   },
 
   async stopped({ stack, app, capture }) {
