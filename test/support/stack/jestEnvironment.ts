@@ -1,3 +1,5 @@
+import { globalAgent } from 'node:http';
+
 import { TestEnvironment } from 'jest-environment-node';
 
 import { spawnStack, type StackProcess } from './spawnStack';
@@ -16,5 +18,11 @@ export default class StackEnvironment extends TestEnvironment {
     this.global.stackControlUrl = (
       await (workerStack ??= spawnStack())
     ).controlUrl;
+  }
+
+  async teardown() {
+    // Each test file loads its own axios, which adds listeners to the worker's kept-alive sockets.
+    globalAgent.destroy();
+    await super.teardown();
   }
 }
