@@ -66,15 +66,24 @@ export function useCommand(applianceId: string) {
   useServerEvent(event => {
     if (event.type === 'ready' && state?.failureReason === 'noConnection')
       setState(null);
-    if (
-      event.type === 'status' &&
-      event.status.applianceId === applianceId &&
-      state?.failureReason &&
-      TEMPORARY_REASONS.includes(state.failureReason) &&
-      event.status.commandAvailability[state.attempt.type].available
-    )
-      setState(null);
   });
+
+  // Watches the cache, because a status arrives by refetch while the event stream is down.
+  useEffect(() => {
+    if (
+      !state?.failureReason ||
+      !TEMPORARY_REASONS.includes(state.failureReason)
+    )
+      return;
+    const isAvailable = () =>
+      queryClient.getQueryData(statusQueryOptions(applianceId).queryKey)
+        ?.commandAvailability[state.attempt.type].available;
+    let wasUnavailable = !isAvailable();
+    return queryClient.getQueryCache().subscribe(() => {
+      if (!isAvailable()) wasUnavailable = true;
+      else if (wasUnavailable) setState(null);
+    });
+  }, [applianceId, queryClient, state]);
 
   function getBlockReason(type: CommandType): string | null {
     if (connectionState.get() === 'disconnected') return 'noConnection';
